@@ -1,0 +1,82 @@
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+from django.db import transaction
+from django.utils import timezone
+
+from apps.accounts.errors import AccountSuspendedError, CodeLockedError, SignInCodeVoidedError
+from apps.accounts.models import Identifier, IdentifierType, User
+from apps.accounts.services.sessions import DeviceDescription, SessionTokens, create_device_session, issue_tokens
+from apps.accounts.services.verification import (
+    CodeScope,
+    consume_code,
+    ensure_resend_is_due,
+    issue_code,
+    verification_transaction,
+)
+from apps.accounts.signals import identifier_verified
+from apps.common.emails import send_email_now
+from apps.common.rate_limits import RateLimit
+
+CODE_REQUESTS_PER_ADDRESS = RateLimit("code_requests_per_address", max_count=10, window=timedelta(hours=1))
+CODE_REQUESTS_PER_IP_ADDRESS = RateLimit("code_requests_per_ip_address", max_count=600, window=timedelta(hours=1))
+CODE_ATTEMPTS_PER_ADDRESS = RateLimit("code_attempts_per_address", max_count=20, window=timedelta(hours=1))
+CODE_ATTEMPTS_PER_IP_ADDRESS = RateLimit("code_attempts_per_ip_address", max_count=1000, window=timedelta(hours=1))
+
+
+def get_sign_in_scope(*, email: str, challenge_id: UUID) -> CodeScope:
+    # Only the requester knows challenge_id, so another caller can neither replace nor guess at this code.
+    return CodeScope(purpose="sign_in", subject=f"{email}:{challenge_id}")
+
+
+@transaction.atomic
+def request_sign_in_code(*, email: str, language: str, ip_address: str, previous_challenge_id: UUID | None) -> UUID:
+    """E-mail a code and return its challenge ID. The code of `previous_challenge_id` stops working."""
+    CODE_REQUESTS_PER_ADDRESS.consume(email)
+    if previous_challenge_id:
+        for challenge in get_sign_in_scope(email=email, challenge_id=previous_challenge_id).get_challenges():
+            ensure_resend_is_due(challenge)
+            challenge.delete()
+    CODE_REQUESTS_PER_IP_ADDRESS.consume(ip_address)
+
+    challenge_id = uuid4()
+    code = issue_code(scope=get_sign_in_scope(email=email, challenge_id=challenge_id))
+    send_email_now(recipient=email, language=language, template_name="sign_in_code", context={"code": code})
+    return challenge_id
+
+
+def create_account(*, email: str, language: str, time_zone: str) -> User:
+    user = User.objects.create(language=language, time_zone=time_zone)
+    identifier = user.identifiers.create(
+        type=IdentifierType.EMAIL, value=email, is_primary=True, verified_at=timezone.now()
+    )
+    identifier_verified.send(sender=Identifier, identifier=identifier)
+    return user
+
+
+@verification_transaction()
+def sign_in(
+    *,
+    email: str,
+    challenge_id: UUID,
+    code: str,
+    device: DeviceDescription,
+    language: str,
+    time_zone: str,
+    ip_address: str,
+) -> SessionTokens:
+    # The counter's row lock also serializes concurrent first sign-ins of one address.
+    CODE_ATTEMPTS_PER_ADDRESS.consume(email)
+    CODE_ATTEMPTS_PER_IP_ADDRESS.consume(ip_address)
+    try:
+        consume_code(scope=get_sign_in_scope(email=email, challenge_id=challenge_id), code=code)
+    except CodeLockedError as error:
+        # A new sign-in code has a new scope, so the user need not wait for the lockout to end.
+        raise SignInCodeVoidedError(error.detail) from error
+
+    user = User.objects.filter(identifiers__value=email, identifiers__is_primary=True).first()
+    if user is None:
+        user = create_account(email=email, language=language, time_zone=time_zone)
+    if user.suspended_at:
+        raise AccountSuspendedError(f"user_id={user.id} is suspended.")
+    return issue_tokens(create_device_session(user=user, device=device))

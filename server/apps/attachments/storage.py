@@ -1,0 +1,53 @@
+import hashlib
+import shutil
+from collections.abc import Iterator
+from contextlib import contextmanager
+from io import BufferedIOBase
+from tempfile import NamedTemporaryFile
+from typing import IO, cast
+
+from django.core.files import File
+from django.core.files.storage import default_storage
+
+from apps.attachments.errors import FileChangedError, StorageUnavailableError
+from apps.attachments.models import Attachment
+
+
+def compute_sha256(file: IO[bytes]) -> str:
+    """Hash the whole file and rewind it."""
+    file.seek(0)
+    digest = hashlib.file_digest(cast(BufferedIOBase, file), "sha256").hexdigest()
+    file.seek(0)
+    return digest
+
+
+def save_file(*, storage_key: str, file: IO[bytes]) -> None:
+    try:
+        default_storage.save(storage_key, File(file))
+    except OSError as error:
+        raise StorageUnavailableError(f"Writing storage_key={storage_key} failed: {error.strerror}.") from error
+
+
+def delete_directory(storage_directory: str) -> None:
+    for file_name in default_storage.listdir(storage_directory)[1]:
+        default_storage.delete(f"{storage_directory}/{file_name}")
+    default_storage.delete(storage_directory)
+
+
+@contextmanager
+def copy_to_temporary_file(source: IO[bytes]) -> Iterator[IO[bytes]]:
+    with NamedTemporaryFile() as temporary_file:
+        shutil.copyfileobj(source, temporary_file)
+        temporary_file.seek(0)
+        yield temporary_file
+
+
+@contextmanager
+def open_verified_copy(attachment: Attachment) -> Iterator[IO[bytes]]:
+    """Yield a local copy of the stored file, or raise `FileChangedError` if it no longer has its hash."""
+    if not default_storage.exists(attachment.storage_key):
+        raise FileChangedError(f"The stored file of attachment_id={attachment.id} is missing.")
+    with default_storage.open(attachment.storage_key) as stored_file, copy_to_temporary_file(stored_file) as copy:
+        if compute_sha256(copy) != attachment.sha256:
+            raise FileChangedError(f"The stored file of attachment_id={attachment.id} differs from its SHA-256.")
+        yield copy

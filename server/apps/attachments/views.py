@@ -1,0 +1,64 @@
+from uuid import UUID
+
+from django.core.files.storage import default_storage
+from django.http import StreamingHttpResponse
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from apps.accounts.base_views import AuthenticatedView
+from apps.attachments.selectors import get_visible_attachment
+from apps.attachments.serializers import AttachmentSerializer, UploadQuerySerializer
+from apps.attachments.services import upload_file, upload_photo
+from apps.attachments.storage import open_verified_copy
+from apps.attachments.transfers import create_file_response, get_request_content
+from apps.common.errors import NotFoundError
+
+BINARY_REQUEST = {"application/octet-stream": OpenApiTypes.BINARY}
+BINARY_RESPONSE = {(200, "*/*"): OpenApiTypes.BINARY}
+
+
+class FileUploadView(AuthenticatedView):
+    @extend_schema(
+        operation_id="uploadFile",
+        parameters=[UploadQuerySerializer],
+        request=BINARY_REQUEST,
+        responses=AttachmentSerializer,
+    )
+    def put(self, request: Request, client_key: UUID) -> Response:
+        query = UploadQuerySerializer.parse_input(request.query_params)
+        attachment = upload_file(owner=self.user, client_key=client_key, content=get_request_content(request), **query)
+        return Response(AttachmentSerializer(attachment).data)
+
+
+class PhotoUploadView(AuthenticatedView):
+    @extend_schema(
+        operation_id="uploadPhoto",
+        parameters=[UploadQuerySerializer],
+        request=BINARY_REQUEST,
+        responses=AttachmentSerializer,
+    )
+    def put(self, request: Request, client_key: UUID) -> Response:
+        query = UploadQuerySerializer.parse_input(request.query_params)
+        attachment = upload_photo(owner=self.user, client_key=client_key, content=get_request_content(request), **query)
+        return Response(AttachmentSerializer(attachment).data)
+
+
+class AttachmentContentView(AuthenticatedView):
+    @extend_schema(operation_id="downloadAttachment", responses=BINARY_RESPONSE)
+    def get(self, request: Request, attachment_id: UUID) -> StreamingHttpResponse:
+        attachment = get_visible_attachment(user=self.user, attachment_id=attachment_id)
+        return create_file_response(
+            open_verified_copy(attachment), mime_type=attachment.mime_type, file_name=attachment.file_name
+        )
+
+
+class AttachmentThumbnailView(AuthenticatedView):
+    @extend_schema(operation_id="downloadThumbnail", responses=BINARY_RESPONSE)
+    def get(self, request: Request, attachment_id: UUID) -> StreamingHttpResponse:
+        attachment = get_visible_attachment(user=self.user, attachment_id=attachment_id)
+        if attachment.width is None:
+            raise NotFoundError(f"attachment_id={attachment_id} is not a photo.")
+        thumbnail = default_storage.open(attachment.thumbnail_storage_key)
+        return create_file_response(thumbnail, mime_type="image/jpeg", file_name=attachment.file_name)

@@ -1,0 +1,9 @@
+from apps.chats.serializers import ChatChangeSerializer, MessageSerializer, SendMessageSerializer
+from apps.common.events import declare_client_event, declare_server_event
+
+MESSAGE_SEND = declare_client_event("message.send", SendMessageSerializer)
+
+MESSAGE_ACCEPTED = declare_server_event("message.accepted", MessageSerializer)
+MESSAGE_NEW = declare_server_event("message.new", MessageSerializer)
+MESSAGE_DELETED = declare_server_event("message.deleted", MessageSerializer)
+CHAT_UPDATED = declare_server_event("chat.updated", ChatChangeSerializer)

@@ -1,0 +1,82 @@
+from django.db import models
+from django.db.models import Q
+from django.utils import timezone
+
+from apps.accounts.models import User
+from apps.attachments.models import Attachment
+from apps.chats.search_columns import SEARCH_INDEXES, SearchColumns
+from apps.common.models import UuidModel
+
+MAX_MESSAGE_LENGTH = 4000
+MAX_CHAT_TITLE_LENGTH = 80
+
+
+class ChatType(models.TextChoices):
+    DIRECT = "direct"
+    GROUP = "group"
+
+
+class Chat(UuidModel):
+    type = models.CharField(max_length=6, choices=ChatType)
+    title = models.CharField(max_length=MAX_CHAT_TITLE_LENGTH, blank=True)
+    # The two user IDs of a direct chat, sorted and joined.
+    direct_key = models.CharField(max_length=73, null=True, unique=True)
+    created_by = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+")
+    last_message = models.ForeignKey("Message", on_delete=models.SET_NULL, null=True, related_name="+", db_index=False)
+    last_message_at = models.DateTimeField(default=timezone.now)
+    # Advanced by one, under this row's lock, for every change to a message.
+    change_sequence = models.PositiveBigIntegerField(default=0)
+
+    class Meta:
+        constraints = [
+            models.CheckConstraint(
+                condition=Q(type=ChatType.DIRECT, direct_key__isnull=False) | Q(type=ChatType.GROUP, direct_key=None),
+                name="only_direct_chat_has_direct_key",
+            ),
+        ]
+
+
+class ChatMember(UuidModel):
+    chat = models.ForeignKey(Chat, on_delete=models.CASCADE, related_name="members", db_index=False)
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="chat_memberships")
+    joined_at = models.DateTimeField(default=timezone.now)
+    last_read_sequence = models.PositiveBigIntegerField(default=0)
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["chat", "user"], name="unique_chat_member")]
+
+
+class ReferenceType(models.TextChoices):
+    DOCUMENT = "document"
+    LISTING = "listing"
+    ORDER = "order"
+
+
+class Message(UuidModel, SearchColumns):
+    chat = models.ForeignKey(Chat, on_delete=models.CASCADE, related_name="messages", db_index=False)
+    sender = models.ForeignKey(User, on_delete=models.PROTECT, related_name="messages", db_index=False)
+    client_key = models.UUIDField()
+    # The chat's change_sequence at sending, which orders the conversation.
+    sequence = models.PositiveBigIntegerField()
+    # The chat's change_sequence at this message's latest change.
+    change_sequence = models.PositiveBigIntegerField()
+    text = models.CharField(max_length=MAX_MESSAGE_LENGTH, blank=True)
+    attachment = models.ForeignKey(Attachment, on_delete=models.PROTECT, null=True, related_name="messages")
+    reply_to = models.ForeignKey("self", on_delete=models.SET_NULL, null=True, related_name="+", db_index=False)
+    # A `MessageReference`. It is no foreign key, so each viewer fetches the entity with their own access.
+    reference = models.JSONField(null=True)
+    sent_at = models.DateTimeField(default=timezone.now)
+    edited_at = models.DateTimeField(null=True)
+    deleted = models.BooleanField(default=False)
+
+    class Meta:
+        indexes = SEARCH_INDEXES
+        constraints = [
+            models.UniqueConstraint(fields=["sender", "client_key"], name="unique_message_client_key"),
+            models.UniqueConstraint(fields=["chat", "sequence"], name="unique_message_sequence"),
+            models.UniqueConstraint(fields=["chat", "change_sequence"], name="unique_message_change_sequence"),
+            models.CheckConstraint(
+                condition=Q(deleted=False) | Q(text="", search_text="", attachment=None),
+                name="deleted_message_has_no_content",
+            ),
+        ]

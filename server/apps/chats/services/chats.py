@@ -1,0 +1,36 @@
+from uuid import UUID
+
+from django.db import transaction
+
+from apps.accounts.models import User
+from apps.accounts.selectors import get_reachable_users
+from apps.chats.errors import ChatWithSelfError
+from apps.chats.events import CHAT_UPDATED
+from apps.chats.models import Chat, ChatMember, ChatType
+from apps.chats.selectors import get_visible_chats
+from apps.common.events import publish_event
+
+
+@transaction.atomic
+def get_or_create_direct_chat(*, user: User, peer: User) -> Chat:
+    direct_key = ":".join(sorted([str(user.id), str(peer.id)]))
+    chat, is_created = Chat.objects.get_or_create(
+        direct_key=direct_key, defaults={"type": ChatType.DIRECT, "created_by": user}
+    )
+    if is_created:
+        ChatMember.objects.bulk_create([ChatMember(chat=chat, user=user), ChatMember(chat=chat, user=peer)])
+    return chat
+
+
+def open_direct_chat(*, user: User, user_id: UUID) -> Chat:
+    if user_id == user.id:
+        raise ChatWithSelfError(f"A direct chat needs a second user, got the caller's user_id={user_id}.")
+    return get_or_create_direct_chat(user=user, peer=get_reachable_users(user=user).get(id=user_id))
+
+
+def mark_chat_read(*, user: User, chat_id: UUID, sequence: int) -> None:
+    chat = get_visible_chats(user=user).get(id=chat_id)
+    last_read_sequence = min(sequence, chat.change_sequence)
+    membership = chat.members.filter(user=user, last_read_sequence__lt=last_read_sequence)
+    if membership.update(last_read_sequence=last_read_sequence):
+        publish_event(event_type=CHAT_UPDATED, payload={"chat_id": chat.id}, user_ids=[user.id])

@@ -1,0 +1,24 @@
+import pytest
+
+
+def test_unknown_route_has_coded_error(anonymous_client):
+    assert anonymous_client.get("/missing").json()["code"] == "not_found"
+
+
+def test_request_without_token_has_coded_error(anonymous_client):
+    assert anonymous_client.get("/me").json()["code"] == "not_authenticated"
+
+
+@pytest.mark.parametrize("body", ["{", "[]", "null"])
+def test_malformed_body_has_coded_error(anonymous_client, body):
+    response = anonymous_client.post("/auth/code", body, content_type="application/json")
+
+    assert response.json()["code"] == "invalid_input"
+
+
+def test_download_page_links_into_app(client):
+    assert 'href="handsel://documents/42"' in client.get("/app/documents/42").text
+
+
+def test_download_page_follows_browser_language(client):
+    assert "Abrir en Handsel" in client.get("/app", headers={"Accept-Language": "es-MX"}).text

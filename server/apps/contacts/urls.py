@@ -1,0 +1,5 @@
+from django.urls import path
+
+from apps.contacts import views
+
+urlpatterns = [path("contacts/lookup", views.EmailLookupView.as_view())]

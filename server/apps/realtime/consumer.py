@@ -1,0 +1,77 @@
+from typing import Any
+
+from channels.db import database_sync_to_async
+from channels.generic.websocket import AsyncWebsocketConsumer
+
+from apps.accounts.models import DeviceSession
+from apps.accounts.services.sessions import authenticate_bearer_header, get_active_session
+from apps.chats.events import MESSAGE_ACCEPTED, MESSAGE_SEND
+from apps.chats.serializers import SendMessageSerializer
+from apps.chats.services.messages import send_message
+from apps.common.errors import NotAuthenticatedError
+from apps.common.events import get_user_group_name
+from apps.common.exception_handler import convert_exception
+from apps.realtime.events import FRAME_REJECTED, PING, PONG
+from apps.realtime.frames import Frame, MalformedFrameError, parse_frame
+
+NOT_AUTHENTICATED_CLOSE_CODE = 4401
+
+
+class DeviceConsumer(AsyncWebsocketConsumer):
+    """The socket of one device session. It joins its user's group and relays that group's events."""
+
+    session: DeviceSession | None = None
+
+    async def connect(self) -> None:
+        header_value = dict(self.scope["headers"]).get(b"authorization", b"").decode("latin-1")
+        try:
+            self.session = await database_sync_to_async(authenticate_bearer_header)(header_value)
+        except NotAuthenticatedError:
+            # A refused handshake has no close code, so the app could not tell it from a network failure.
+            await self.accept()
+            await self.close(code=NOT_AUTHENTICATED_CLOSE_CODE)
+            return
+        await self.channel_layer.group_add(get_user_group_name(self.session.user_id), self.channel_name)
+        await self.accept()
+
+    async def disconnect(self, code: int) -> None:
+        if self.session:
+            await self.channel_layer.group_discard(get_user_group_name(self.session.user_id), self.channel_name)
+
+    async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
+        if self.session is None:
+            return
+        frame = None
+        try:
+            frame = parse_frame(text_data)
+            await self.send(await self.handle_frame(self.session, frame))
+        except NotAuthenticatedError:
+            await self.close(code=NOT_AUTHENTICATED_CLOSE_CODE)
+        except Exception as exception:
+            error = convert_exception(exception)
+            if error is None:
+                raise
+            client_key = frame.payload.get("clientKey") if frame else None
+            await self.send(FRAME_REJECTED.encode_frame({"client_key": client_key, "error": error}))
+
+    async def handle_frame(self, session: DeviceSession, frame: Frame) -> str:
+        """Return the encoded reply to `frame`."""
+        if frame.type == PING.name:
+            return PONG.encode_frame({})
+        if frame.type == MESSAGE_SEND.name:
+            return await self.accept_message(session, frame.payload)
+        raise MalformedFrameError("The frame has an unknown type.")
+
+    @database_sync_to_async
+    def accept_message(self, session: DeviceSession, payload: dict[str, Any]) -> str:
+        # The layer can lose a close_session message, so each send checks the session again.
+        sender = get_active_session(session_id=session.id).user
+        message = send_message(sender=sender, **SendMessageSerializer.parse_input(payload))
+        return MESSAGE_ACCEPTED.encode_frame(message)
+
+    async def forward_frame(self, layer_message: dict[str, str]) -> None:
+        await self.send(layer_message["frame"])
+
+    async def close_session(self, layer_message: dict[str, str]) -> None:
+        if self.session and layer_message["session_id"] == str(self.session.id):
+            await self.close(code=NOT_AUTHENTICATED_CLOSE_CODE)

@@ -1,0 +1,39 @@
+import pytest
+from django.utils import timezone
+from rest_framework.test import APIClient
+
+from apps.accounts.services.sessions import issue_tokens
+from apps.accounts.tests.factories import DeviceSessionFactory
+
+
+@pytest.fixture(autouse=True)
+def _use_database(db):
+    """Every test runs on PostgreSQL. A test that needs real commits requests `transactional_db`."""
+
+
+@pytest.fixture(autouse=True)
+def _use_temporary_storage(settings, tmp_path):
+    settings.MEDIA_ROOT = str(tmp_path / "storage")
+
+
+@pytest.fixture
+def time_machine(time_machine):
+    """A running clock that a test can `shift` without calling `move_to` first."""
+    time_machine.move_to(timezone.now())
+    return time_machine
+
+
+@pytest.fixture
+def anonymous_client():
+    return APIClient()
+
+
+@pytest.fixture
+def create_api_client():
+    """Return a function that signs `user` in on a new device and returns a client for that session."""
+
+    def create_client(user):
+        access_token = issue_tokens(DeviceSessionFactory(user=user)).access_token
+        return APIClient(headers={"Authorization": f"Bearer {access_token}"})
+
+    return create_client

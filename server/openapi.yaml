@@ -1,0 +1,1228 @@
+openapi: 3.0.3
+info:
+  title: Handsel API
+  version: 1.0.0
+paths:
+  /attachments/{attachmentId}/content:
+    get:
+      operationId: downloadAttachment
+      parameters:
+      - in: path
+        name: attachmentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attachments
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /attachments/{attachmentId}/thumbnail:
+    get:
+      operationId: downloadThumbnail
+      parameters:
+      - in: path
+        name: attachmentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attachments
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/code:
+    post:
+      operationId: requestSignInCode
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInCodeRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInChallenge'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionTokens'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/verify:
+    post:
+      operationId: signIn
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionTokens'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /chats:
+    get:
+      operationId: listChats
+      description: Serves `get_queryset()` through `serializer_class`, a page at a
+        time.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      tags:
+      - chats
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedChatList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /chats/{chatId}:
+    get:
+      operationId: getChat
+      parameters:
+      - in: path
+        name: chatId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - chats
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Chat'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /chats/{chatId}/changes:
+    get:
+      operationId: getMessageChanges
+      parameters:
+      - in: query
+        name: after
+        schema:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+        required: true
+      - in: path
+        name: chatId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - chats
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessageChanges'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /chats/{chatId}/messages:
+    get:
+      operationId: getMessagePage
+      parameters:
+      - in: query
+        name: after
+        schema:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+      - in: query
+        name: around
+        schema:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+      - in: query
+        name: before
+        schema:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+      - in: path
+        name: chatId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - chats
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /chats/{chatId}/read:
+    post:
+      operationId: markChatRead
+      parameters:
+      - in: path
+        name: chatId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - chats
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkChatReadRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /chats/direct:
+    post:
+      operationId: openDirectChat
+      tags:
+      - chats
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OpenDirectChatRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Chat'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /chats/unread-count:
+    get:
+      operationId: getUnreadCount
+      tags:
+      - chats
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /contacts/lookup:
+    post:
+      operationId: findUserByEmail
+      tags:
+      - contacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailLookupRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmailLookupResult'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /me:
+    get:
+      operationId: getCurrentUser
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateProfile
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateProfileRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /messages/{messageId}:
+    delete:
+      operationId: deleteMessage
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /uploads/files/{clientKey}:
+    put:
+      operationId: uploadFile
+      parameters:
+      - in: path
+        name: clientKey
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: fileName
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 255
+        required: true
+      tags:
+      - uploads
+      requestBody:
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attachment'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /uploads/photos/{clientKey}:
+    put:
+      operationId: uploadPhoto
+      parameters:
+      - in: path
+        name: clientKey
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: fileName
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 255
+        required: true
+      tags:
+      - uploads
+      requestBody:
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attachment'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+components:
+  schemas:
+    Attachment:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        fileName:
+          type: string
+        mimeType:
+          type: string
+        sizeBytes:
+          type: integer
+        sha256:
+          type: string
+        pageCount:
+          type: integer
+          nullable: true
+        pdfProblem:
+          enum:
+          - not_pdf
+          - damaged
+          - password_required
+          - dynamic_form
+          - too_many_pages
+          - ''
+          type: string
+          description: |-
+            * `not_pdf` - Not Pdf
+            * `damaged` - Damaged
+            * `password_required` - Password Required
+            * `dynamic_form` - Dynamic Form
+            * `too_many_pages` - Too Many Pages
+          x-spec-enum-id: 30176a649e4b0b21
+        width:
+          type: integer
+          nullable: true
+        height:
+          type: integer
+          nullable: true
+      required:
+      - fileName
+      - height
+      - id
+      - mimeType
+      - pageCount
+      - pdfProblem
+      - sha256
+      - sizeBytes
+      - width
+    Chat:
+      type: object
+      description: Reads the annotations of `get_chat_summaries`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - direct
+          - group
+          type: string
+          description: |-
+            * `direct` - Direct
+            * `group` - Group
+          x-spec-enum-id: 0f1cf0e6397d9f66
+        title:
+          type: string
+        peer:
+          allOf:
+          - $ref: '#/components/schemas/User'
+          nullable: true
+          readOnly: true
+        memberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        createdBy:
+          type: string
+          format: uuid
+        lastMessage:
+          allOf:
+          - $ref: '#/components/schemas/Message'
+          nullable: true
+        lastMessageAt:
+          type: string
+          format: date-time
+        lastReadSequence:
+          type: integer
+        unreadCount:
+          type: integer
+      required:
+      - createdBy
+      - id
+      - lastMessage
+      - lastMessageAt
+      - lastReadSequence
+      - memberIds
+      - peer
+      - title
+      - type
+      - unreadCount
+    ChatChange:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        chatId:
+          type: string
+          format: uuid
+      required:
+      - chatId
+    CurrentUser:
+      type: object
+      description: What any member may see of another.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        company:
+          type: string
+        avatarUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        isDeleted:
+          type: boolean
+        email:
+          type: string
+          readOnly: true
+        language:
+          enum:
+          - en
+          - es
+          type: string
+          description: |-
+            * `en` - English
+            * `es` - Español
+          x-spec-enum-id: 90b58b0cd02404cf
+        timeZone:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - avatarUrl
+      - company
+      - createdAt
+      - displayName
+      - email
+      - id
+      - isDeleted
+      - language
+      - timeZone
+    DeviceDescriptionRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        deviceId:
+          type: string
+          format: uuid
+        deviceName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        platform:
+          enum:
+          - ios
+          - android
+          - other
+          type: string
+          description: |-
+            * `ios` - Ios
+            * `android` - Android
+            * `other` - Other
+          x-spec-enum-id: f4566ede985c88c8
+      required:
+      - deviceId
+      - deviceName
+      - platform
+    EmailLookupRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    EmailLookupResult:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        user:
+          allOf:
+          - $ref: '#/components/schemas/User'
+          nullable: true
+      required:
+      - user
+    ErrorResponse:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        code:
+          $ref: '#/components/schemas/ErrorCode'
+        detail:
+          type: string
+        params:
+          type: object
+          additionalProperties: {}
+        fieldErrors:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              $ref: '#/components/schemas/FieldError'
+      required:
+      - code
+      - detail
+      - fieldErrors
+      - params
+    FieldError:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        code:
+          type: string
+        detail:
+          type: string
+      required:
+      - code
+      - detail
+    FrameRejection:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        clientKey:
+          type: string
+          nullable: true
+        error:
+          $ref: '#/components/schemas/ErrorResponse'
+      required:
+      - clientKey
+      - error
+    MarkChatReadRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        sequence:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+      required:
+      - sequence
+    Message:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+        changeSequence:
+          type: integer
+        sender:
+          $ref: '#/components/schemas/User'
+        text:
+          type: string
+        attachment:
+          allOf:
+          - $ref: '#/components/schemas/Attachment'
+          nullable: true
+        reference:
+          allOf:
+          - $ref: '#/components/schemas/MessageReference'
+          nullable: true
+        deleted:
+          type: boolean
+        chatId:
+          type: string
+          format: uuid
+        clientKey:
+          type: string
+          format: uuid
+        replyTo:
+          allOf:
+          - $ref: '#/components/schemas/RepliedMessage'
+          nullable: true
+        sentAt:
+          type: string
+          format: date-time
+        editedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - attachment
+      - changeSequence
+      - chatId
+      - clientKey
+      - deleted
+      - editedAt
+      - id
+      - reference
+      - replyTo
+      - sender
+      - sentAt
+      - sequence
+      - text
+    MessageChanges:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        hasMore:
+          type: boolean
+        changeSequence:
+          type: integer
+      required:
+      - changeSequence
+      - hasMore
+      - results
+    MessagePage:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        hasOlder:
+          type: boolean
+        hasNewer:
+          type: boolean
+        changeSequence:
+          type: integer
+      required:
+      - changeSequence
+      - hasNewer
+      - hasOlder
+      - results
+    MessageReference:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        type:
+          enum:
+          - document
+          - listing
+          - order
+          type: string
+          description: |-
+            * `document` - Document
+            * `listing` - Listing
+            * `order` - Order
+          x-spec-enum-id: 2efbd5de26ea6922
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+      required:
+      - id
+      - title
+      - type
+    OpenDirectChatRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        userId:
+          type: string
+          format: uuid
+      required:
+      - userId
+    PaginatedChatList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Chat'
+        nextCursor:
+          type: string
+          nullable: true
+    PatchedUpdateProfileRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 60
+        company:
+          type: string
+          maxLength: 80
+        language:
+          enum:
+          - en
+          - es
+          type: string
+          description: |-
+            * `en` - English
+            * `es` - Español
+          x-spec-enum-id: 90b58b0cd02404cf
+        timeZone:
+          type: string
+          minLength: 1
+    RefreshTokenRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        refreshToken:
+          type: string
+          minLength: 1
+      required:
+      - refreshToken
+    RepliedMessage:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+        changeSequence:
+          type: integer
+        sender:
+          $ref: '#/components/schemas/User'
+        text:
+          type: string
+        attachment:
+          allOf:
+          - $ref: '#/components/schemas/Attachment'
+          nullable: true
+        reference:
+          allOf:
+          - $ref: '#/components/schemas/MessageReference'
+          nullable: true
+        deleted:
+          type: boolean
+      required:
+      - attachment
+      - changeSequence
+      - deleted
+      - id
+      - reference
+      - sender
+      - sequence
+      - text
+    SendMessageRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        chatId:
+          type: string
+          format: uuid
+        clientKey:
+          type: string
+          format: uuid
+        text:
+          type: string
+          maxLength: 4000
+        attachmentId:
+          type: string
+          format: uuid
+          nullable: true
+        replyToId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - chatId
+      - clientKey
+      - text
+    SessionTokens:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        userId:
+          type: string
+          format: uuid
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+      required:
+      - accessToken
+      - refreshToken
+      - userId
+    SignInChallenge:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        challengeId:
+          type: string
+          format: uuid
+      required:
+      - challengeId
+    SignInCodeRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        language:
+          enum:
+          - en
+          - es
+          type: string
+          description: |-
+            * `en` - English
+            * `es` - Español
+          x-spec-enum-id: 90b58b0cd02404cf
+          default: en
+        previousChallengeId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - email
+    SignInRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        challengeId:
+          type: string
+          format: uuid
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+        device:
+          $ref: '#/components/schemas/DeviceDescriptionRequest'
+        language:
+          enum:
+          - en
+          - es
+          type: string
+          description: |-
+            * `en` - English
+            * `es` - Español
+          x-spec-enum-id: 90b58b0cd02404cf
+        timeZone:
+          type: string
+          minLength: 1
+      required:
+      - challengeId
+      - code
+      - device
+      - email
+      - language
+      - timeZone
+    UnreadCount:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        unreadCount:
+          type: integer
+      required:
+      - unreadCount
+    User:
+      type: object
+      description: What any member may see of another.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        company:
+          type: string
+        avatarUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        isDeleted:
+          type: boolean
+      required:
+      - avatarUrl
+      - company
+      - displayName
+      - id
+      - isDeleted
+    ServerEvent:
+      oneOf:
+      - type: object
+        required:
+        - type
+        - payload
+        properties:
+          type:
+            type: string
+            enum:
+            - chat.updated
+          payload:
+            $ref: '#/components/schemas/ChatChange'
+      - type: object
+        required:
+        - type
+        - payload
+        properties:
+          type:
+            type: string
+            enum:
+            - frame.rejected
+          payload:
+            $ref: '#/components/schemas/FrameRejection'
+      - type: object
+        required:
+        - type
+        - payload
+        properties:
+          type:
+            type: string
+            enum:
+            - message.accepted
+          payload:
+            $ref: '#/components/schemas/Message'
+      - type: object
+        required:
+        - type
+        - payload
+        properties:
+          type:
+            type: string
+            enum:
+            - message.deleted
+          payload:
+            $ref: '#/components/schemas/Message'
+      - type: object
+        required:
+        - type
+        - payload
+        properties:
+          type:
+            type: string
+            enum:
+            - message.new
+          payload:
+            $ref: '#/components/schemas/Message'
+      - type: object
+        required:
+        - type
+        - payload
+        properties:
+          type:
+            type: string
+            enum:
+            - pong
+          payload:
+            type: object
+            additionalProperties: false
+    ClientEvent:
+      oneOf:
+      - type: object
+        required:
+        - type
+        - payload
+        properties:
+          type:
+            type: string
+            enum:
+            - message.send
+          payload:
+            $ref: '#/components/schemas/SendMessageRequest'
+      - type: object
+        required:
+        - type
+        - payload
+        properties:
+          type:
+            type: string
+            enum:
+            - ping
+          payload:
+            type: object
+            additionalProperties: false
+    ErrorCode:
+      type: string
+      enum:
+      - account_suspended
+      - chat_with_self
+      - code_expired
+      - code_locked
+      - document_changed
+      - email_unavailable
+      - file_empty
+      - file_too_large
+      - image_too_large
+      - invalid_input
+      - invalid_transition
+      - method_not_allowed
+      - not_an_image
+      - not_authenticated
+      - not_found
+      - permission_denied
+      - rate_limited
+      - resend_too_early
+      - server_error
+      - sign_in_code_voided
+      - storage_unavailable
+      - user_unavailable
+      - wrong_code
+  securitySchemes:
+    bearer:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+  responses:
+    Error:
+      description: A refusal or failure.
+      content:
+        application/json:
+          schema:
+            $ref: '#/components/schemas/ErrorResponse'
