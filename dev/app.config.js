@@ -1,0 +1,13 @@
+const { getConfig } = require('expo/config');
+
+// Asset paths are relative to the project root, which is this directory.
+const productionConfig = JSON.parse(
+  JSON.stringify(getConfig(`${__dirname}/..`).exp).replaceAll('./assets/', '../assets/'),
+);
+
+module.exports = {
+  ...productionConfig,
+  platforms: ['ios', 'android', 'web'],
+  web: { favicon: '../assets/splash-icon.png' },
+  extra: { apiPort: process.env.API_PORT ?? '8000' },
+};

@@ -1,0 +1,5 @@
+import type { NotificationAdapter } from '@/infrastructure/device/notifications/notifications.types';
+
+export const browserNotifications: NotificationAdapter = {
+  subscribeToTaps: () => () => undefined,
+};

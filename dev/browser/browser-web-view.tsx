@@ -1,0 +1,19 @@
+import type { WebViewProps } from '@/infrastructure/device/web-view/web-view.types';
+import { useEffect, useRef } from 'react';
+
+const BRIDGE_SCRIPT = `<script>window.ReactNativeWebView = { postMessage: (data) => parent.postMessage(data, '*') }</script>`;
+
+export function BrowserWebView({ html, title, onMessage }: WebViewProps) {
+  const frameRef = useRef<HTMLIFrameElement>(null);
+
+  useEffect(() => {
+    function handleMessage(event: MessageEvent<string>) {
+      if (event.source === frameRef.current?.contentWindow) onMessage(event.data);
+    }
+    window.addEventListener('message', handleMessage);
+    return () => window.removeEventListener('message', handleMessage);
+  }, [onMessage]);
+
+  const document = html.replace('<head>', `<head>${BRIDGE_SCRIPT}`);
+  return <iframe ref={frameRef} title={title} srcDoc={document} style={{ flex: 1, border: 0 }} />;
+}

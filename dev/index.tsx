@@ -1,0 +1,24 @@
+import { createApp } from '@/app';
+import type { AppEnvironment } from '@/infrastructure/app-services';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+const apiPort: string = Constants.expoConfig?.extra?.apiPort;
+
+/* eslint-disable @typescript-eslint/no-require-imports -- Each platform must not evaluate the other's modules. */
+function createBrowserEnvironment(): AppEnvironment {
+  require('./browser/preview.css');
+  // End-to-end tests run a server of their own and store its address before the page loads.
+  const apiUrl = sessionStorage.getItem('apiUrl') ?? `http://${location.hostname}:${apiPort}`;
+  return { apiUrl, device: require('./browser/browser-adapters').browserAdapters };
+}
+
+function createPhoneEnvironment(): AppEnvironment {
+  const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
+  const { nativeAdapters } = require('@/infrastructure/device/native-adapters');
+  return { apiUrl: `http://${hostname}:${apiPort}`, device: nativeAdapters };
+}
+/* eslint-enable @typescript-eslint/no-require-imports */
+
+registerRootComponent(createApp(Platform.OS === 'web' ? createBrowserEnvironment() : createPhoneEnvironment()));

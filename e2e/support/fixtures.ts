@@ -1,0 +1,68 @@
+import { type BrowserContext, type BrowserContextOptions, expect, type Page, test as baseTest } from '@playwright/test';
+
+import { Account, type Person } from './account';
+import { Inbox } from './inbox';
+import { type ServerStack, startServerStack } from './server-stack';
+
+interface OpenAppOptions extends BrowserContextOptions {
+  /** A deep link path, such as "chats/<id>". */
+  path?: string;
+}
+
+interface TestFixtures {
+  inbox: Inbox;
+  /** Signs the person in through the API, on a new device. */
+  createAccount: (person: Person) => Promise<Account>;
+  /** Opens the app on a phone of its own, signed in as `account` if one is given. */
+  openApp: (account?: Account, options?: OpenAppOptions) => Promise<Page>;
+}
+
+function storeInitialValues(values: Record<string, string>) {
+  if (window !== window.top || sessionStorage.getItem('apiUrl')) return;
+  Object.entries(values).forEach(([key, value]) => sessionStorage.setItem(key, value));
+}
+
+export const test = baseTest.extend<TestFixtures, { server: ServerStack }>({
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+    async ({}, use) => {
+      const server = await startServerStack();
+      await use(server);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 240_000 },
+  ],
+
+  inbox: [
+    async ({ server }, use) => {
+      await server.reset();
+      await use(new Inbox(server.inboxUrl));
+    },
+    { auto: true },
+  ],
+
+  createAccount: ({ server, inbox }, use) => use((person) => new Account(server.apiUrl, person).signIn(inbox)),
+
+  openApp: async ({ browser, server }, use) => {
+    const contexts: BrowserContext[] = [];
+    const uncaughtErrors: Error[] = [];
+
+    await use(async (account, { path = '', ...contextOptions } = {}) => {
+      const context = await browser.newContext(contextOptions);
+      contexts.push(context);
+      await context.addInitScript(storeInitialValues, {
+        apiUrl: server.apiUrl,
+        ...(account && { sessionTokens: JSON.stringify({ ...account.tokens, receivedAt: Date.now() }) }),
+      });
+      const page = await context.newPage();
+      page.on('pageerror', (error) => uncaughtErrors.push(error));
+      await page.goto(`${server.appUrl}/${path}`);
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(uncaughtErrors).toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/app-text/app-text';
+import { Icon, type IconName } from '@/components/icon/icon';
+import { InlineError } from '@/components/inline-error/inline-error';
+import { Touchable } from '@/components/touchable/touchable';
+import { useThemedStyles } from '@/styles/theme.context';
+
+import { createFieldStyles } from './field.styles';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  errorMessage?: string;
+}
+
+/** The label, frame, hint and error around an input. */
+export function Field({
+  label,
+  hint,
+  errorMessage,
+  isFocused,
+  children,
+}: FieldProps & { isFocused?: boolean; children: ReactNode }) {
+  const styles = useThemedStyles(createFieldStyles);
+
+  return (
+    <View style={styles.field}>
+      <AppText aria-hidden variant="secondary" weight="semibold">
+        {label}
+      </AppText>
+      <View style={[styles.frame, isFocused && styles.focused, errorMessage !== undefined && styles.invalid]}>
+        {children}
+      </View>
+      <InlineError message={errorMessage} />
+      {hint && !errorMessage ? (
+        <AppText variant="secondary" color="mutedText">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+interface PressableFieldProps extends FieldProps {
+  /** The chosen value as text. Without it, `placeholder` shows. */
+  valueText?: string;
+  placeholder?: string;
+  icon?: IconName;
+  onPress: () => void;
+}
+
+/** A field whose value is chosen in a sheet or on another screen. */
+export function PressableField({
+  valueText,
+  placeholder,
+  icon = 'chevron-down',
+  onPress,
+  ...fieldProps
+}: PressableFieldProps) {
+  const styles = useThemedStyles(createFieldStyles);
+  const text = valueText ?? placeholder ?? '';
+
+  return (
+    <Field {...fieldProps}>
+      <Touchable aria-label={`${fieldProps.label}: ${text}`} onPress={() => onPress()} style={styles.button}>
+        <AppText variant="message" color={valueText ? 'text' : 'mutedText'} numberOfLines={1} style={styles.value}>
+          {text}
+        </AppText>
+        <Icon name={icon} size={18} color="mutedText" />
+      </Touchable>
+    </Field>
+  );
+}

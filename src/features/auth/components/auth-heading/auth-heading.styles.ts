@@ -1,0 +1,9 @@
+import { StyleSheet } from 'react-native';
+
+import type { Theme } from '@/styles/theme';
+
+export const createAuthHeadingStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    heading: { gap: spacing.md, paddingBottom: spacing.md },
+    illustration: { paddingBottom: spacing.md },
+  });

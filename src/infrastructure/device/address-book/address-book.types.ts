@@ -1,0 +1,9 @@
+export interface AddressBookContact {
+  name: string;
+  emails: string[];
+  phoneNumbers: string[];
+}
+
+export interface AddressBookAdapter {
+  readContacts(): Promise<AddressBookContact[]>;
+}

@@ -1,0 +1,3 @@
+export const identifiers = {};
+
+export const identifiersErrors = {};

@@ -1,0 +1,53 @@
+import { auth, authErrors } from './auth';
+import { chats, chatsErrors } from './chats';
+import { contacts, contactsErrors } from './contacts';
+import { crm, crmErrors } from './crm';
+import { documents, documentsErrors } from './documents';
+import { identifiers, identifiersErrors } from './identifiers';
+import { market, marketErrors } from './market';
+import { moderation, moderationErrors } from './moderation';
+import { money, moneyErrors } from './money';
+import { notifications, notificationsErrors } from './notifications';
+import { orders, ordersErrors } from './orders';
+import { pdf, pdfErrors } from './pdf';
+import { privacy, privacyErrors } from './privacy';
+import { profile, profileErrors } from './profile';
+import { search, searchErrors } from './search';
+import { shared, sharedErrors } from './shared';
+
+export const en = {
+  ...shared,
+  auth,
+  chats,
+  contacts,
+  crm,
+  documents,
+  identifiers,
+  market,
+  moderation,
+  money,
+  notifications,
+  orders,
+  pdf,
+  privacy,
+  profile,
+  search,
+  errors: {
+    ...sharedErrors,
+    ...authErrors,
+    ...chatsErrors,
+    ...contactsErrors,
+    ...crmErrors,
+    ...documentsErrors,
+    ...identifiersErrors,
+    ...marketErrors,
+    ...moderationErrors,
+    ...moneyErrors,
+    ...notificationsErrors,
+    ...ordersErrors,
+    ...pdfErrors,
+    ...privacyErrors,
+    ...profileErrors,
+    ...searchErrors,
+  },
+};

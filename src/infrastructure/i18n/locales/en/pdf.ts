@@ -1,0 +1,3 @@
+export const pdf = {};
+
+export const pdfErrors = {};

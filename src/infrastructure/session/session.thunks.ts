@@ -1,0 +1,51 @@
+import { deleteAccountSlices, deleteOfflineCache, readAccountSlices, readOfflineCache } from './account-storage';
+import { selectCurrentUserId, sessionEnded, sessionStarted } from './session.slice';
+import { api } from '../api/api';
+import type { SessionTokens } from '../api/generated/schema';
+import { restoreOfflineEntries } from '../api/offline-cache';
+import type { AppThunk } from '../store/store.types';
+
+function openAccount(userId: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { device: { storage } }) => {
+    const [storedSlices, cacheEntries] = await Promise.all([
+      readAccountSlices(storage, userId),
+      readOfflineCache(storage, userId),
+    ]);
+    dispatch(api.util.resetApiState());
+    dispatch(restoreOfflineEntries(cacheEntries));
+    dispatch(sessionStarted({ userId, storedSlices }));
+  };
+}
+
+/** Drops the server's data from the phone. The account's slices stay stored, so unsent messages survive. */
+export function closeAccount(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { device }) => {
+    dispatch(sessionEnded());
+    dispatch(api.util.resetApiState());
+    await Promise.all([deleteOfflineCache(device.storage), device.files.clear()]);
+  };
+}
+
+export function restoreSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { tokens }) => {
+    const userId = await tokens.load();
+    await dispatch(userId ? openAccount(userId) : closeAccount());
+  };
+}
+
+export function startSession(sessionTokens: SessionTokens): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { tokens }) => {
+    await tokens.save(sessionTokens);
+    await dispatch(openAccount(sessionTokens.userId));
+  };
+}
+
+/** Ends the session and deletes everything that the phone stores for the account. It works offline. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { device, tokens }) => {
+    const userId = selectCurrentUserId(getState());
+    await tokens.signOut();
+    await dispatch(closeAccount());
+    if (userId) await deleteAccountSlices(device.storage, userId);
+  };
+}

@@ -1,0 +1,7 @@
+import type { RouteTable } from '../route-params';
+
+export type OrderRouteParams = {
+  OrderDetail: { orderId: string };
+};
+
+export const orderRoutes: Partial<RouteTable<OrderRouteParams>> = {};

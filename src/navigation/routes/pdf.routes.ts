@@ -1,0 +1,9 @@
+import type { RouteTable } from '../route-params';
+
+export type PdfRouteParams = {
+  PdfViewer: { attachmentId: string; title: string };
+  SignatureFieldEditor: { documentId: string };
+  VerifyDocument: undefined;
+};
+
+export const pdfRoutes: Partial<RouteTable<PdfRouteParams>> = {};
