@@ -370,6 +370,28 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /me/avatar:
+    put:
+      operationId: setAvatar
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AvatarRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /messages/{messageId}:
     delete:
       operationId: deleteMessage
@@ -518,6 +540,17 @@ components:
       - sha256
       - sizeBytes
       - width
+    AvatarRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        attachmentId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - attachmentId
     Chat:
       type: object
       description: Reads the annotations of `get_chat_summaries`.

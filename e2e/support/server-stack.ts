@@ -40,6 +40,7 @@ export async function startServerStack() {
     DJANGO_SETTINGS_MODULE: 'dev.e2e_settings',
     DATABASE_URL: (process.env.DATABASE_URL ?? 'postgresql:///handsel').replace(/\/[^/?]*(?=\?|$)/, `/${name}`),
     REDIS_KEY_PREFIX: name,
+    PYTHONWARNINGS: "ignore:You're running the worker with superuser privileges",
     DEV_DATA_DIRECTORY: dataDirectory,
     STORAGE_DIRECTORY: storageDirectory,
     PUBLIC_URL: apiUrl,

@@ -29,3 +29,7 @@ class AttachmentSerializer(CamelCaseSerializer):
     pdf_problem = serializers.ChoiceField(PdfProblem.choices, allow_blank=True)
     width = serializers.IntegerField(allow_null=True)
     height = serializers.IntegerField(allow_null=True)
+
+
+class AvatarSerializer(CamelCaseSerializer):
+    attachment_id = serializers.UUIDField(allow_null=True)

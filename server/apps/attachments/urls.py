@@ -7,4 +7,5 @@ urlpatterns = [
     path("uploads/photos/<uuid:client_key>", views.PhotoUploadView.as_view()),
     path("attachments/<uuid:attachment_id>/content", views.AttachmentContentView.as_view()),
     path("attachments/<uuid:attachment_id>/thumbnail", views.AttachmentThumbnailView.as_view()),
+    path("me/avatar", views.AvatarView.as_view()),
 ]

@@ -8,8 +8,10 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from apps.accounts.base_views import AuthenticatedView
+from apps.accounts.serializers import CurrentUserSerializer
+from apps.attachments.avatars import set_avatar
 from apps.attachments.selectors import get_visible_attachment
-from apps.attachments.serializers import AttachmentSerializer, UploadQuerySerializer
+from apps.attachments.serializers import AttachmentSerializer, AvatarSerializer, UploadQuerySerializer
 from apps.attachments.services import upload_file, upload_photo
 from apps.attachments.storage import open_verified_copy
 from apps.attachments.transfers import create_file_response, get_request_content
@@ -62,3 +64,10 @@ class AttachmentThumbnailView(AuthenticatedView):
             raise NotFoundError(f"attachment_id={attachment_id} is not a photo.")
         thumbnail = default_storage.open(attachment.thumbnail_storage_key)
         return create_file_response(thumbnail, mime_type="image/jpeg", file_name=attachment.file_name)
+
+
+class AvatarView(AuthenticatedView):
+    @extend_schema(operation_id="setAvatar", request=AvatarSerializer, responses=CurrentUserSerializer)
+    def put(self, request: Request) -> Response:
+        user = set_avatar(user=self.user, **AvatarSerializer.parse_input(request.data))
+        return Response(CurrentUserSerializer(user).data)

@@ -41,6 +41,7 @@ class ChatMember(UuidModel):
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="chat_memberships")
     joined_at = models.DateTimeField(default=timezone.now)
     last_read_sequence = models.PositiveBigIntegerField(default=0)
+    is_muted = models.BooleanField(default=False)
 
     class Meta:
         constraints = [models.UniqueConstraint(fields=["chat", "user"], name="unique_chat_member")]

@@ -30,7 +30,6 @@ export function CodeInput({ onChange, ref }: CodeInputProps) {
   function showCode(code: string) {
     codeRef.current = code;
     cellsRef.current?.setValue(code);
-    cellsRef.current?.inputs[Math.min(code.length, CODE_LENGTH - 1)]?.focus();
     onChange(code);
   }
 
@@ -55,6 +54,7 @@ export function CodeInput({ onChange, ref }: CodeInputProps) {
       inputCount={CODE_LENGTH}
       maxLength={MAX_CELL_LENGTH}
       onChangeText={(text) => text && handleCellText(text)}
+      handleTextChange={(code) => cellsRef.current?.inputs[Math.min(code.length, CODE_LENGTH - 1)]?.focus()}
       onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Backspace' && showCode(codeRef.current.slice(0, -1))}
       tintColor={colors.primary}
       offTintColor={colors.inputBackground}

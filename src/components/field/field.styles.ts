@@ -11,7 +11,7 @@ export const createFieldStyles = ({ colors, radius, sizes, spacing }: Theme) =>
       alignItems: 'center',
       gap: spacing.sm,
       paddingHorizontal: spacing.md,
-      borderWidth: 1.5,
+      borderWidth: 2,
       borderColor: colors.border,
       borderRadius: radius.input,
       backgroundColor: colors.surface,

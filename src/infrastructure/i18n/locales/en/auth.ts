@@ -1,6 +1,6 @@
 export const auth = {
   title: 'Talk, agree and sign\nin one place',
-  description: 'Enter your e-mail and we’ll send you a 6-digit code. No password needed.',
+  description: 'Enter your e-mail and we’ll send you a 6‑digit code. No password needed.',
   emailPlaceholder: 'name@company.com',
   sendCode: 'Send code',
   acceptance: 'By continuing you accept our',
