@@ -334,6 +334,24 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /currencies:
+    get:
+      operationId: currenciesList
+      tags:
+      - currencies
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Currency'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /me:
     get:
       operationId: getCurrentUser
@@ -614,6 +632,18 @@ components:
           format: uuid
       required:
       - chatId
+    Currency:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        code:
+          type: string
+        minorDigitCount:
+          type: integer
+      required:
+      - code
+      - minorDigitCount
     CurrentUser:
       type: object
       description: What any member may see of another.

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.market import views
+
+urlpatterns = [
+    path("currencies", views.CurrencyListView.as_view()),
+]
