@@ -127,6 +127,97 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /blocks:
+    get:
+      operationId: listBlocks
+      description: Serves `get_queryset()` through `serializer_class`, a page at a
+        time.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      tags:
+      - blocks
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBlockList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /blocks/{userId}:
+    get:
+      operationId: getBlockStatus
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocks
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BlockStatus'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: blockUser
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocks
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BlockStatus'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: unblockUser
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocks
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BlockStatus'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /chats:
     get:
       operationId: listChats
@@ -569,6 +660,36 @@ components:
           nullable: true
       required:
       - attachmentId
+    Block:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        user:
+          $ref: '#/components/schemas/User'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - user
+    BlockStatus:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        userId:
+          type: string
+          format: uuid
+        isBlocked:
+          type: boolean
+      required:
+      - isBlocked
+      - userId
     Chat:
       type: object
       description: Reads the annotations of `get_chat_summaries`.
@@ -927,6 +1048,19 @@ components:
           format: uuid
       required:
       - userId
+    PaginatedBlockList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Block'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedChatList:
       type: object
       required:
@@ -1167,6 +1301,17 @@ components:
           type:
             type: string
             enum:
+            - block.updated
+          payload:
+            $ref: '#/components/schemas/BlockStatus'
+      - type: object
+        required:
+        - type
+        - payload
+        properties:
+          type:
+            type: string
+            enum:
             - chat.updated
           payload:
             $ref: '#/components/schemas/ChatChange'
@@ -1272,6 +1417,8 @@ components:
       - permission_denied
       - rate_limited
       - resend_too_early
+      - self_block
+      - self_report
       - server_error
       - sign_in_code_voided
       - storage_unavailable

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.moderation import views
+
+urlpatterns = [
+    path("blocks", views.BlockListView.as_view()),
+    path("blocks/<uuid:user_id>", views.BlockView.as_view()),
+]
