@@ -501,6 +501,71 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /me/notification-settings:
+    get:
+      operationId: getNotificationSettings
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateNotificationSettings
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedNotificationSettingsRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /me/push-token:
+    put:
+      operationId: registerPushToken
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushTokenRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: removePushToken
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /messages/{messageId}:
     delete:
       operationId: deleteMessage
@@ -598,6 +663,20 @@ paths:
           $ref: '#/components/responses/Error'
 components:
   schemas:
+    AcknowledgementRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        messageIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+          minItems: 1
+      required:
+      - messageIds
     Attachment:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -1038,6 +1117,34 @@ components:
       - id
       - title
       - type
+    NotificationSettings:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        messages:
+          type: boolean
+        signing:
+          type: boolean
+        orders:
+          type: boolean
+        tasks:
+          type: boolean
+        unreadEmail:
+          type: boolean
+        hideMessageText:
+          type: boolean
+        hasPushGateway:
+          type: boolean
+          readOnly: true
+      required:
+      - hasPushGateway
+      - hideMessageText
+      - messages
+      - orders
+      - signing
+      - tasks
+      - unreadEmail
     OpenDirectChatRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -1074,6 +1181,23 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PatchedNotificationSettingsRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        messages:
+          type: boolean
+        signing:
+          type: boolean
+        orders:
+          type: boolean
+        tasks:
+          type: boolean
+        unreadEmail:
+          type: boolean
+        hideMessageText:
+          type: boolean
     PatchedUpdateProfileRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -1098,6 +1222,18 @@ components:
         timeZone:
           type: string
           minLength: 1
+    PushTokenRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 1024
+          pattern: ^[!-~]+$
+      required:
+      - token
     RefreshTokenRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -1373,6 +1509,17 @@ components:
             additionalProperties: false
     ClientEvent:
       oneOf:
+      - type: object
+        required:
+        - type
+        - payload
+        properties:
+          type:
+            type: string
+            enum:
+            - message.acknowledge
+          payload:
+            $ref: '#/components/schemas/AcknowledgementRequest'
       - type: object
         required:
         - type

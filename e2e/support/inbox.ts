@@ -8,6 +8,22 @@ export interface CapturedEmail {
   attachments: string[];
 }
 
+export interface CapturedPush {
+  recipient: string;
+  token: string;
+  title: string;
+  body: string;
+  data: { path: string; category: string };
+}
+
+const WAIT_TIMEOUT_MS = 30_000;
+
+async function waitForMatch<Item>(getItems: () => Promise<Item[]>, isMatch: (item: Item) => boolean, message: string) {
+  const findItem = async () => (await getItems()).find(isMatch);
+  await expect.poll(findItem, { message, timeout: WAIT_TIMEOUT_MS }).toBeDefined();
+  return (await findItem())!;
+}
+
 export class Inbox {
   private readonly usedCodes = new Set<string | null>([null]);
 
@@ -19,10 +35,18 @@ export class Inbox {
     return emails.filter((email) => email.recipient === recipient);
   }
 
-  async waitForEmail(recipient: string, isMatch: (email: CapturedEmail) => boolean) {
-    const findEmail = async () => (await this.getEmails(recipient)).find(isMatch);
-    await expect.poll(findEmail, { message: `An e-mail to ${recipient}`, timeout: 30_000 }).toBeDefined();
-    return (await findEmail())!;
+  waitForEmail(recipient: string, isMatch: (email: CapturedEmail) => boolean) {
+    return waitForMatch(() => this.getEmails(recipient), isMatch, `An e-mail to ${recipient}`);
+  }
+
+  /** Returns the pushes to the account whose primary address is `recipient`, newest first. */
+  async getPushes(recipient: string) {
+    const pushes: CapturedPush[] = await (await fetch(`${this.url}/pushes`)).json();
+    return pushes.filter((push) => push.recipient === recipient);
+  }
+
+  waitForPush(recipient: string, isMatch: (push: CapturedPush) => boolean = () => true) {
+    return waitForMatch(() => this.getPushes(recipient), isMatch, `A push to ${recipient}`);
   }
 
   /** Returns the newest code that this method has not returned before. */

@@ -1,4 +1,4 @@
-"""Captures the server's e-mail over SMTP and shows it over HTTP. Both listen on loopback only."""
+"""Captures the server's e-mail over SMTP and its pushes over HTTP, and shows them. Both listen on loopback only."""
 
 import json
 import re
@@ -28,7 +28,17 @@ class CapturedEmail:
     attachments: list[str | None]
 
 
+@dataclass(frozen=True)
+class CapturedPush:
+    recipient: str
+    token: str
+    title: str
+    body: str
+    data: dict[str, str]
+
+
 captured_emails: list[CapturedEmail] = []
+captured_pushes: list[CapturedPush] = []
 
 
 class CaptureHandler:
@@ -53,11 +63,20 @@ class InboxRequestHandler(BaseHTTPRequestHandler):
     def do_GET(self) -> None:
         if self.path == "/emails":
             self.send_text("application/json", json.dumps([asdict(email) for email in captured_emails]))
+        elif self.path == "/pushes":
+            self.send_text("application/json", json.dumps([asdict(push) for push in captured_pushes]))
         else:
-            self.send_text("text/html", PAGE_TEMPLATE.render(Context({"emails": captured_emails}, use_l10n=False)))
+            context = Context({"emails": captured_emails, "pushes": captured_pushes}, use_l10n=False)
+            self.send_text("text/html", PAGE_TEMPLATE.render(context))
+
+    def do_POST(self) -> None:
+        push = CapturedPush(**json.loads(self.rfile.read(int(self.headers["Content-Length"]))))
+        captured_pushes.insert(0, push)
+        self.send_text("application/json", "{}")
 
     def do_DELETE(self) -> None:
         captured_emails.clear()
+        captured_pushes.clear()
         self.send_text("application/json", "[]")
 
     def send_text(self, content_type: str, text: str) -> None:
@@ -72,6 +91,6 @@ class InboxRequestHandler(BaseHTTPRequestHandler):
 
 if __name__ == "__main__":
     Controller(CaptureHandler(), hostname=LOOPBACK_ADDRESS, port=SMTP_PORT, ready_timeout=30).start()
-    print(f"Captured mail: http://{LOOPBACK_ADDRESS}:{INBOX_PORT}", flush=True)
+    print(f"Captured mail and pushes: http://{LOOPBACK_ADDRESS}:{INBOX_PORT}", flush=True)
     with suppress(KeyboardInterrupt):
         ThreadingHTTPServer((LOOPBACK_ADDRESS, INBOX_PORT), InboxRequestHandler).serve_forever()

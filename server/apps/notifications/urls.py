@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.notifications import views
+
+urlpatterns = [
+    path("me/notification-settings", views.NotificationSettingsView.as_view()),
+    path("me/push-token", views.PushTokenView.as_view()),
+]

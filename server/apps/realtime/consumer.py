@@ -1,5 +1,6 @@
 from typing import Any
 
+from asgiref.sync import sync_to_async
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
 
@@ -11,7 +12,9 @@ from apps.chats.services.messages import send_message
 from apps.common.errors import NotAuthenticatedError
 from apps.common.events import get_user_group_name
 from apps.common.exception_handler import convert_exception
-from apps.realtime.events import FRAME_REJECTED, PING, PONG
+from apps.notifications.acknowledgements import record_acknowledgements
+from apps.notifications.services import record_app_opening
+from apps.realtime.events import FRAME_REJECTED, MESSAGE_ACKNOWLEDGE, PING, PONG, AcknowledgementSerializer
 from apps.realtime.frames import Frame, MalformedFrameError, parse_frame
 
 NOT_AUTHENTICATED_CLOSE_CODE = 4401
@@ -25,7 +28,7 @@ class DeviceConsumer(AsyncWebsocketConsumer):
     async def connect(self) -> None:
         header_value = dict(self.scope["headers"]).get(b"authorization", b"").decode("latin-1")
         try:
-            self.session = await database_sync_to_async(authenticate_bearer_header)(header_value)
+            self.session = await self.open_session(header_value)
         except NotAuthenticatedError:
             # A refused handshake has no close code, so the app could not tell it from a network failure.
             await self.accept()
@@ -33,6 +36,12 @@ class DeviceConsumer(AsyncWebsocketConsumer):
             return
         await self.channel_layer.group_add(get_user_group_name(self.session.user_id), self.channel_name)
         await self.accept()
+
+    @database_sync_to_async
+    def open_session(self, header_value: str) -> DeviceSession:
+        session = authenticate_bearer_header(header_value)
+        record_app_opening(user_id=session.user_id)
+        return session
 
     async def disconnect(self, code: int) -> None:
         if self.session:
@@ -60,6 +69,11 @@ class DeviceConsumer(AsyncWebsocketConsumer):
             return PONG.encode_frame({})
         if frame.type == MESSAGE_SEND.name:
             return await self.accept_message(session, frame.payload)
+        if frame.type == MESSAGE_ACKNOWLEDGE.name:
+            values = AcknowledgementSerializer.parse_input(frame.payload)
+            # It touches only Redis, so it stays off the shared database thread.
+            await sync_to_async(record_acknowledgements, thread_sensitive=False)(session_id=session.id, **values)
+            return PONG.encode_frame({})
         raise MalformedFrameError("The frame has an unknown type.")
 
     @database_sync_to_async

@@ -1,3 +1,54 @@
+import { messageQueued } from '@/domains/chats/outbox.slice';
+import { matchServerEvent, socketConnected } from '@/infrastructure/realtime/realtime.actions';
+import { selectCurrentUserId, sessionEnded } from '@/infrastructure/session/session.slice';
 import type { StartListening } from '@/infrastructure/store/store.types';
 
-export function registerNotificationListeners(_startListening: StartListening): void {}
+import { requestNotificationPermission, syncPushToken } from './notifications.thunks';
+
+// Well below the 3 seconds for which the server waits before it pushes.
+const ACKNOWLEDGEMENT_DELAY_MS = 300;
+const MAX_ACKNOWLEDGED_MESSAGE_COUNT = 100;
+const PERMISSION_REQUESTED_STORAGE_KEY = 'hasRequestedNotificationPermission';
+
+const isNewMessageEvent = matchServerEvent('message.new');
+
+/** Acknowledges received messages in batches, so that the server sends this phone no push for them. */
+function registerAcknowledgementListener(startListening: StartListening): void {
+  const pendingMessageIds: string[] = [];
+
+  startListening({
+    matcher: isNewMessageEvent,
+    effect: async ({ payload: { payload: message } }, { delay, getState, extra: { realtime } }) => {
+      if (message.sender.id === selectCurrentUserId(getState())) return;
+      pendingMessageIds.push(message.id);
+      await delay(ACKNOWLEDGEMENT_DELAY_MS);
+      const messageIds = pendingMessageIds.splice(0, MAX_ACKNOWLEDGED_MESSAGE_COUNT);
+      if (messageIds.length > 0) realtime.send({ type: 'message.acknowledge', payload: { messageIds } });
+    },
+  });
+}
+
+export function registerNotificationListeners(startListening: StartListening): void {
+  registerAcknowledgementListener(startListening);
+
+  // The socket connects whenever the app comes to the foreground, which is also when a changed permission shows.
+  startListening({
+    actionCreator: socketConnected,
+    effect: (_action, { dispatch }) => dispatch(syncPushToken()),
+  });
+
+  startListening({
+    actionCreator: messageQueued,
+    effect: async (_action, { dispatch, extra: { device } }) => {
+      // Android would show its prompt a second time after a refusal.
+      if (await device.storage.getItem(PERMISSION_REQUESTED_STORAGE_KEY)) return;
+      await device.storage.setItem(PERMISSION_REQUESTED_STORAGE_KEY, 'true');
+      await dispatch(requestNotificationPermission());
+    },
+  });
+
+  startListening({
+    actionCreator: sessionEnded,
+    effect: (_action, { extra: { device } }) => device.notifications.clearNotifications(),
+  });
+}

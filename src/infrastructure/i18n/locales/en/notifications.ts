@@ -1,3 +1,5 @@
-export const notifications = {};
+export const notifications = {
+  title: 'Notifications',
+};
 
 export const notificationsErrors = {};
