@@ -27,6 +27,29 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /attachments/{attachmentId}/preview:
+    get:
+      operationId: getPdfPreview
+      parameters:
+      - in: path
+        name: attachmentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attachments
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PdfPreview'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /attachments/{attachmentId}/thumbnail:
     get:
       operationId: downloadThumbnail
@@ -586,6 +609,57 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /previews/{token}/pages/{pageNumber}/image:
+    get:
+      operationId: downloadPageImage
+      parameters:
+      - in: path
+        name: pageNumber
+        schema:
+          type: integer
+        required: true
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - previews
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /previews/{token}/pages/{pageNumber}/text:
+    get:
+      operationId: downloadPageText
+      parameters:
+      - in: path
+        name: pageNumber
+        schema:
+          type: integer
+        required: true
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - previews
+      responses:
+        '200':
+          content:
+            text/plain:
+              schema:
+                type: string
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -1155,6 +1229,20 @@ components:
           format: uuid
       required:
       - userId
+    PageSize:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        width:
+          type: number
+          format: double
+        height:
+          type: number
+          format: double
+      required:
+      - height
+      - width
     PaginatedBlockList:
       type: object
       required:
@@ -1222,6 +1310,21 @@ components:
         timeZone:
           type: string
           minLength: 1
+    PdfPreview:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        pagesPath:
+          type: string
+          description: Append /<page number>/image or /<page number>/text.
+        pageSizes:
+          type: array
+          items:
+            $ref: '#/components/schemas/PageSize'
+      required:
+      - pageSizes
+      - pagesPath
     PushTokenRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -1561,6 +1664,8 @@ components:
       - not_an_image
       - not_authenticated
       - not_found
+      - not_previewable
+      - pdf_processing_failed
       - permission_denied
       - rate_limited
       - resend_too_early

@@ -1,10 +1,12 @@
 import type { WebViewProps } from '@/infrastructure/device/web-view/web-view.types';
-import { useEffect, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 
 const BRIDGE_SCRIPT = `<script>window.ReactNativeWebView = { postMessage: (data) => parent.postMessage(data, '*') }</script>`;
 
-export function BrowserWebView({ html, title, onMessage }: WebViewProps) {
+export function BrowserWebView({ ref, html, title, onMessage }: WebViewProps) {
   const frameRef = useRef<HTMLIFrameElement>(null);
+
+  useImperativeHandle(ref, () => ({ postMessage: (data) => frameRef.current?.contentWindow?.postMessage(data, '*') }));
 
   useEffect(() => {
     function handleMessage(event: MessageEvent<string>) {

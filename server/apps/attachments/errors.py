@@ -28,3 +28,12 @@ class FileChangedError(ApiError):
 class StorageUnavailableError(ApiError):
     code = "storage_unavailable"
     status = HTTPStatus.SERVICE_UNAVAILABLE
+
+
+class NotPreviewableError(ApiError):
+    code = "not_previewable"
+
+
+class PdfProcessingError(ApiError):
+    code = "pdf_processing_failed"
+    status = HTTPStatus.UNPROCESSABLE_ENTITY

@@ -1,13 +1,11 @@
-import json
-import subprocess
-import sys
 from dataclasses import dataclass, field
 from pathlib import Path
 
+from apps.attachments.errors import PdfProcessingError
 from apps.attachments.models import PdfProblem
+from apps.attachments.pdf_subprocess import run_pdf_script
 
-SCRIPT_PATH = Path(__file__).with_name("pdf_script.py")
-SCRIPT_TIMEOUT_SECONDS = 20
+PDF_SCRIPT_MODULE = "apps.attachments.pdf_script"
 # Readers accept the header anywhere in the first kilobyte.
 HEADER_SEARCH_LENGTH = 1024
 
@@ -18,17 +16,11 @@ class PdfInspection:
     page_sizes: list[list[float]] = field(default_factory=list)
 
 
-def run_pdf_script(*arguments: str | Path) -> bytes:
-    """Run PDFium in a subprocess, so that a hang or a crash raises `SubprocessError` and spares the server."""
-    command = [sys.executable, "-I", SCRIPT_PATH, *arguments]
-    return subprocess.run(command, capture_output=True, check=True, timeout=SCRIPT_TIMEOUT_SECONDS).stdout
-
-
 def inspect_pdf(path: Path) -> PdfInspection:
     with path.open("rb") as file:
         if b"%PDF-" not in file.read(HEADER_SEARCH_LENGTH):
             return PdfInspection(problem=PdfProblem.NOT_PDF)
     try:
-        return PdfInspection(**json.loads(run_pdf_script("inspect", path)))
-    except subprocess.SubprocessError:
+        return PdfInspection(**run_pdf_script(PDF_SCRIPT_MODULE, "inspect_document", path=str(path)))
+    except PdfProcessingError:
         return PdfInspection(problem=PdfProblem.DAMAGED)

@@ -33,3 +33,13 @@ class AttachmentSerializer(CamelCaseSerializer):
 
 class AvatarSerializer(CamelCaseSerializer):
     attachment_id = serializers.UUIDField(allow_null=True)
+
+
+class PageSizeSerializer(CamelCaseSerializer):
+    width = serializers.FloatField()
+    height = serializers.FloatField()
+
+
+class PdfPreviewSerializer(CamelCaseSerializer):
+    pages_path = serializers.CharField(help_text="Append /<page number>/image or /<page number>/text.")
+    page_sizes = PageSizeSerializer(many=True)

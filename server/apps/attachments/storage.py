@@ -42,12 +42,26 @@ def copy_to_temporary_file(source: IO[bytes]) -> Iterator[IO[bytes]]:
         yield temporary_file
 
 
+def open_stored_file(attachment: Attachment) -> IO[bytes]:
+    if not default_storage.exists(attachment.storage_key):
+        raise FileChangedError(f"The stored file of attachment_id={attachment.id} is missing.")
+    return default_storage.open(attachment.storage_key)
+
+
+def ensure_hash_matches(*, attachment: Attachment, file: IO[bytes]) -> None:
+    if compute_sha256(file) != attachment.sha256:
+        raise FileChangedError(f"The stored file of attachment_id={attachment.id} differs from its SHA-256.")
+
+
+def verify_stored_file(attachment: Attachment) -> None:
+    """Raise `FileChangedError` if the stored file is missing or no longer has its hash."""
+    with open_stored_file(attachment) as stored_file:
+        ensure_hash_matches(attachment=attachment, file=stored_file)
+
+
 @contextmanager
 def open_verified_copy(attachment: Attachment) -> Iterator[IO[bytes]]:
     """Yield a local copy of the stored file, or raise `FileChangedError` if it no longer has its hash."""
-    if not default_storage.exists(attachment.storage_key):
-        raise FileChangedError(f"The stored file of attachment_id={attachment.id} is missing.")
-    with default_storage.open(attachment.storage_key) as stored_file, copy_to_temporary_file(stored_file) as copy:
-        if compute_sha256(copy) != attachment.sha256:
-            raise FileChangedError(f"The stored file of attachment_id={attachment.id} differs from its SHA-256.")
+    with open_stored_file(attachment) as stored_file, copy_to_temporary_file(stored_file) as copy:
+        ensure_hash_matches(attachment=attachment, file=copy)
         yield copy

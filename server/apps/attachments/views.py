@@ -10,6 +10,7 @@ from rest_framework.response import Response
 from apps.accounts.base_views import AuthenticatedView
 from apps.accounts.serializers import CurrentUserSerializer
 from apps.attachments.avatars import set_avatar
+from apps.attachments.previews import open_pdf_thumbnail
 from apps.attachments.selectors import get_visible_attachment
 from apps.attachments.serializers import AttachmentSerializer, AvatarSerializer, UploadQuerySerializer
 from apps.attachments.services import upload_file, upload_photo
@@ -60,8 +61,11 @@ class AttachmentThumbnailView(AuthenticatedView):
     @extend_schema(operation_id="downloadThumbnail", responses=BINARY_RESPONSE)
     def get(self, request: Request, attachment_id: UUID) -> StreamingHttpResponse:
         attachment = get_visible_attachment(user=self.user, attachment_id=attachment_id)
+        if attachment.page_count:
+            thumbnail = open_pdf_thumbnail(attachment=attachment)
+            return create_file_response(thumbnail, mime_type="image/webp", file_name="thumbnail.webp")
         if attachment.width is None:
-            raise NotFoundError(f"attachment_id={attachment_id} is not a photo.")
+            raise NotFoundError(f"attachment_id={attachment_id} is neither a photo nor a PDF.")
         thumbnail = default_storage.open(attachment.thumbnail_storage_key)
         return create_file_response(thumbnail, mime_type="image/jpeg", file_name=attachment.file_name)
 

@@ -1,3 +1,5 @@
+import { PdfViewerScreen } from '@/features/documents/screens/pdf-viewer.screen';
+
 import type { RouteTable } from '../route-params';
 
 export type PdfRouteParams = {
@@ -6,4 +8,6 @@ export type PdfRouteParams = {
   VerifyDocument: undefined;
 };
 
-export const pdfRoutes: Partial<RouteTable<PdfRouteParams>> = {};
+export const pdfRoutes: Partial<RouteTable<PdfRouteParams>> = {
+  PdfViewer: { screen: PdfViewerScreen },
+};

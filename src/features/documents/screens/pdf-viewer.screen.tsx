@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/app-text/app-text';
+import { StackHeader } from '@/components/header/header';
+import { IconButton } from '@/components/icon-button/icon-button';
+import { Screen } from '@/components/screen/screen';
+import { PdfViewer } from '@/domains/pdf/components/pdf-viewer/pdf-viewer';
+import type { ScreenProps } from '@/navigation/route-params';
+
+import { useSharePdf } from '../hooks/use-share-pdf.hook';
+
+export function PdfViewerScreen({ route }: ScreenProps<'PdfViewer'>) {
+  const { attachmentId, title } = route.params;
+  const { t } = useTranslation();
+  const [position, setPosition] = useState<{ pageNumber: number; pageCount: number }>();
+  const sharing = useSharePdf(attachmentId, title);
+
+  const titles = (
+    <>
+      <AppText role="heading" variant="subheading" numberOfLines={1}>
+        {title}
+      </AppText>
+      {position && (
+        <AppText variant="caption" color="mutedText">
+          {t('pdf.viewer.pagePosition', position)}
+        </AppText>
+      )}
+    </>
+  );
+  const shareButton = (
+    <IconButton icon="share-outline" label={t('common.share')} isDisabled={sharing.isRunning} onPress={sharing.run} />
+  );
+
+  return (
+    <Screen
+      background="grouped"
+      header={<StackHeader title={titles} actions={shareButton} />}
+      offlineMessage={t('pdf.viewer.offline')}
+    >
+      <PdfViewer
+        attachmentId={attachmentId}
+        title={title}
+        onPageChange={(pageNumber, pageCount) => setPosition({ pageNumber, pageCount })}
+      />
+    </Screen>
+  );
+}
