@@ -448,6 +448,28 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /contacts/match:
+    post:
+      operationId: matchContacts
+      tags:
+      - contacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MatchContactsRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContactMatchList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /currencies:
     get:
       operationId: currenciesList
@@ -463,6 +485,269 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/Currency'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /device-sessions:
+    get:
+      operationId: listDeviceSessions
+      description: Serves `get_queryset()` through `serializer_class`, a page at a
+        time.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      tags:
+      - device-sessions
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDeviceSessionList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /device-sessions/{sessionId}:
+    delete:
+      operationId: revokeDeviceSession
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - device-sessions
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /device-sessions/others:
+    delete:
+      operationId: revokeOtherDeviceSessions
+      tags:
+      - device-sessions
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /identifiers:
+    get:
+      operationId: listIdentifiers
+      tags:
+      - identifiers
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IdentifierList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /identifiers/{identifierId}:
+    put:
+      operationId: updateIdentifier
+      parameters:
+      - in: path
+        name: identifierId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - identifiers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdateIdentifierRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Identifier'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /identifiers/{identifierId}/code:
+    post:
+      operationId: requestIdentifierCode
+      parameters:
+      - in: path
+        name: identifierId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - identifiers
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /identifiers/{identifierId}/make-primary:
+    post:
+      operationId: makeEmailPrimary
+      parameters:
+      - in: path
+        name: identifierId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - identifiers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MakePrimaryRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Identifier'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /identifiers/{identifierId}/remove:
+    post:
+      operationId: removeIdentifier
+      parameters:
+      - in: path
+        name: identifierId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - identifiers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RemoveIdentifierRequest'
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /identifiers/{identifierId}/verify:
+    post:
+      operationId: verifyIdentifier
+      parameters:
+      - in: path
+        name: identifierId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - identifiers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyIdentifierRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Identifier'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /identifiers/authorization-code:
+    post:
+      operationId: requestAuthorizationCode
+      tags:
+      - identifiers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AuthorizationCodeRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /identifiers/emails:
+    post:
+      operationId: addEmail
+      tags:
+      - identifiers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AddEmailRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Identifier'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /identifiers/phone-numbers:
+    post:
+      operationId: addPhoneNumber
+      tags:
+      - identifiers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AddPhoneNumberRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Identifier'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -587,6 +872,22 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /me/summary:
+    get:
+      operationId: getAccountSummary
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountSummary'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /messages/{messageId}:
@@ -737,6 +1038,21 @@ paths:
           $ref: '#/components/responses/Error'
 components:
   schemas:
+    AccountSummary:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        emailCount:
+          type: integer
+        phoneCount:
+          type: integer
+        deviceCount:
+          type: integer
+      required:
+      - deviceCount
+      - emailCount
+      - phoneCount
     AcknowledgementRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -751,6 +1067,44 @@ components:
           minItems: 1
       required:
       - messageIds
+    AddEmailRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        isDiscoverable:
+          type: boolean
+          default: true
+        authorization:
+          $ref: '#/components/schemas/EmailAuthorizationRequest'
+      required:
+      - authorization
+      - email
+    AddPhoneNumberRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        phoneNumber:
+          type: string
+          minLength: 1
+          maxLength: 64
+        region:
+          type: string
+          nullable: true
+          minLength: 1
+          description: The region of a number without a country code.
+          pattern: ^[A-Z]{2}$
+        isDiscoverable:
+          type: boolean
+          default: true
+      required:
+      - phoneNumber
     Attachment:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -802,6 +1156,36 @@ components:
       - sha256
       - sizeBytes
       - width
+    AuthorizationCodeRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        action:
+          enum:
+          - add
+          - remove
+          - make_primary
+          type: string
+          description: |-
+            * `add` - add
+            * `remove` - remove
+            * `make_primary` - make_primary
+          x-spec-enum-id: ffa1022decd1d41e
+        email:
+          type: string
+          format: email
+          minLength: 1
+          description: The address that the action applies to.
+          maxLength: 254
+        recipientId:
+          type: string
+          format: uuid
+          description: The account's verified address that receives the code.
+      required:
+      - action
+      - email
+      - recipientId
     AvatarRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -906,6 +1290,29 @@ components:
           format: uuid
       required:
       - chatId
+    ContactMatch:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        hash:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - hash
+      - user
+    ContactMatchList:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        matches:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContactMatch'
+      required:
+      - matches
     Currency:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -989,6 +1396,57 @@ components:
       - deviceId
       - deviceName
       - platform
+    DeviceSession:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        deviceName:
+          type: string
+        platform:
+          enum:
+          - ios
+          - android
+          - other
+          type: string
+          description: |-
+            * `ios` - Ios
+            * `android` - Android
+            * `other` - Other
+          x-spec-enum-id: f4566ede985c88c8
+        isCurrent:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        lastUsedAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - deviceName
+      - id
+      - isCurrent
+      - lastUsedAt
+      - platform
+    EmailAuthorizationRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        recipientId:
+          type: string
+          format: uuid
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+      required:
+      - code
+      - recipientId
     EmailLookupRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -1060,6 +1518,69 @@ components:
       required:
       - clientKey
       - error
+    Identifier:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - email
+          - phone
+          type: string
+          description: |-
+            * `email` - Email
+            * `phone` - Phone
+          x-spec-enum-id: 17f11a3a6a4008ba
+        value:
+          type: string
+        isPrimary:
+          type: boolean
+        isDiscoverable:
+          type: boolean
+        verifiedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - id
+      - isDiscoverable
+      - isPrimary
+      - type
+      - value
+      - verifiedAt
+    IdentifierList:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        identifiers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Identifier'
+        maxEmailCount:
+          type: integer
+        maxPhoneNumberCount:
+          type: integer
+        isSmsConfigured:
+          type: boolean
+      required:
+      - identifiers
+      - isSmsConfigured
+      - maxEmailCount
+      - maxPhoneNumberCount
+    MakePrimaryRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        authorization:
+          $ref: '#/components/schemas/EmailAuthorizationRequest'
+      required:
+      - authorization
     MarkChatReadRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -1072,6 +1593,21 @@ components:
           format: int64
       required:
       - sequence
+    MatchContactsRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        hashes:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            pattern: ^[0-9a-f]{64}$
+          description: The SHA-256 of each E.164 number and lower-case address.
+          maxItems: 1000
+      required:
+      - hashes
     Message:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -1269,6 +1805,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedDeviceSessionList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeviceSession'
+        nextCursor:
+          type: string
+          nullable: true
     PatchedNotificationSettingsRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -1347,6 +1896,15 @@ components:
           minLength: 1
       required:
       - refreshToken
+    RemoveIdentifierRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        authorization:
+          allOf:
+          - $ref: '#/components/schemas/EmailAuthorizationRequest'
+          nullable: true
     RepliedMessage:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -1491,6 +2049,10 @@ components:
         timeZone:
           type: string
           minLength: 1
+        startsNewAccount:
+          type: boolean
+          default: false
+          description: Takes a secondary address from the account that has it.
       required:
       - challengeId
       - code
@@ -1507,6 +2069,15 @@ components:
           type: integer
       required:
       - unreadCount
+    UpdateIdentifierRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        isDiscoverable:
+          type: boolean
+      required:
+      - isDiscoverable
     User:
       type: object
       description: What any member may see of another.
@@ -1530,6 +2101,17 @@ components:
       - displayName
       - id
       - isDeleted
+    VerifyIdentifierRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+      required:
+      - code
     ServerEvent:
       oneOf:
       - type: object
@@ -1650,6 +2232,7 @@ components:
       type: string
       enum:
       - account_suspended
+      - authorization_required
       - chat_with_self
       - code_expired
       - code_locked
@@ -1657,6 +2240,7 @@ components:
       - email_unavailable
       - file_empty
       - file_too_large
+      - identifier_already_added
       - image_too_large
       - invalid_input
       - invalid_transition
@@ -1667,13 +2251,20 @@ components:
       - not_previewable
       - pdf_processing_failed
       - permission_denied
+      - primary_not_removable
+      - primary_of_another_account
       - rate_limited
       - resend_too_early
+      - secondary_email
       - self_block
       - self_report
       - server_error
       - sign_in_code_voided
+      - sms_not_configured
+      - sms_unavailable
       - storage_unavailable
+      - too_many_emails
+      - too_many_phone_numbers
       - user_unavailable
       - wrong_code
   securitySchemes:

@@ -42,3 +42,50 @@ class AccountSuspendedError(ApiError):
 class UserUnavailableError(ApiError):
     code = "user_unavailable"
     status = HTTPStatus.FORBIDDEN
+
+
+class SecondaryEmailError(ApiError):
+    """Not a `CodeRejectedError`, so the code stays valid for starting a new account."""
+
+    code = "secondary_email"
+    status = HTTPStatus.CONFLICT
+
+
+class TooManyEmailsError(ApiError):
+    code = "too_many_emails"
+    status = HTTPStatus.CONFLICT
+
+
+class TooManyPhoneNumbersError(ApiError):
+    code = "too_many_phone_numbers"
+    status = HTTPStatus.CONFLICT
+
+
+class IdentifierAlreadyAddedError(ApiError):
+    code = "identifier_already_added"
+    status = HTTPStatus.CONFLICT
+
+
+class PrimaryOfAnotherAccountError(ApiError):
+    code = "primary_of_another_account"
+    status = HTTPStatus.CONFLICT
+
+
+class PrimaryNotRemovableError(ApiError):
+    code = "primary_not_removable"
+    status = HTTPStatus.CONFLICT
+
+
+class AuthorizationRequiredError(ApiError):
+    code = "authorization_required"
+    status = HTTPStatus.FORBIDDEN
+
+
+class SmsNotConfiguredError(ApiError):
+    code = "sms_not_configured"
+    status = HTTPStatus.CONFLICT
+
+
+class SmsUnavailableError(ApiError):
+    code = "sms_unavailable"
+    status = HTTPStatus.SERVICE_UNAVAILABLE

@@ -1,7 +1,7 @@
 from django.conf import settings
 from django.db import models
-from django.db.models import F, Q
-from django.db.models.functions import Lower
+from django.db.models import F, Q, Value
+from django.db.models.functions import Lower, Replace
 from django.utils import timezone
 
 from apps.common.models import UuidModel
@@ -39,16 +39,37 @@ class IdentifierType(models.TextChoices):
     PHONE = "phone"
 
 
+class Sha256Hex(models.Func):
+    """The SHA-256 of a text column. Django's own SHA256 needs the pgcrypto extension."""
+
+    template = "encode(sha256(decode(%(expressions)s, 'escape')), 'hex')"
+
+    def __init__(self, field_name: str) -> None:
+        # decode() reads a single backslash as the start of an escape sequence.
+        super().__init__(Replace(field_name, Value("\\"), Value("\\\\")))
+
+
 class Identifier(UuidModel):
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="identifiers")
     type = models.CharField(max_length=5, choices=IdentifierType)
-    value = models.CharField(max_length=254)
+    # A lower-case e-mail address, or a phone number in E.164.
+    value = models.CharField(max_length=254, db_index=True)
+    value_hash = models.GeneratedField(
+        expression=Sha256Hex("value"), output_field=models.CharField(max_length=64), db_persist=True
+    )
     is_primary = models.BooleanField(default=False)
     is_discoverable = models.BooleanField(default=True)
     verified_at = models.DateTimeField(null=True)
     created_at = models.DateTimeField(default=timezone.now)
 
     class Meta:
+        indexes = [
+            models.Index(
+                fields=["value_hash"],
+                condition=Q(verified_at__isnull=False, is_discoverable=True),
+                name="discoverable_identifier_hash",
+            )
+        ]
         constraints = [
             models.CheckConstraint(condition=Q(value=Lower("value")), name="identifier_value_is_lower_case"),
             models.CheckConstraint(

@@ -1,7 +1,9 @@
+from dataclasses import dataclass
+
 from django.db.models import Exists, OuterRef, Q, QuerySet
 
 from apps.accounts.errors import UserUnavailableError
-from apps.accounts.models import Block, User
+from apps.accounts.models import Block, DeviceSession, Identifier, IdentifierType, User
 
 
 def get_active_users() -> QuerySet[User]:
@@ -24,3 +26,34 @@ def ensure_user_is_reachable(*, user: User, recipient: User) -> None:
 
 def get_primary_email(user: User) -> str:
     return user.identifiers.get(is_primary=True).value
+
+
+def get_identifiers(*, user: User) -> QuerySet[Identifier]:
+    return user.identifiers.order_by("type", "-is_primary", "created_at")
+
+
+def get_verified_emails(*, user: User) -> QuerySet[Identifier]:
+    return get_identifiers(user=user).filter(type=IdentifierType.EMAIL, verified_at__isnull=False)
+
+
+def get_device_sessions(*, current_session: DeviceSession) -> QuerySet[DeviceSession]:
+    """Return the sessions of `current_session`'s user: that session first, then the most recently used."""
+    return current_session.user.device_sessions.annotate(is_current=Q(id=current_session.id)).order_by(
+        "-is_current", "-last_used_at", "-id"
+    )
+
+
+@dataclass(frozen=True)
+class AccountSummary:
+    email_count: int
+    phone_count: int
+    device_count: int
+
+
+def get_account_summary(*, user: User) -> AccountSummary:
+    identifier_types = list(user.identifiers.values_list("type", flat=True))
+    return AccountSummary(
+        email_count=identifier_types.count(IdentifierType.EMAIL),
+        phone_count=identifier_types.count(IdentifierType.PHONE),
+        device_count=user.device_sessions.count(),
+    )

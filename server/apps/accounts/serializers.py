@@ -67,6 +67,9 @@ class SignInSerializer(CamelCaseSerializer):
     device = DeviceDescriptionSerializer()
     language = serializers.ChoiceField(settings.LANGUAGES)
     time_zone = TimeZoneField()
+    starts_new_account = serializers.BooleanField(
+        default=False, help_text="Takes a secondary address from the account that has it."
+    )
 
 
 class SessionTokensSerializer(CamelCaseSerializer):
@@ -77,3 +80,18 @@ class SessionTokensSerializer(CamelCaseSerializer):
 
 class RefreshTokenSerializer(CamelCaseSerializer):
     refresh_token = serializers.CharField()
+
+
+class DeviceSessionSerializer(CamelCaseSerializer):
+    id = serializers.UUIDField()
+    device_name = serializers.CharField()
+    platform = serializers.ChoiceField(DevicePlatform.choices)
+    is_current = serializers.BooleanField()
+    created_at = serializers.DateTimeField()
+    last_used_at = serializers.DateTimeField()
+
+
+class AccountSummarySerializer(CamelCaseSerializer):
+    email_count = serializers.IntegerField()
+    phone_count = serializers.IntegerField()
+    device_count = serializers.IntegerField()

@@ -1,12 +1,18 @@
 from http import HTTPStatus
+from uuid import UUID
 
-from drf_spectacular.utils import extend_schema
+from django.db.models import QuerySet
+from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from apps.accounts.base_views import AuthenticatedView, PublicView
+from apps.accounts.base_views import AuthenticatedListView, AuthenticatedView, PublicView
+from apps.accounts.models import DeviceSession
+from apps.accounts.selectors import get_account_summary, get_device_sessions
 from apps.accounts.serializers import (
+    AccountSummarySerializer,
     CurrentUserSerializer,
+    DeviceSessionSerializer,
     RefreshTokenSerializer,
     SessionTokensSerializer,
     SignInChallengeSerializer,
@@ -15,7 +21,7 @@ from apps.accounts.serializers import (
     UpdateProfileSerializer,
 )
 from apps.accounts.services.profile import update_profile
-from apps.accounts.services.sessions import refresh_session, sign_out
+from apps.accounts.services.sessions import refresh_session, revoke_device_session, revoke_other_sessions, sign_out
 from apps.accounts.services.sign_in import request_sign_in_code, sign_in
 from apps.common.rate_limits import get_client_ip_address
 
@@ -58,3 +64,31 @@ class CurrentUserView(AuthenticatedView):
     def patch(self, request: Request) -> Response:
         user = update_profile(user=self.user, **UpdateProfileSerializer.parse_input(request.data, partial=True))
         return Response(CurrentUserSerializer(user).data)
+
+
+class AccountSummaryView(AuthenticatedView):
+    @extend_schema(operation_id="getAccountSummary", responses=AccountSummarySerializer)
+    def get(self, request: Request) -> Response:
+        return Response(AccountSummarySerializer(get_account_summary(user=self.user)).data)
+
+
+@extend_schema_view(get=extend_schema(operation_id="listDeviceSessions"))
+class DeviceSessionListView(AuthenticatedListView):
+    serializer_class = DeviceSessionSerializer
+
+    def get_queryset(self) -> QuerySet[DeviceSession]:
+        return get_device_sessions(current_session=self.device_session)
+
+
+class DeviceSessionView(AuthenticatedView):
+    @extend_schema(operation_id="revokeDeviceSession", responses={204: None})
+    def delete(self, request: Request, session_id: UUID) -> Response:
+        revoke_device_session(user=self.user, session_id=session_id)
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+
+class OtherDeviceSessionsView(AuthenticatedView):
+    @extend_schema(operation_id="revokeOtherDeviceSessions", responses={204: None})
+    def delete(self, request: Request) -> Response:
+        revoke_other_sessions(current_session=self.device_session)
+        return Response(status=HTTPStatus.NO_CONTENT)

@@ -3,8 +3,13 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from apps.accounts.base_views import AuthenticatedView
-from apps.contacts.serializers import EmailLookupResultSerializer, EmailLookupSerializer
-from apps.contacts.services import find_user_by_email
+from apps.contacts.serializers import (
+    ContactMatchListSerializer,
+    EmailLookupResultSerializer,
+    EmailLookupSerializer,
+    MatchContactsSerializer,
+)
+from apps.contacts.services import find_user_by_email, match_contacts
 
 
 class EmailLookupView(AuthenticatedView):
@@ -13,3 +18,10 @@ class EmailLookupView(AuthenticatedView):
     def post(self, request: Request) -> Response:
         found_user = find_user_by_email(user=self.user, **EmailLookupSerializer.parse_input(request.data))
         return Response(EmailLookupResultSerializer({"user": found_user}).data)
+
+
+class MatchContactsView(AuthenticatedView):
+    @extend_schema(operation_id="matchContacts", request=MatchContactsSerializer, responses=ContactMatchListSerializer)
+    def post(self, request: Request) -> Response:
+        matches = match_contacts(user=self.user, **MatchContactsSerializer.parse_input(request.data))
+        return Response(ContactMatchListSerializer({"matches": matches}).data)

@@ -83,3 +83,12 @@ def revoke_device_sessions(*, sessions: QuerySet[DeviceSession]) -> None:
 def sign_out(*, refresh_token: str) -> None:
     session = get_token_session(token_class=RefreshToken, encoded_token=refresh_token)
     revoke_device_sessions(sessions=DeviceSession.objects.filter(id=session.id))
+
+
+def revoke_device_session(*, user: User, session_id: UUID) -> None:
+    session = user.device_sessions.get(id=session_id)
+    revoke_device_sessions(sessions=DeviceSession.objects.filter(id=session.id))
+
+
+def revoke_other_sessions(*, current_session: DeviceSession) -> None:
+    revoke_device_sessions(sessions=current_session.user.device_sessions.exclude(id=current_session.id))

@@ -4,8 +4,10 @@ from uuid import UUID, uuid4
 from django.db import transaction
 from django.utils import timezone
 
-from apps.accounts.errors import AccountSuspendedError, CodeLockedError, SignInCodeVoidedError
+from apps.accounts.errors import AccountSuspendedError, CodeLockedError, SecondaryEmailError, SignInCodeVoidedError
 from apps.accounts.models import Identifier, IdentifierType, User
+from apps.accounts.services.notices import notify_account
+from apps.accounts.services.ownership import lock_verified_identifier, release_identifier
 from apps.accounts.services.sessions import DeviceDescription, SessionTokens, create_device_session, issue_tokens
 from apps.accounts.services.verification import (
     CodeScope,
@@ -54,6 +56,14 @@ def create_account(*, email: str, language: str, time_zone: str) -> User:
     return user
 
 
+def sign_in_to_account(*, user: User, device: DeviceDescription) -> SessionTokens:
+    if user.suspended_at:
+        raise AccountSuspendedError(f"user_id={user.id} is suspended.")
+    if not user.device_sessions.filter(device_id=device["device_id"]).exists():
+        notify_account(user=user, template_name="new_device", context={"device_name": device["device_name"]})
+    return issue_tokens(create_device_session(user=user, device=device))
+
+
 @verification_transaction()
 def sign_in(
     *,
@@ -64,6 +74,7 @@ def sign_in(
     language: str,
     time_zone: str,
     ip_address: str,
+    starts_new_account: bool = False,
 ) -> SessionTokens:
     # The counter's row lock also serializes concurrent first sign-ins of one address.
     CODE_ATTEMPTS_PER_ADDRESS.consume(email)
@@ -74,9 +85,12 @@ def sign_in(
         # A new sign-in code has a new scope, so the user need not wait for the lockout to end.
         raise SignInCodeVoidedError(error.detail) from error
 
-    user = User.objects.filter(identifiers__value=email, identifiers__is_primary=True).first()
-    if user is None:
-        user = create_account(email=email, language=language, time_zone=time_zone)
-    if user.suspended_at:
-        raise AccountSuspendedError(f"user_id={user.id} is suspended.")
+    identifier = lock_verified_identifier(value=email)
+    if identifier and identifier.is_primary:
+        return sign_in_to_account(user=identifier.user, device=device)
+    if identifier:
+        if not starts_new_account:
+            raise SecondaryEmailError("The address is a secondary one, and only a primary address signs in.")
+        release_identifier(identifier=identifier, template_name="identifier_moved")
+    user = create_account(email=email, language=language, time_zone=time_zone)
     return issue_tokens(create_device_session(user=user, device=device))

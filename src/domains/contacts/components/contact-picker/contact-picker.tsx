@@ -39,7 +39,9 @@ export function ContactPicker({
 
   function renderResult() {
     if (!email)
-      return <EmptyState icon="mail" title={t('contacts.promptTitle')} description={t('contacts.promptDescription')} />;
+      return (
+        <EmptyState icon="mail" title={t('contacts.noMatchesTitle')} description={t('contacts.noMatchesDescription')} />
+      );
     if (onPickEmail) return <ListRow title={email} onPress={() => onPickEmail(email)} />;
     return (
       <QueryState query={lookup} skeleton="rows">
@@ -58,7 +60,7 @@ export function ContactPicker({
             <EmptyState
               icon="search"
               title={t('contacts.notFoundTitle')}
-              description={t('contacts.notFoundDescription')}
+              description={t('contacts.noMatchesDescription')}
             />
           )
         }

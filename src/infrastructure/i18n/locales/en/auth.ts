@@ -12,8 +12,17 @@ export const auth = {
   name: 'Your name',
   company: 'Company (optional)',
   useAnotherEmail: 'Use another e-mail',
+  secondaryEmailTitle: 'This address doesn’t sign in',
+  secondaryEmailDescription:
+    '{{email}} is an extra address of an existing account. Only that account’s primary address signs in.',
+  usePrimaryEmail: 'Use my primary address',
+  startNewAccount: 'Start a new account',
+  newAccountTitle: 'Start a new account?',
+  newAccountDescription:
+    'The new account starts empty. {{email}} leaves the other account, whose owner is told, and documents waiting for its signature are cancelled.',
 };
 
 export const authErrors = {
+  secondary_email: 'Only your primary address signs in.',
   sign_in_code_voided: 'Too many wrong codes. Ask for a new one.',
 };

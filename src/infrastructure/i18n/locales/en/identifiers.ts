@@ -1,3 +1,87 @@
-export const identifiers = {};
+export const identifiers = {
+  title: 'E-mails and phones',
+  introduction: 'People who already have one of these can find you. Nobody else can look you up.',
+  emails: 'E-mail addresses',
+  phoneNumbers: 'Phone numbers',
+  primary: 'Primary · you sign in with it',
+  verifiedOn: 'Confirmed {{date}}',
+  unverified: 'Not confirmed yet',
+  discoverable: 'People can find me by it',
+  optionsFor: 'Options for {{value}}',
+  addEmail: 'Add e-mail',
+  addPhone: 'Add phone',
+  visibilityNote:
+    'In chats, people see only your name, company and photo. When you send or sign a document, its other parties also see the address you use.',
+  makePrimary: 'Make primary',
+  makePrimaryHint: 'Sign in with this address from now on',
+  makePrimaryTitle: 'Sign in with this address?',
+  makePrimaryDescription:
+    'Only {{value}} will sign in to your account, and so can anyone who reads that mailbox. All your addresses are told.',
+  removeEmailTitle: 'Remove this address?',
+  removeEmailDescription:
+    'Documents that are waiting for a signature from {{value}} will be cancelled, and their senders told. Your chats, signed documents and clients stay.',
+  removePhoneTitle: 'Remove this number?',
+  removePhoneDescription: 'People will no longer find you by {{value}}. Your chats, documents and clients stay.',
+  removeUnverifiedDescription: '{{value}} was never confirmed, so nothing else changes.',
+  removed: 'Removed {{value}}',
+  verified: 'Confirmed {{value}}',
+  primaryChanged: 'You now sign in with {{value}}',
+  sendCode: 'Send code',
+  newEmail: {
+    title: 'Add another address',
+    description:
+      'You’ll enter two codes: one sent to an address you already have, then one sent to the new address. Your other addresses are told.',
+  },
+  newPhone: {
+    title: 'Add your number',
+    description: 'We’ll text you a 6‑digit code. People who have this number saved can then find you.',
+    label: 'Phone number',
+    hint: 'Start with + and the country code if the number is from abroad.',
+    preview: 'We’ll text {{value}}',
+    invalid: 'Enter a full phone number, with its area code.',
+  },
+  authorization: {
+    title: 'Confirm it’s you',
+    add: 'Adding {{value}}',
+    remove: 'Removing {{value}}',
+    make_primary: 'Making {{value}} your primary address',
+    otherRecipient: 'Can’t open that mailbox?',
+    otherRecipientTitle: 'Send the code to',
+  },
+  verification: {
+    email: 'Confirm the new address',
+    phone: 'Confirm your number',
+    sendFailedTitle: 'Couldn’t send the code',
+  },
+  devices: {
+    title: 'Devices',
+    introduction: 'These devices are signed in to your account. Sign out any that you don’t recognise.',
+    current: 'This device',
+    others: 'Other devices',
+    noOthers: 'You’re not signed in anywhere else.',
+    platforms: { ios: 'iOS', android: 'Android', other: 'Other' },
+    activeNow: 'Active now',
+    lastUsed: 'Last used: {{time}}',
+    signOut: 'Sign out',
+    signOutTitle: 'Sign out {{name}}?',
+    signOutDescription: 'It has been signed in since {{date}}. It loses access to your account at once.',
+    signOutOthers: 'Sign out all other devices',
+    signOutOthersTitle: 'Sign out all other devices?',
+    signOutOthersDescription: 'They lose access to your account at once. This device stays signed in.',
+    signedOut: 'Signed out {{name}}',
+    signedOutOthers: 'Signed out all other devices',
+    note: 'We e-mail you whenever a new device signs in.',
+  },
+};
 
-export const identifiersErrors = {};
+export const identifiersErrors = {
+  authorization_required: 'This change needs a code sent to one of your addresses.',
+  identifier_already_added: 'You’ve already added this one.',
+  primary_not_removable: 'Your primary address can’t be removed. Make another one primary first.',
+  primary_of_another_account:
+    'Another Handsel account signs in with this address. Give that account a different primary address, or delete it, then try again.',
+  sms_not_configured: 'Phone numbers can’t be confirmed on this server.',
+  sms_unavailable: 'We couldn’t send the text message. Try again in a moment.',
+  too_many_emails: 'An account can have {{limit}} e-mail addresses. Remove one to add another.',
+  too_many_phone_numbers: 'An account can have {{limit}} phone numbers. Remove one to add another.',
+};

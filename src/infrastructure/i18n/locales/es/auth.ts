@@ -15,8 +15,17 @@ export const auth: Translation<typeof en.auth> = {
   name: 'Tu nombre',
   company: 'Empresa (opcional)',
   useAnotherEmail: 'Usar otro correo',
+  secondaryEmailTitle: 'Este correo no inicia sesión',
+  secondaryEmailDescription:
+    '{{email}} es un correo adicional de una cuenta que ya existe. Solo se entra con el correo principal de esa cuenta.',
+  usePrimaryEmail: 'Usar mi correo principal',
+  startNewAccount: 'Crear una cuenta nueva',
+  newAccountTitle: '¿Crear una cuenta nueva?',
+  newAccountDescription:
+    'La cuenta nueva empieza vacía. {{email}} sale de la otra cuenta, avisamos a su titular y se cancelan los documentos que esperaban su firma.',
 };
 
 export const authErrors: Translation<typeof en.authErrors> = {
+  secondary_email: 'Solo puedes iniciar sesión con tu correo principal.',
   sign_in_code_voided: 'Demasiados códigos incorrectos. Pide uno nuevo.',
 };
