@@ -472,7 +472,7 @@ paths:
           $ref: '#/components/responses/Error'
   /currencies:
     get:
-      operationId: currenciesList
+      operationId: listCurrencies
       tags:
       - currencies
       security:
@@ -751,6 +751,197 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /listings:
+    get:
+      operationId: listListings
+      description: Serves `get_queryset()` through `serializer_class`, a page at a
+        time.
+      parameters:
+      - in: query
+        name: category
+        schema:
+          enum:
+          - food
+          - equipment
+          - services
+          - packaging
+          - materials
+          - furniture
+          - clothing
+          - technology
+          - other
+          type: string
+          x-spec-enum-id: b92f6beda66ef89d
+          minLength: 1
+        description: |-
+          * `food` - Food
+          * `equipment` - Equipment
+          * `services` - Services
+          * `packaging` - Packaging
+          * `materials` - Materials
+          * `furniture` - Furniture
+          * `clothing` - Clothing
+          * `technology` - Technology
+          * `other` - Other
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: query
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: sellerId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - listings
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedListingSummaryList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createListing
+      description: Serves `get_queryset()` through `serializer_class`, a page at a
+        time.
+      tags:
+      - listings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateListingRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Listing'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /listings/{listingId}:
+    get:
+      operationId: getListing
+      parameters:
+      - in: path
+        name: listingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - listings
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Listing'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateListing
+      parameters:
+      - in: path
+        name: listingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - listings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateListingRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Listing'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteListing
+      parameters:
+      - in: path
+        name: listingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - listings
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /listings/{listingId}/chat:
+    post:
+      operationId: openSellerChat
+      parameters:
+      - in: path
+        name: listingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - listings
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SellerChat'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /listings/count:
+    get:
+      operationId: countListings
+      tags:
+      - listings
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ListingCount'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /me:
     get:
       operationId: getCurrentUser
@@ -913,6 +1104,233 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /orders:
+    get:
+      operationId: listOrders
+      description: Serves `get_queryset()` through `serializer_class`, a page at a
+        time.
+      parameters:
+      - in: query
+        name: counterpartyId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: query
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: role
+        schema:
+          enum:
+          - buyer
+          - seller
+          type: string
+          x-spec-enum-id: 39d40313b5bea194
+          minLength: 1
+        description: |-
+          * `buyer` - Buyer
+          * `seller` - Seller
+      - in: query
+        name: status
+        schema:
+          enum:
+          - pending
+          - accepted
+          - fulfilled
+          - received
+          - cancelled
+          type: string
+          x-spec-enum-id: 75ec587f3cb956d7
+          minLength: 1
+        description: |-
+          * `pending` - Pending
+          * `accepted` - Accepted
+          * `fulfilled` - Fulfilled
+          * `received` - Received
+          * `cancelled` - Cancelled
+      tags:
+      - orders
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOrderList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: placeOrder
+      description: Serves `get_queryset()` through `serializer_class`, a page at a
+        time.
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlaceOrderRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /orders/{orderId}:
+    get:
+      operationId: getOrder
+      parameters:
+      - in: path
+        name: orderId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /orders/{orderId}/accept:
+    post:
+      operationId: ordersAcceptCreate
+      description: Moves an order to its next status. The route names the action.
+      parameters:
+      - in: path
+        name: orderId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /orders/{orderId}/cancel:
+    post:
+      operationId: cancelOrder
+      parameters:
+      - in: path
+        name: orderId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CancelOrderRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /orders/{orderId}/fulfill:
+    post:
+      operationId: ordersFulfillCreate
+      description: Moves an order to its next status. The route names the action.
+      parameters:
+      - in: path
+        name: orderId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /orders/{orderId}/receive:
+    post:
+      operationId: ordersReceiveCreate
+      description: Moves an order to its next status. The route names the action.
+      parameters:
+      - in: path
+        name: orderId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /orders/action-counts:
+    get:
+      operationId: countOrdersNeedingAction
+      tags:
+      - orders
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderActionCounts'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /previews/{token}/pages/{pageNumber}/image:
     get:
       operationId: downloadPageImage
@@ -961,6 +1379,29 @@ paths:
             text/plain:
               schema:
                 type: string
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /storefronts/{sellerId}:
+    get:
+      operationId: getStorefront
+      parameters:
+      - in: path
+        name: sellerId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - storefronts
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Storefront'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -1227,6 +1668,15 @@ components:
       required:
       - isBlocked
       - userId
+    CancelOrderRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        reason:
+          type: string
+          default: ''
+          maxLength: 500
     Chat:
       type: object
       description: Reads the annotations of `get_chat_summaries`.
@@ -1313,6 +1763,72 @@ components:
             $ref: '#/components/schemas/ContactMatch'
       required:
       - matches
+    CreateListingRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        title:
+          type: string
+          minLength: 3
+          maxLength: 120
+        description:
+          type: string
+          default: ''
+          maxLength: 4000
+        priceMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 0
+          format: int64
+        currency:
+          type: string
+          minLength: 1
+        unit:
+          type: string
+          default: ''
+          maxLength: 20
+        category:
+          enum:
+          - food
+          - equipment
+          - services
+          - packaging
+          - materials
+          - furniture
+          - clothing
+          - technology
+          - other
+          type: string
+          description: |-
+            * `food` - Food
+            * `equipment` - Equipment
+            * `services` - Services
+            * `packaging` - Packaging
+            * `materials` - Materials
+            * `furniture` - Furniture
+            * `clothing` - Clothing
+            * `technology` - Technology
+            * `other` - Other
+          x-spec-enum-id: b92f6beda66ef89d
+        imageKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+        active:
+          type: boolean
+          default: true
+        clientKey:
+          type: string
+          format: uuid
+      required:
+      - category
+      - clientKey
+      - currency
+      - priceMinor
+      - title
     Currency:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -1572,6 +2088,153 @@ components:
       - isSmsConfigured
       - maxEmailCount
       - maxPhoneNumberCount
+    Listing:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        seller:
+          $ref: '#/components/schemas/User'
+        title:
+          type: string
+        priceMinor:
+          type: integer
+        currency:
+          type: string
+        unit:
+          type: string
+        category:
+          enum:
+          - food
+          - equipment
+          - services
+          - packaging
+          - materials
+          - furniture
+          - clothing
+          - technology
+          - other
+          type: string
+          description: |-
+            * `food` - Food
+            * `equipment` - Equipment
+            * `services` - Services
+            * `packaging` - Packaging
+            * `materials` - Materials
+            * `furniture` - Furniture
+            * `clothing` - Clothing
+            * `technology` - Technology
+            * `other` - Other
+          x-spec-enum-id: b92f6beda66ef89d
+        imageKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Attachment IDs, cover first.
+        active:
+          type: boolean
+        isHidden:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        description:
+          type: string
+      required:
+      - active
+      - category
+      - createdAt
+      - currency
+      - description
+      - id
+      - imageKeys
+      - isHidden
+      - priceMinor
+      - seller
+      - title
+      - unit
+    ListingCount:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        count:
+          type: integer
+        hasMore:
+          type: boolean
+      required:
+      - count
+      - hasMore
+    ListingSummary:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        seller:
+          $ref: '#/components/schemas/User'
+        title:
+          type: string
+        priceMinor:
+          type: integer
+        currency:
+          type: string
+        unit:
+          type: string
+        category:
+          enum:
+          - food
+          - equipment
+          - services
+          - packaging
+          - materials
+          - furniture
+          - clothing
+          - technology
+          - other
+          type: string
+          description: |-
+            * `food` - Food
+            * `equipment` - Equipment
+            * `services` - Services
+            * `packaging` - Packaging
+            * `materials` - Materials
+            * `furniture` - Furniture
+            * `clothing` - Clothing
+            * `technology` - Technology
+            * `other` - Other
+          x-spec-enum-id: b92f6beda66ef89d
+        imageKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Attachment IDs, cover first.
+        active:
+          type: boolean
+        isHidden:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - active
+      - category
+      - createdAt
+      - currency
+      - id
+      - imageKeys
+      - isHidden
+      - priceMinor
+      - seller
+      - title
+      - unit
     MakePrimaryRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -1765,6 +2428,217 @@ components:
           format: uuid
       required:
       - userId
+    Order:
+      type: object
+      description: Reads the annotations of `get_order_details`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        listingId:
+          type: string
+          format: uuid
+          nullable: true
+        buyer:
+          $ref: '#/components/schemas/User'
+        seller:
+          $ref: '#/components/schemas/User'
+        role:
+          enum:
+          - buyer
+          - seller
+          type: string
+          x-spec-enum-id: 39d40313b5bea194
+          description: |-
+            The caller's role.
+
+            * `buyer` - Buyer
+            * `seller` - Seller
+        title:
+          type: string
+        unit:
+          type: string
+        category:
+          enum:
+          - food
+          - equipment
+          - services
+          - packaging
+          - materials
+          - furniture
+          - clothing
+          - technology
+          - other
+          type: string
+          description: |-
+            * `food` - Food
+            * `equipment` - Equipment
+            * `services` - Services
+            * `packaging` - Packaging
+            * `materials` - Materials
+            * `furniture` - Furniture
+            * `clothing` - Clothing
+            * `technology` - Technology
+            * `other` - Other
+          x-spec-enum-id: b92f6beda66ef89d
+        coverKey:
+          type: string
+          format: uuid
+          nullable: true
+        quantity:
+          type: integer
+        unitPriceMinor:
+          type: integer
+        totalMinor:
+          type: integer
+        currency:
+          type: string
+        note:
+          type: string
+        status:
+          enum:
+          - pending
+          - accepted
+          - fulfilled
+          - received
+          - cancelled
+          type: string
+          description: |-
+            * `pending` - Pending
+            * `accepted` - Accepted
+            * `fulfilled` - Fulfilled
+            * `received` - Received
+            * `cancelled` - Cancelled
+          x-spec-enum-id: 75ec587f3cb956d7
+        availableActions:
+          type: array
+          items:
+            enum:
+            - accept
+            - fulfill
+            - receive
+            - cancel
+            type: string
+            description: |-
+              * `accept` - Accept
+              * `fulfill` - Fulfill
+              * `receive` - Receive
+              * `cancel` - Cancel
+            x-spec-enum-id: 41349d52bc06b7fb
+          readOnly: true
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderEvent'
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - availableActions
+      - buyer
+      - category
+      - coverKey
+      - createdAt
+      - currency
+      - events
+      - id
+      - listingId
+      - note
+      - number
+      - quantity
+      - role
+      - seller
+      - status
+      - title
+      - totalMinor
+      - unit
+      - unitPriceMinor
+      - updatedAt
+    OrderActionCounts:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        bought:
+          type: integer
+        sold:
+          type: integer
+      required:
+      - bought
+      - sold
+    OrderChange:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        orderId:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - pending
+          - accepted
+          - fulfilled
+          - received
+          - cancelled
+          type: string
+          description: |-
+            * `pending` - Pending
+            * `accepted` - Accepted
+            * `fulfilled` - Fulfilled
+            * `received` - Received
+            * `cancelled` - Cancelled
+          x-spec-enum-id: 75ec587f3cb956d7
+      required:
+      - orderId
+      - status
+    OrderEvent:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        status:
+          enum:
+          - pending
+          - accepted
+          - fulfilled
+          - received
+          - cancelled
+          type: string
+          description: |-
+            * `pending` - Pending
+            * `accepted` - Accepted
+            * `fulfilled` - Fulfilled
+            * `received` - Received
+            * `cancelled` - Cancelled
+          x-spec-enum-id: 75ec587f3cb956d7
+        actorRole:
+          enum:
+          - buyer
+          - seller
+          type: string
+          description: |-
+            * `buyer` - Buyer
+            * `seller` - Seller
+          x-spec-enum-id: 39d40313b5bea194
+        reason:
+          type: string
+        isAccountDeletion:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - actorRole
+      - createdAt
+      - isAccountDeletion
+      - reason
+      - status
     PageSize:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -1818,6 +2692,32 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedListingSummaryList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ListingSummary'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedOrderList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Order'
+        nextCursor:
+          type: string
+          nullable: true
     PatchedNotificationSettingsRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -1835,6 +2735,63 @@ components:
           type: boolean
         hideMessageText:
           type: boolean
+    PatchedUpdateListingRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        title:
+          type: string
+          minLength: 3
+          maxLength: 120
+        description:
+          type: string
+          default: ''
+          maxLength: 4000
+        priceMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 0
+          format: int64
+        currency:
+          type: string
+          minLength: 1
+        unit:
+          type: string
+          default: ''
+          maxLength: 20
+        category:
+          enum:
+          - food
+          - equipment
+          - services
+          - packaging
+          - materials
+          - furniture
+          - clothing
+          - technology
+          - other
+          type: string
+          description: |-
+            * `food` - Food
+            * `equipment` - Equipment
+            * `services` - Services
+            * `packaging` - Packaging
+            * `materials` - Materials
+            * `furniture` - Furniture
+            * `clothing` - Clothing
+            * `technology` - Technology
+            * `other` - Other
+          x-spec-enum-id: b92f6beda66ef89d
+        imageKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+        active:
+          type: boolean
+          default: true
     PatchedUpdateProfileRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -1874,6 +2831,40 @@ components:
       required:
       - pageSizes
       - pagesPath
+    PlaceOrderRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        clientKey:
+          type: string
+          format: uuid
+        listingId:
+          type: string
+          format: uuid
+        quantity:
+          type: integer
+          maximum: 999
+          minimum: 1
+        expectedPriceMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 0
+          format: int64
+          description: The unit price that the buyer saw.
+        expectedCurrency:
+          type: string
+          minLength: 1
+        note:
+          type: string
+          default: ''
+          maxLength: 1000
+      required:
+      - clientKey
+      - expectedCurrency
+      - expectedPriceMinor
+      - listingId
+      - quantity
     PushTokenRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -1940,6 +2931,16 @@ components:
       - sender
       - sequence
       - text
+    SellerChat:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        chatId:
+          type: string
+          format: uuid
+      required:
+      - chatId
     SendMessageRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -2060,6 +3061,18 @@ components:
       - email
       - language
       - timeZone
+    Storefront:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        seller:
+          $ref: '#/components/schemas/User'
+        listingCount:
+          type: integer
+      required:
+      - listingCount
+      - seller
     UnreadCount:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -2188,6 +3201,17 @@ components:
           type:
             type: string
             enum:
+            - order.updated
+          payload:
+            $ref: '#/components/schemas/OrderChange'
+      - type: object
+        required:
+        - type
+        - payload
+        properties:
+          type:
+            type: string
+            enum:
             - pong
           payload:
             type: object
@@ -2244,13 +3268,17 @@ components:
       - image_too_large
       - invalid_input
       - invalid_transition
+      - listing_photo_unavailable
+      - listing_unavailable
       - method_not_allowed
       - not_an_image
       - not_authenticated
       - not_found
       - not_previewable
+      - own_listing
       - pdf_processing_failed
       - permission_denied
+      - price_changed
       - primary_not_removable
       - primary_of_another_account
       - rate_limited
