@@ -543,6 +543,311 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /documents:
+    get:
+      operationId: listDocuments
+      description: Serves `get_queryset()` through `serializer_class`, a page at a
+        time.
+      parameters:
+      - in: query
+        name: chatId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: filter
+        schema:
+          enum:
+          - all
+          - to_sign
+          - waiting
+          - completed
+          - declined
+          - draft
+          - cancelled
+          type: string
+          x-spec-enum-id: b1d23c755d71d53c
+          minLength: 1
+        description: |-
+          * `all` - All
+          * `to_sign` - To Sign
+          * `waiting` - Waiting
+          * `completed` - Completed
+          * `declined` - Declined
+          * `draft` - Draft
+          * `cancelled` - Cancelled
+      - in: query
+        name: ids
+        schema:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 50
+      - in: query
+        name: partyEmail
+        schema:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        description: With partyUserId, a document may match either.
+      - in: query
+        name: partyUserId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 120
+      tags:
+      - documents
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDocumentSummaryList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createDraft
+      description: Serves `get_queryset()` through `serializer_class`, a page at a
+        time.
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateDraftRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /documents/{documentId}:
+    get:
+      operationId: getDocument
+      parameters:
+      - in: path
+        name: documentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateDraft
+      parameters:
+      - in: path
+        name: documentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateDraftRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteDraft
+      parameters:
+      - in: path
+        name: documentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /documents/{documentId}/cancel:
+    post:
+      operationId: cancelDocument
+      parameters:
+      - in: path
+        name: documentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /documents/{documentId}/card:
+    get:
+      operationId: getDocumentCard
+      parameters:
+      - in: path
+        name: documentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentCard'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /documents/{documentId}/copy:
+    post:
+      operationId: copyDocument
+      parameters:
+      - in: path
+        name: documentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CopyDocumentRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /documents/{documentId}/remind:
+    post:
+      operationId: remindSigners
+      parameters:
+      - in: path
+        name: documentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /documents/{documentId}/send:
+    post:
+      operationId: sendDocument
+      parameters:
+      - in: path
+        name: documentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /documents/counts:
+    get:
+      operationId: getDocumentCounts
+      tags:
+      - documents
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentCounts'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /identifiers:
     get:
       operationId: listIdentifiers
@@ -1382,6 +1687,110 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /signature-requests/{requestId}/code:
+    post:
+      operationId: sendSigningCode
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - signature-requests
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /signature-requests/{requestId}/decline:
+    post:
+      operationId: declineDocument
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - signature-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeclineDocumentRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /signature-requests/{requestId}/sign:
+    post:
+      operationId: signDocument
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - signature-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignDocumentRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /signature-requests/{requestId}/view:
+    post:
+      operationId: recordDocumentView
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - signature-requests
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /storefronts/{sellerId}:
     get:
       operationId: getStorefront
@@ -1597,6 +2006,98 @@ components:
       - sha256
       - sizeBytes
       - width
+    AuditActor:
+      type: object
+      description: A field is empty where the viewer may not see it.
+      properties:
+        name:
+          type: string
+        email:
+          type: string
+        user:
+          allOf:
+          - $ref: '#/components/schemas/User'
+          nullable: true
+        ipAddress:
+          type: string
+        deviceId:
+          type: string
+        deviceName:
+          type: string
+      required:
+      - deviceId
+      - deviceName
+      - email
+      - ipAddress
+      - name
+      - user
+    AuditEvent:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        action:
+          enum:
+          - created
+          - sent
+          - viewed
+          - reminded
+          - locked_out
+          - hash_check_failed
+          - signed
+          - declined
+          - cancelled
+          - expired
+          - completed
+          type: string
+          description: |-
+            * `created` - Created
+            * `sent` - Sent
+            * `viewed` - Viewed
+            * `reminded` - Reminded
+            * `locked_out` - Locked Out
+            * `hash_check_failed` - Hash Check Failed
+            * `signed` - Signed
+            * `declined` - Declined
+            * `cancelled` - Cancelled
+            * `expired` - Expired
+            * `completed` - Completed
+          x-spec-enum-id: 2c1a4bc630e4de62
+        at:
+          type: string
+          format: date-time
+        actor:
+          allOf:
+          - $ref: '#/components/schemas/AuditActor'
+          readOnly: true
+        requestId:
+          type: string
+          format: uuid
+          nullable: true
+        reason:
+          type: string
+        consentVersion:
+          type: string
+        docHash:
+          type: string
+        previousHash:
+          type: string
+        eventHash:
+          type: string
+      required:
+      - action
+      - actor
+      - at
+      - consentVersion
+      - docHash
+      - eventHash
+      - id
+      - previousHash
+      - reason
+      - requestId
     AuthorizationCodeRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -1763,6 +2264,38 @@ components:
             $ref: '#/components/schemas/ContactMatch'
       required:
       - matches
+    CopyDocumentRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        clientKey:
+          type: string
+          format: uuid
+      required:
+      - clientKey
+    CreateDraftRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        clientKey:
+          type: string
+          format: uuid
+        attachmentId:
+          type: string
+          format: uuid
+        chatId:
+          type: string
+          format: uuid
+        signers:
+          type: array
+          items:
+            $ref: '#/components/schemas/SignerEntryRequest'
+          maxItems: 20
+      required:
+      - attachmentId
+      - clientKey
     CreateListingRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -1885,6 +2418,17 @@ components:
       - isDeleted
       - language
       - timeZone
+    DeclineDocumentRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - reason
     DeviceDescriptionRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -1948,6 +2492,293 @@ components:
       - isCurrent
       - lastUsedAt
       - platform
+    DocumentCard:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        status:
+          enum:
+          - draft
+          - pending
+          - completed
+          - declined
+          - cancelled
+          type: string
+          description: |-
+            * `draft` - Draft
+            * `pending` - Pending
+            * `completed` - Completed
+            * `declined` - Declined
+            * `cancelled` - Cancelled
+          x-spec-enum-id: c10b39e98c69a42d
+        attachment:
+          allOf:
+          - $ref: '#/components/schemas/Attachment'
+          nullable: true
+        document:
+          allOf:
+          - $ref: '#/components/schemas/DocumentSummary'
+          nullable: true
+          description: Null for a chat member who is not a party.
+      required:
+      - attachment
+      - document
+      - status
+    DocumentChange:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        documentId:
+          type: string
+          format: uuid
+      required:
+      - documentId
+    DocumentCounts:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        toSignCount:
+          type: integer
+      required:
+      - toSignCount
+    DocumentDetail:
+      type: object
+      description: Reads the annotations of `get_document_summaries`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        status:
+          enum:
+          - draft
+          - pending
+          - completed
+          - declined
+          - cancelled
+          type: string
+          description: |-
+            * `draft` - Draft
+            * `pending` - Pending
+            * `completed` - Completed
+            * `declined` - Declined
+            * `cancelled` - Cancelled
+          x-spec-enum-id: c10b39e98c69a42d
+        cancellationReason:
+          enum:
+          - owner
+          - deadline
+          - address_removed
+          - account_deleted
+          - ''
+          type: string
+          description: |-
+            * `owner` - Owner
+            * `deadline` - Deadline
+            * `address_removed` - Address Removed
+            * `account_deleted` - Account Deleted
+          x-spec-enum-id: a57de8f94d2ef364
+        owner:
+          $ref: '#/components/schemas/User'
+        isOwner:
+          type: boolean
+          readOnly: true
+        senderName:
+          type: string
+        attachment:
+          $ref: '#/components/schemas/Attachment'
+        chatId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        signers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Signer'
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        sentAt:
+          type: string
+          format: date-time
+          nullable: true
+        expiresAt:
+          type: string
+          format: date-time
+          nullable: true
+        completedAt:
+          type: string
+          format: date-time
+          nullable: true
+        note:
+          type: string
+        deadline:
+          type: string
+          format: date
+          nullable: true
+        sha256:
+          type: string
+          description: Empty in a draft.
+        senderEmail:
+          type: string
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/AuditEvent'
+        turn:
+          allOf:
+          - $ref: '#/components/schemas/SigningTurn'
+          nullable: true
+          readOnly: true
+          description: Set while the viewer is a current signer.
+        nextReminderAt:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+        sealMode:
+          enum:
+          - stamp
+          - invisible
+          - untouched
+          type: string
+          description: |-
+            * `stamp` - Stamp
+            * `invisible` - Invisible
+            * `untouched` - Untouched
+          x-spec-enum-id: f23206df79b5483c
+        sealedFile:
+          allOf:
+          - $ref: '#/components/schemas/Attachment'
+          nullable: true
+        certificateFile:
+          allOf:
+          - $ref: '#/components/schemas/Attachment'
+          nullable: true
+      required:
+      - attachment
+      - cancellationReason
+      - certificateFile
+      - chatId
+      - completedAt
+      - createdAt
+      - deadline
+      - events
+      - expiresAt
+      - id
+      - isOwner
+      - nextReminderAt
+      - note
+      - owner
+      - sealMode
+      - sealedFile
+      - senderEmail
+      - senderName
+      - sentAt
+      - sha256
+      - signers
+      - status
+      - title
+      - turn
+      - updatedAt
+    DocumentSummary:
+      type: object
+      description: Reads the annotations of `get_document_summaries`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        status:
+          enum:
+          - draft
+          - pending
+          - completed
+          - declined
+          - cancelled
+          type: string
+          description: |-
+            * `draft` - Draft
+            * `pending` - Pending
+            * `completed` - Completed
+            * `declined` - Declined
+            * `cancelled` - Cancelled
+          x-spec-enum-id: c10b39e98c69a42d
+        cancellationReason:
+          enum:
+          - owner
+          - deadline
+          - address_removed
+          - account_deleted
+          - ''
+          type: string
+          description: |-
+            * `owner` - Owner
+            * `deadline` - Deadline
+            * `address_removed` - Address Removed
+            * `account_deleted` - Account Deleted
+          x-spec-enum-id: a57de8f94d2ef364
+        owner:
+          $ref: '#/components/schemas/User'
+        isOwner:
+          type: boolean
+          readOnly: true
+        senderName:
+          type: string
+        attachment:
+          $ref: '#/components/schemas/Attachment'
+        chatId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        signers:
+          type: array
+          items:
+            $ref: '#/components/schemas/SignerSummary'
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        sentAt:
+          type: string
+          format: date-time
+          nullable: true
+        expiresAt:
+          type: string
+          format: date-time
+          nullable: true
+        completedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - attachment
+      - cancellationReason
+      - chatId
+      - completedAt
+      - createdAt
+      - expiresAt
+      - id
+      - isOwner
+      - owner
+      - senderName
+      - sentAt
+      - signers
+      - status
+      - title
+      - updatedAt
     EmailAuthorizationRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -2692,6 +3523,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedDocumentSummaryList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DocumentSummary'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedListingSummaryList:
       type: object
       required:
@@ -2718,6 +3562,22 @@ components:
         nextCursor:
           type: string
           nullable: true
+    Party:
+      type: object
+      description: A field is empty where the viewer may not see it.
+      properties:
+        name:
+          type: string
+        email:
+          type: string
+        user:
+          allOf:
+          - $ref: '#/components/schemas/User'
+          nullable: true
+      required:
+      - email
+      - name
+      - user
     PatchedNotificationSettingsRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -2735,6 +3595,27 @@ components:
           type: boolean
         hideMessageText:
           type: boolean
+    PatchedUpdateDraftRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        note:
+          type: string
+          maxLength: 1000
+        deadline:
+          type: string
+          format: date
+          nullable: true
+        signers:
+          type: array
+          items:
+            $ref: '#/components/schemas/SignerEntryRequest'
+          maxItems: 20
     PatchedUpdateListingRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -2983,6 +3864,28 @@ components:
       - accessToken
       - refreshToken
       - userId
+    SignDocumentRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+        consentVersion:
+          enum:
+          - '1'
+          type: string
+          description: '* `1` - 1'
+          x-spec-enum-id: b1700d94e98c949f
+        printedName:
+          type: string
+          minLength: 1
+          maxLength: 60
+      required:
+      - code
+      - consentVersion
     SignInChallenge:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -3061,6 +3964,217 @@ components:
       - email
       - language
       - timeZone
+    SignatureField:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        requestId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - signature
+          - date
+          type: string
+          description: |-
+            * `signature` - Signature
+            * `date` - Date
+          x-spec-enum-id: e42cc22b42405034
+        pageNumber:
+          type: integer
+        x:
+          type: number
+          format: double
+        y:
+          type: number
+          format: double
+        width:
+          type: number
+          format: double
+        height:
+          type: number
+          format: double
+      required:
+      - height
+      - id
+      - pageNumber
+      - requestId
+      - type
+      - width
+      - x
+      - y
+    Signer:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The ID of the signature request.
+        order:
+          type: integer
+        status:
+          enum:
+          - waiting
+          - signed
+          - declined
+          type: string
+          description: |-
+            * `waiting` - Waiting
+            * `signed` - Signed
+            * `declined` - Declined
+          x-spec-enum-id: d19749ffa27a6a08
+        party:
+          allOf:
+          - $ref: '#/components/schemas/Party'
+          readOnly: true
+        isViewer:
+          type: boolean
+          readOnly: true
+        isCurrent:
+          type: boolean
+        signedAt:
+          type: string
+          format: date-time
+          nullable: true
+        respondedAt:
+          type: string
+          format: date-time
+          nullable: true
+        declineReason:
+          type: string
+        signatureFields:
+          type: array
+          items:
+            $ref: '#/components/schemas/SignatureField'
+        printedName:
+          type: string
+        strokes:
+          type: array
+          items:
+            type: array
+            items:
+              type: array
+              items:
+                type: integer
+          nullable: true
+        timeZone:
+          type: string
+      required:
+      - declineReason
+      - id
+      - isCurrent
+      - isViewer
+      - order
+      - party
+      - printedName
+      - respondedAt
+      - signatureFields
+      - signedAt
+      - status
+      - strokes
+      - timeZone
+    SignerEntryRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        userId:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        order:
+          type: integer
+          maximum: 20
+          minimum: 1
+      required:
+      - order
+    SignerSummary:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The ID of the signature request.
+        order:
+          type: integer
+        status:
+          enum:
+          - waiting
+          - signed
+          - declined
+          type: string
+          description: |-
+            * `waiting` - Waiting
+            * `signed` - Signed
+            * `declined` - Declined
+          x-spec-enum-id: d19749ffa27a6a08
+        party:
+          allOf:
+          - $ref: '#/components/schemas/Party'
+          readOnly: true
+        isViewer:
+          type: boolean
+          readOnly: true
+        isCurrent:
+          type: boolean
+        signedAt:
+          type: string
+          format: date-time
+          nullable: true
+        respondedAt:
+          type: string
+          format: date-time
+          nullable: true
+        declineReason:
+          type: string
+      required:
+      - declineReason
+      - id
+      - isCurrent
+      - isViewer
+      - order
+      - party
+      - respondedAt
+      - signedAt
+      - status
+    SigningTurn:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        requestId:
+          type: string
+          format: uuid
+        email:
+          type: string
+        codeSentAt:
+          type: string
+          format: date-time
+          nullable: true
+        codeAttempts:
+          type: integer
+        lockedUntil:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - codeAttempts
+      - codeSentAt
+      - email
+      - lockedUntil
+      - requestId
     Storefront:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -3149,6 +4263,17 @@ components:
             - chat.updated
           payload:
             $ref: '#/components/schemas/ChatChange'
+      - type: object
+        required:
+        - type
+        - payload
+        properties:
+          type:
+            type: string
+            enum:
+            - document.updated
+          payload:
+            $ref: '#/components/schemas/DocumentChange'
       - type: object
         required:
         - type
@@ -3260,7 +4385,11 @@ components:
       - chat_with_self
       - code_expired
       - code_locked
+      - deadline_passed
+      - document_already_sent
       - document_changed
+      - document_not_pending
+      - duplicate_signer
       - email_unavailable
       - file_empty
       - file_too_large
@@ -3271,6 +4400,7 @@ components:
       - listing_photo_unavailable
       - listing_unavailable
       - method_not_allowed
+      - no_signers
       - not_an_image
       - not_authenticated
       - not_found
@@ -3282,17 +4412,20 @@ components:
       - primary_not_removable
       - primary_of_another_account
       - rate_limited
+      - reminder_too_early
       - resend_too_early
       - secondary_email
       - self_block
       - self_report
       - server_error
       - sign_in_code_voided
+      - signer_out_of_turn
       - sms_not_configured
       - sms_unavailable
       - storage_unavailable
       - too_many_emails
       - too_many_phone_numbers
+      - unsignable_file
       - user_unavailable
       - wrong_code
   securitySchemes:
