@@ -1687,6 +1687,151 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /search/chats:
+    get:
+      operationId: searchChats
+      parameters:
+      - in: query
+        name: query
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - search
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ChatLabel'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /search/chats/{chatId}/matches:
+    get:
+      operationId: searchConversation
+      parameters:
+      - in: path
+        name: chatId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: query
+        schema:
+          type: string
+        required: true
+      tags:
+      - search
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConversationMatchPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /search/messages:
+    get:
+      operationId: searchMessages
+      parameters:
+      - in: query
+        name: chatId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: fromDate
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: hasFile
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: hasLink
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: query
+        schema:
+          type: string
+        required: true
+      - in: query
+        name: senderId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: toDate
+        schema:
+          type: string
+          format: date
+      tags:
+      - search
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessageSearchPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /search/senders:
+    get:
+      operationId: searchSenders
+      parameters:
+      - in: query
+        name: chatId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: query
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - search
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /signature-requests/{requestId}/code:
     post:
       operationId: sendSigningCode
@@ -2241,6 +2386,43 @@ components:
           format: uuid
       required:
       - chatId
+    ChatLabel:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        peer:
+          allOf:
+          - $ref: '#/components/schemas/User'
+          nullable: true
+      required:
+      - id
+      - peer
+      - title
+    ChatSearchResult:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        chat:
+          $ref: '#/components/schemas/ChatLabel'
+        nameSegments:
+          type: array
+          items:
+            $ref: '#/components/schemas/SearchSegment'
+        companySegments:
+          type: array
+          items:
+            $ref: '#/components/schemas/SearchSegment'
+      required:
+      - chat
+      - companySegments
+      - nameSegments
     ContactMatch:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -2264,6 +2446,24 @@ components:
             $ref: '#/components/schemas/ContactMatch'
       required:
       - matches
+    ConversationMatchPage:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        sequences:
+          type: array
+          items:
+            type: integer
+        totalCount:
+          type: integer
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - sequences
+      - totalCount
     CopyDocumentRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -2852,6 +3052,20 @@ components:
       required:
       - code
       - detail
+    FileSearchResult:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        extension:
+          type: string
+        nameSegments:
+          type: array
+          items:
+            $ref: '#/components/schemas/SearchSegment'
+      required:
+      - extension
+      - nameSegments
     FrameRejection:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -3221,6 +3435,59 @@ components:
       - id
       - title
       - type
+    MessageSearchPage:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        chats:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChatSearchResult'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MessageSearchResult'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - chats
+      - nextCursor
+      - results
+    MessageSearchResult:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+        sentAt:
+          type: string
+          format: date-time
+        chat:
+          $ref: '#/components/schemas/ChatLabel'
+        sender:
+          $ref: '#/components/schemas/User'
+        textSegments:
+          type: array
+          items:
+            $ref: '#/components/schemas/SearchSegment'
+        file:
+          allOf:
+          - $ref: '#/components/schemas/FileSearchResult'
+          nullable: true
+      required:
+      - chat
+      - file
+      - id
+      - sender
+      - sentAt
+      - sequence
+      - textSegments
     NotificationSettings:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -3811,6 +4078,18 @@ components:
       - reference
       - sender
       - sequence
+      - text
+    SearchSegment:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        text:
+          type: string
+        isMatch:
+          type: boolean
+      required:
+      - isMatch
       - text
     SellerChat:
       type: object
@@ -4411,9 +4690,12 @@ components:
       - price_changed
       - primary_not_removable
       - primary_of_another_account
+      - query_too_long
+      - query_too_short
       - rate_limited
       - reminder_too_early
       - resend_too_early
+      - search_timeout
       - secondary_email
       - self_block
       - self_report

@@ -1,6 +1,75 @@
 import type { Translation } from '../../translation.types';
 import type * as en from '../en/search';
 
-export const search: Translation<typeof en.search> = {};
+export const search: Translation<typeof en.search> = {
+  placeholder: 'Buscar mensajes',
+  introTitle: 'Busca en todos tus chats',
+  introDescription:
+    'Basta con parte de una palabra, un número de factura, un enlace o un archivo. Usa comillas para una frase exacta.',
+  tooShort: 'Escribe al menos {{minLength}} caracteres',
+  tooLong: 'Usa {{maxLength}} caracteres como máximo',
+  tooLongTitle: 'La búsqueda es demasiado larga',
+  tooLongDescription: 'Usa {{maxLength}} caracteres como máximo. Bastan unas palabras del mensaje.',
+  offlineBanner: 'Sin conexión.',
+  offlineTitle: 'Necesitas conexión para buscar',
+  offlineDescription: 'Haremos esta búsqueda en cuanto vuelvas a conectarte.',
+  results: {
+    chats: 'Chats',
+    messages: 'Mensajes · recientes primero',
+    group: 'Grupo',
+    directChat: 'Chat directo',
+    file: 'Archivo',
+    noMessagesTitle: 'Ningún mensaje coincide',
+    filteredDescription: 'Ningún mensaje coincide con estos filtros.',
+    clearFilters: 'Quitar filtros',
+  },
+  recent: {
+    title: 'Búsquedas recientes',
+    clear: 'Borrar todo',
+    remove: 'Quitar «{{query}}»',
+  },
+  filters: {
+    sender: 'De',
+    senderTitle: 'Enviado por',
+    senderPlaceholder: 'Buscar personas',
+    anySender: 'Cualquiera',
+    selectedSender: 'De: {{name}}',
+    chat: 'Chat',
+    chatTitle: 'En el chat',
+    chatPlaceholder: 'Buscar chats',
+    anyChat: 'Todos los chats',
+    selectedChat: 'En: {{name}}',
+    date: 'Fecha',
+    hasFile: 'Con archivo',
+    hasLink: 'Con enlace',
+  },
+  dates: {
+    title: 'Fecha de envío',
+    anyTime: 'Cualquier fecha',
+    today: 'Hoy',
+    last7Days: 'Últimos 7 días',
+    last30Days: 'Últimos 30 días',
+    thisYear: 'Este año',
+    custom: 'Elegir fechas',
+    firstDay: 'Primer día',
+    lastDay: 'Último día',
+    apply: 'Aplicar fechas',
+    reversed: 'Elige un día que no sea anterior al primero.',
+    since: 'Desde el {{date}}',
+    until: 'Hasta el {{date}}',
+  },
+  conversation: {
+    placeholder: 'Buscar en el chat',
+    close: 'Cerrar búsqueda',
+    searching: 'Buscando…',
+    position: '{{position}} de {{total}}',
+    olderMatch: 'Resultado más antiguo',
+    newerMatch: 'Resultado más reciente',
+  },
+};
 
-export const searchErrors: Translation<typeof en.searchErrors> = {};
+export const searchErrors: Translation<typeof en.searchErrors> = {
+  query_too_long: 'Usa {{maxLength}} caracteres como máximo.',
+  query_too_short: 'Escribe al menos {{minLength}} caracteres.',
+  search_timeout: 'La búsqueda tardó demasiado. Reinténtalo o limítala a un chat o a una fecha.',
+};

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile } from '@/components/icon-tile/icon-tile';
+import { getChatTitle } from '@/domains/chats/chat-title';
+import { ChatAvatar } from '@/domains/chats/components/chat-avatar/chat-avatar';
+import { useSearchChatsQuery } from '@/domains/search/search.service';
+import type { ChatLabel } from '@/infrastructure/api/generated/schema';
+import { useDebouncedValue } from '@/infrastructure/hooks/use-debounced-value.hook';
+
+import { OptionList } from '../option-list/option-list';
+import { OptionRow } from '../option-row/option-row';
+
+export function ChatOptions({ value, onChange }: { value?: ChatLabel; onChange: (chat?: ChatLabel) => void }) {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const request = useSearchChatsQuery(useDebouncedValue(text.trim()));
+
+  return (
+    <OptionList
+      placeholder={t('search.filters.chatPlaceholder')}
+      text={text}
+      onChangeText={setText}
+      request={request}
+      fixedRows={
+        <OptionRow
+          title={t('search.filters.anyChat')}
+          leading={<IconTile icon="chatbubbles-outline" />}
+          isSelected={!value}
+          onPress={() => onChange(undefined)}
+        />
+      }
+      renderOption={(chat) => (
+        <OptionRow
+          key={chat.id}
+          title={getChatTitle(chat)}
+          subtitle={chat.peer ? chat.peer.company : t('search.results.group')}
+          leading={<ChatAvatar chat={chat} size={40} />}
+          isSelected={chat.id === value?.id}
+          onPress={() => onChange(chat)}
+        />
+      )}
+    />
+  );
+}
