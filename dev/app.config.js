@@ -8,6 +8,5 @@ const productionConfig = JSON.parse(
 module.exports = {
   ...productionConfig,
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: '../assets/splash-icon.png' },
   extra: { apiPort: process.env.API_PORT ?? '8000' },
 };

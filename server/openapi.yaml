@@ -247,6 +247,21 @@ paths:
       description: Serves `get_queryset()` through `serializer_class`, a page at a
         time.
       parameters:
+      - in: query
+        name: category
+        schema:
+          enum:
+          - all
+          - unread
+          - groups
+          type: string
+          x-spec-enum-id: 10e78cecfe05e6fa
+          default: all
+          minLength: 1
+        description: |-
+          * `all` - all
+          * `unread` - unread
+          * `groups` - groups
       - name: cursor
         in: query
         required: false
@@ -319,6 +334,117 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /chats/{chatId}/files:
+    get:
+      operationId: listChatFiles
+      description: Serves `get_queryset()` through `serializer_class`, a page at a
+        time.
+      parameters:
+      - in: path
+        name: chatId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      tags:
+      - chats
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMessageList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /chats/{chatId}/members:
+    get:
+      operationId: listChatMembers
+      description: Serves `get_queryset()` through `serializer_class`, a page at a
+        time.
+      parameters:
+      - in: path
+        name: chatId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      tags:
+      - chats
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedChatMemberList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: addGroupMembers
+      description: Serves `get_queryset()` through `serializer_class`, a page at a
+        time.
+      parameters:
+      - in: path
+        name: chatId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - chats
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AddGroupMembersRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /chats/{chatId}/members/{userId}:
+    delete:
+      operationId: removeGroupMember
+      parameters:
+      - in: path
+        name: chatId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - chats
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /chats/{chatId}/messages:
     get:
       operationId: getMessagePage
@@ -363,6 +489,31 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /chats/{chatId}/mute:
+    put:
+      operationId: setChatMuted
+      parameters:
+      - in: path
+        name: chatId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - chats
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MuteChatRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /chats/{chatId}/read:
     post:
       operationId: markChatRead
@@ -388,6 +539,31 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /chats/{chatId}/title:
+    put:
+      operationId: renameGroup
+      parameters:
+      - in: path
+        name: chatId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - chats
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RenameGroupRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /chats/direct:
     post:
       operationId: openDirectChat
@@ -398,6 +574,28 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/OpenDirectChatRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Chat'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /chats/groups:
+    post:
+      operationId: createGroup
+      tags:
+      - chats
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateGroupRequest'
         required: true
       security:
       - bearer: []
@@ -1387,6 +1585,34 @@ paths:
         default:
           $ref: '#/components/responses/Error'
   /messages/{messageId}:
+    put:
+      operationId: editMessage
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EditMessageRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
     delete:
       operationId: deleteMessage
       parameters:
@@ -1407,6 +1633,31 @@ paths:
               schema:
                 $ref: '#/components/schemas/Message'
           description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /messages/{messageId}/forward:
+    post:
+      operationId: forwardMessage
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ForwardMessageRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
         default:
           $ref: '#/components/responses/Error'
   /orders:
@@ -1685,6 +1936,77 @@ paths:
               schema:
                 type: string
           description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /quick-replies:
+    get:
+      operationId: listQuickReplies
+      description: Serves `get_queryset()` through `serializer_class`, a page at a
+        time.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      tags:
+      - quick-replies
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedQuickReplyList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /quick-replies/{clientKey}:
+    put:
+      operationId: saveQuickReply
+      parameters:
+      - in: path
+        name: clientKey
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - quick-replies
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuickReplyTextRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QuickReply'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteQuickReply
+      parameters:
+      - in: path
+        name: clientKey
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - quick-replies
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
         default:
           $ref: '#/components/responses/Error'
   /search/chats:
@@ -2080,6 +2402,20 @@ components:
       required:
       - authorization
       - email
+    AddGroupMembersRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        userIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+          minItems: 1
+      required:
+      - userIds
     AddPhoneNumberRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -2361,18 +2697,35 @@ components:
         lastMessageAt:
           type: string
           format: date-time
+        administratorId:
+          type: string
+          format: uuid
+          nullable: true
+        isMuted:
+          type: boolean
         lastReadSequence:
           type: integer
+        firstUnreadSequence:
+          type: integer
+          nullable: true
+        peerReadSequence:
+          type: integer
+          nullable: true
+          description: The furthest that another member has read.
         unreadCount:
           type: integer
       required:
+      - administratorId
       - createdBy
+      - firstUnreadSequence
       - id
+      - isMuted
       - lastMessage
       - lastMessageAt
       - lastReadSequence
       - memberIds
       - peer
+      - peerReadSequence
       - title
       - type
       - unreadCount
@@ -2404,6 +2757,23 @@ components:
       - id
       - peer
       - title
+    ChatMember:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        user:
+          $ref: '#/components/schemas/User'
+        joinedAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - joinedAt
+      - user
     ChatSearchResult:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -2496,6 +2866,29 @@ components:
       required:
       - attachmentId
       - clientKey
+    CreateGroupRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        userIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+          minItems: 1
+        clientKey:
+          type: string
+          format: uuid
+      required:
+      - clientKey
+      - title
+      - userIds
     CreateListingRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -2979,6 +3372,16 @@ components:
       - status
       - title
       - updatedAt
+    EditMessageRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        text:
+          type: string
+          maxLength: 4000
+      required:
+      - text
     EmailAuthorizationRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -3066,6 +3469,24 @@ components:
       required:
       - extension
       - nameSegments
+    ForwardMessageRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        clientKey:
+          type: string
+          format: uuid
+        chatIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 20
+          minItems: 1
+      required:
+      - chatIds
+      - clientKey
     FrameRejection:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -3352,6 +3773,30 @@ components:
           allOf:
           - $ref: '#/components/schemas/RepliedMessage'
           nullable: true
+        isForwarded:
+          type: boolean
+        eventType:
+          enum:
+          - created
+          - renamed
+          - member_added
+          - member_removed
+          - member_left
+          - ''
+          type: string
+          description: |-
+            * `created` - Created
+            * `renamed` - Renamed
+            * `member_added` - Member Added
+            * `member_removed` - Member Removed
+            * `member_left` - Member Left
+          x-spec-enum-id: 1d561148d9571701
+        eventUser:
+          allOf:
+          - $ref: '#/components/schemas/User'
+          nullable: true
+        eventTitle:
+          type: string
         sentAt:
           type: string
           format: date-time
@@ -3366,7 +3811,11 @@ components:
       - clientKey
       - deleted
       - editedAt
+      - eventTitle
+      - eventType
+      - eventUser
       - id
+      - isForwarded
       - reference
       - replyTo
       - sender
@@ -3382,13 +3831,14 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Message'
-        hasMore:
+        requiresReload:
           type: boolean
+          description: 'The changes cannot be listed: fetch the messages again.'
         changeSequence:
           type: integer
       required:
       - changeSequence
-      - hasMore
+      - requiresReload
       - results
     MessagePage:
       type: object
@@ -3488,6 +3938,15 @@ components:
       - sentAt
       - sequence
       - textSegments
+    MuteChatRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        isMuted:
+          type: boolean
+      required:
+      - isMuted
     NotificationSettings:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -3777,6 +4236,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedChatMemberList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChatMember'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedDeviceSessionList:
       type: object
       required:
@@ -3816,6 +4288,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedMessageList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedOrderList:
       type: object
       required:
@@ -3826,6 +4311,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Order'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedQuickReplyList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/QuickReply'
         nextCursor:
           type: string
           nullable: true
@@ -4025,6 +4523,35 @@ components:
           pattern: ^[!-~]+$
       required:
       - token
+    QuickReply:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        text:
+          type: string
+          maxLength: 4000
+        id:
+          type: string
+          format: uuid
+        clientKey:
+          type: string
+          format: uuid
+      required:
+      - clientKey
+      - id
+      - text
+    QuickReplyTextRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 4000
+      required:
+      - text
     RefreshTokenRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -4044,6 +4571,17 @@ components:
           allOf:
           - $ref: '#/components/schemas/EmailAuthorizationRequest'
           nullable: true
+    RenameGroupRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+      required:
+      - title
     RepliedMessage:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -4539,6 +5077,28 @@ components:
           type:
             type: string
             enum:
+            - chat.removed
+          payload:
+            $ref: '#/components/schemas/ChatChange'
+      - type: object
+        required:
+        - type
+        - payload
+        properties:
+          type:
+            type: string
+            enum:
+            - chat.reset
+          payload:
+            $ref: '#/components/schemas/ChatChange'
+      - type: object
+        required:
+        - type
+        - payload
+        properties:
+          type:
+            type: string
+            enum:
             - chat.updated
           payload:
             $ref: '#/components/schemas/ChatChange'
@@ -4584,6 +5144,17 @@ components:
             type: string
             enum:
             - message.deleted
+          payload:
+            $ref: '#/components/schemas/Message'
+      - type: object
+        required:
+        - type
+        - payload
+        properties:
+          type:
+            type: string
+            enum:
+            - message.edited
           payload:
             $ref: '#/components/schemas/Message'
       - type: object
@@ -4669,9 +5240,11 @@ components:
       - document_changed
       - document_not_pending
       - duplicate_signer
+      - edit_period_ended
       - email_unavailable
       - file_empty
       - file_too_large
+      - group_full
       - identifier_already_added
       - image_too_large
       - invalid_input
@@ -4707,6 +5280,7 @@ components:
       - storage_unavailable
       - too_many_emails
       - too_many_phone_numbers
+      - too_many_quick_replies
       - unsignable_file
       - user_unavailable
       - wrong_code

@@ -9,6 +9,7 @@ from apps.common.models import UuidModel
 
 MAX_MESSAGE_LENGTH = 4000
 MAX_CHAT_TITLE_LENGTH = 80
+MAX_GROUP_MEMBER_COUNT = 200
 
 
 class ChatType(models.TextChoices):
@@ -22,10 +23,15 @@ class Chat(UuidModel):
     # The two user IDs of a direct chat, sorted and joined.
     direct_key = models.CharField(max_length=73, null=True, unique=True)
     created_by = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+")
+    # Set for groups only.
+    client_key = models.UUIDField(null=True)
+    administrator = models.ForeignKey(User, on_delete=models.PROTECT, null=True, related_name="+")
     last_message = models.ForeignKey("Message", on_delete=models.SET_NULL, null=True, related_name="+", db_index=False)
     last_message_at = models.DateTimeField(default=timezone.now)
     # Advanced by one, under this row's lock, for every change to a message.
     change_sequence = models.PositiveBigIntegerField(default=0)
+    # The latest change that affects too many messages to list, such as the deletion of a sender's account.
+    reset_sequence = models.PositiveBigIntegerField(default=0)
 
     class Meta:
         constraints = [
@@ -33,6 +39,7 @@ class Chat(UuidModel):
                 condition=Q(type=ChatType.DIRECT, direct_key__isnull=False) | Q(type=ChatType.GROUP, direct_key=None),
                 name="only_direct_chat_has_direct_key",
             ),
+            models.UniqueConstraint(fields=["created_by", "client_key"], name="unique_group_client_key"),
         ]
 
 
@@ -53,6 +60,14 @@ class ReferenceType(models.TextChoices):
     ORDER = "order"
 
 
+class GroupEventType(models.TextChoices):
+    CREATED = "created"
+    RENAMED = "renamed"
+    MEMBER_ADDED = "member_added"
+    MEMBER_REMOVED = "member_removed"
+    MEMBER_LEFT = "member_left"
+
+
 class Message(UuidModel, SearchColumns):
     chat = models.ForeignKey(Chat, on_delete=models.CASCADE, related_name="messages", db_index=False)
     sender = models.ForeignKey(User, on_delete=models.PROTECT, related_name="messages", db_index=False)
@@ -66,6 +81,11 @@ class Message(UuidModel, SearchColumns):
     reply_to = models.ForeignKey("self", on_delete=models.SET_NULL, null=True, related_name="+", db_index=False)
     # A `MessageReference`. It is no foreign key, so each viewer fetches the entity with their own access.
     reference = models.JSONField(null=True)
+    is_forwarded = models.BooleanField(default=False)
+    # Set for a line that records what `sender` did to the group, with the affected member or the new title.
+    event_type = models.CharField(max_length=14, choices=GroupEventType, blank=True)
+    event_user = models.ForeignKey(User, on_delete=models.PROTECT, null=True, related_name="+", db_index=False)
+    event_title = models.CharField(max_length=MAX_CHAT_TITLE_LENGTH, blank=True)
     sent_at = models.DateTimeField(default=timezone.now)
     edited_at = models.DateTimeField(null=True)
     deleted = models.BooleanField(default=False)
@@ -81,3 +101,16 @@ class Message(UuidModel, SearchColumns):
                 name="deleted_message_has_no_content",
             ),
         ]
+
+    def update_search_columns(self) -> None:
+        self.set_search_columns(text=self.text, file_name=self.attachment.file_name if self.attachment else "")
+
+
+class QuickReply(UuidModel):
+    owner = models.ForeignKey(User, on_delete=models.CASCADE, related_name="quick_replies", db_index=False)
+    client_key = models.UUIDField()
+    text = models.CharField(max_length=MAX_MESSAGE_LENGTH)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["owner", "client_key"], name="unique_quick_reply_client_key")]

@@ -1,4 +1,3 @@
-from dataclasses import dataclass
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
@@ -6,46 +5,73 @@ from django.db.models import F, Func, IntegerField, OuterRef, Prefetch, Q, Query
 
 from apps.accounts.models import User
 from apps.attachments.models import Attachment
-from apps.chats.models import Chat, ChatMember, ChatType, Message
-from apps.common.pagination import PAGE_SIZE
+from apps.chats.models import Chat, ChatMember, ChatType, Message, ReferenceType
 
-CHANGE_PAGE_SIZE = 200
-MESSAGE_RELATIONS = ("sender", "attachment", "reply_to__sender", "reply_to__attachment")
+CHAT_CATEGORY_FILTERS = {"all": Q(), "unread": Q(unread_count__gt=0), "groups": Q(type=ChatType.GROUP)}
+UNMUTED_CHATS = Q(is_muted=False)
+MESSAGE_RELATIONS = ("sender", "attachment", "event_user", "reply_to__sender", "reply_to__attachment")
 
 
 def get_visible_chats(*, user: User) -> QuerySet[Chat]:
     return Chat.objects.filter(members__user=user)
 
 
-def annotate_unread_count(*, user: User) -> QuerySet[Chat]:
-    unread_messages = Message.objects.filter(
-        chat=OuterRef("id"), sequence__gt=OuterRef("last_read_sequence"), deleted=False
+def filter_unread_messages(*, user: User) -> QuerySet[Message]:
+    """A subquery for a chat with the annotations of `annotate_unread_count`."""
+    return Message.objects.filter(
+        chat=OuterRef("id"),
+        sequence__gt=OuterRef("last_read_sequence"),
+        sent_at__gte=OuterRef("joined_at"),
+        deleted=False,
+        event_type="",
     ).exclude(sender=user)
-    unread_count = unread_messages.values(count=Func("id", function="COUNT", output_field=IntegerField()))
+
+
+def annotate_unread_count(*, user: User) -> QuerySet[Chat]:
+    row_count = Func("id", function="COUNT", output_field=IntegerField())
     return get_visible_chats(user=user).annotate(
-        last_read_sequence=F("members__last_read_sequence"), unread_count=Subquery(unread_count)
+        last_read_sequence=F("members__last_read_sequence"),
+        joined_at=F("members__joined_at"),
+        is_muted=F("members__is_muted"),
+        unread_count=Subquery(filter_unread_messages(user=user).values(count=row_count)),
     )
 
 
 def get_chat_summaries(*, user: User) -> QuerySet[Chat]:
     """Return the user's chats with everything that `ChatSerializer` reads."""
+    members = ChatMember.objects.filter(chat=OuterRef("id"))
+    other_read_sequences = members.exclude(user=user).order_by("-last_read_sequence").values("last_read_sequence")
     peers = ChatMember.objects.filter(chat__type=ChatType.DIRECT).exclude(user=user).select_related("user")
     return (
         annotate_unread_count(user=user)
-        .annotate(member_ids=ArraySubquery(ChatMember.objects.filter(chat=OuterRef("id")).values("user_id")))
+        .annotate(
+            member_ids=ArraySubquery(members.values("user_id")),
+            first_unread_sequence=Subquery(
+                filter_unread_messages(user=user).order_by("sequence").values("sequence")[:1]
+            ),
+            peer_read_sequence=Subquery(other_read_sequences[:1]),
+        )
         .select_related(*(f"last_message__{relation}" for relation in MESSAGE_RELATIONS))
         .prefetch_related(Prefetch("members", queryset=peers, to_attr="peer_members"))
         .order_by("-last_message_at", "-id")
     )
 
 
-def get_listed_chats(*, user: User) -> QuerySet[Chat]:
+def get_listed_chats(*, user: User, category: str = "all") -> QuerySet[Chat]:
     """Leave out a chat that someone else has opened but not yet written in."""
-    return get_chat_summaries(user=user).filter(Q(last_message__isnull=False) | Q(created_by=user))
+    chats = get_chat_summaries(user=user).filter(Q(last_message__isnull=False) | Q(created_by=user))
+    return chats.filter(CHAT_CATEGORY_FILTERS[category])
+
+
+def get_chat_members(*, user: User, chat_id: UUID) -> QuerySet[ChatMember]:
+    return get_visible_chats(user=user).get(id=chat_id).members.select_related("user").order_by("joined_at", "id")
 
 
 def count_unread_messages(*, user: User) -> int:
-    total: int = annotate_unread_count(user=user).aggregate(total=Sum("unread_count", default=0))["total"]
+    """Count the unread messages of the chats that are not muted."""
+    total: int = (
+        annotate_unread_count(user=user).filter(UNMUTED_CHATS).aggregate(total=Sum("unread_count", default=0))["total"]
+    )
     return total
 
 
@@ -57,59 +83,13 @@ def get_visible_messages(*, user: User) -> QuerySet[Message]:
     return Message.objects.filter(chat__members__user=user).select_related(*MESSAGE_RELATIONS)
 
 
+def get_messages_with_files(*, user: User, chat_id: UUID) -> QuerySet[Message]:
+    """Return the chat's messages that have an attachment or refer to a document, newest first."""
+    messages = get_visible_messages(user=user).filter(chat=get_visible_chats(user=user).get(id=chat_id))
+    return messages.filter(Q(attachment__isnull=False) | Q(reference__type=ReferenceType.DOCUMENT)).order_by(
+        "-sequence"
+    )
+
+
 def is_attached_to_visible_message(user: User, attachment: Attachment) -> bool:
     return get_visible_messages(user=user).filter(attachment=attachment).exists()
-
-
-@dataclass(frozen=True)
-class MessagePage:
-    results: list[Message]
-    has_older: bool
-    has_newer: bool
-    change_sequence: int
-
-
-def get_message_page(
-    *, user: User, chat_id: UUID, before: int | None, after: int | None, around: int | None
-) -> MessagePage:
-    """Return consecutive messages, oldest first: next to the given sequence, or else the latest."""
-    # Read before the messages, so that the page reflects every change up to this change_sequence.
-    change_sequence = get_visible_chats(user=user).get(id=chat_id).change_sequence
-    messages = get_visible_messages(user=user).filter(chat_id=chat_id)
-    oldest_first, newest_first = messages.order_by("sequence"), messages.order_by("-sequence")
-
-    if around is not None:
-        older_messages = list(newest_first.filter(sequence__lte=around)[: PAGE_SIZE // 2])
-        page = older_messages[::-1] + list(oldest_first.filter(sequence__gt=around)[: PAGE_SIZE // 2])
-    elif after is not None:
-        page = list(oldest_first.filter(sequence__gt=after)[:PAGE_SIZE])
-    else:
-        page = list(newest_first.filter(sequence__lt=before or change_sequence + 1)[:PAGE_SIZE])[::-1]
-
-    return MessagePage(
-        results=page,
-        has_older=bool(page) and messages.filter(sequence__lt=page[0].sequence).exists(),
-        has_newer=bool(page)
-        and messages.filter(sequence__gt=page[-1].sequence, sequence__lte=change_sequence).exists(),
-        change_sequence=change_sequence,
-    )
-
-
-@dataclass(frozen=True)
-class MessageChanges:
-    results: list[Message]
-    has_more: bool
-    change_sequence: int
-
-
-def get_message_changes(*, user: User, chat_id: UUID, after: int) -> MessageChanges:
-    """Return the current state of the messages that changed after the change_sequence `after`."""
-    chat = get_visible_chats(user=user).get(id=chat_id)
-    changed_messages = get_visible_messages(user=user).filter(chat=chat, change_sequence__gt=after)
-    messages = list(changed_messages.order_by("change_sequence")[: CHANGE_PAGE_SIZE + 1])
-    page = messages[:CHANGE_PAGE_SIZE]
-    return MessageChanges(
-        results=page,
-        has_more=len(messages) > CHANGE_PAGE_SIZE,
-        change_sequence=page[-1].change_sequence if page else chat.change_sequence,
-    )

@@ -11,6 +11,7 @@ export const TAG_TYPES = [
   'ChatList',
   'Client',
   'Contact',
+  'Currency',
   'CurrentUser',
   'DataExport',
   'Deal',

@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from uuid import UUID
 
 from django.db import transaction
@@ -28,9 +29,26 @@ def open_direct_chat(*, user: User, user_id: UUID) -> Chat:
     return get_or_create_direct_chat(user=user, peer=get_reachable_users(user=user).get(id=user_id))
 
 
+def publish_chat_update(*, chat: Chat, user_ids: Iterable[UUID]) -> None:
+    publish_event(event_type=CHAT_UPDATED, payload={"chat_id": chat.id}, user_ids=user_ids)
+
+
+@transaction.atomic
 def mark_chat_read(*, user: User, chat_id: UUID, sequence: int) -> None:
     chat = get_visible_chats(user=user).get(id=chat_id)
-    last_read_sequence = min(sequence, chat.change_sequence)
-    membership = chat.members.filter(user=user, last_read_sequence__lt=last_read_sequence)
-    if membership.update(last_read_sequence=last_read_sequence):
-        publish_event(event_type=CHAT_UPDATED, payload={"chat_id": chat.id}, user_ids=[user.id])
+    membership = chat.members.select_for_update().get(user=user)
+    previous_sequence, read_sequence = membership.last_read_sequence, min(sequence, chat.change_sequence)
+    if read_sequence <= previous_sequence:
+        return
+
+    membership.last_read_sequence = read_sequence
+    membership.save(update_fields=["last_read_sequence"])
+    read_messages = chat.messages.filter(sequence__gt=previous_sequence, sequence__lte=read_sequence)
+    sender_ids = chat.members.filter(user__in=read_messages.values("sender")).values_list("user_id", flat=True)
+    publish_chat_update(chat=chat, user_ids={user.id, *sender_ids})
+
+
+def set_chat_muted(*, user: User, chat_id: UUID, is_muted: bool) -> None:
+    chat = get_visible_chats(user=user).get(id=chat_id)
+    chat.members.filter(user=user).update(is_muted=is_muted)
+    publish_chat_update(chat=chat, user_ids=[user.id])

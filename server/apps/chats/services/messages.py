@@ -1,16 +1,14 @@
 from typing import TypedDict
-from uuid import UUID, uuid4
+from uuid import UUID, uuid4, uuid5
 
 from django.db import transaction
 
 from apps.accounts.models import User
 from apps.accounts.selectors import ensure_user_is_reachable
-from apps.attachments.models import Attachment
-from apps.attachments.services import delete_unreferenced_attachments
-from apps.chats.events import MESSAGE_DELETED, MESSAGE_NEW
+from apps.chats.events import MESSAGE_NEW
 from apps.chats.models import Chat, ChatType, Message, ReferenceType
 from apps.chats.selectors import get_member_ids, get_visible_chats, get_visible_messages
-from apps.common.errors import PermissionDeniedError
+from apps.common.errors import NotFoundError
 from apps.common.events import publish_event
 
 
@@ -21,7 +19,17 @@ class MessageReference(TypedDict):
 
 
 def get_chat_for_update(*, user: User, chat_id: UUID) -> Chat:
-    return get_visible_chats(user=user).select_for_update(of=["self"], no_key=True).get(id=chat_id)
+    chat = get_visible_chats(user=user).select_for_update(of=["self"], no_key=True).get(id=chat_id)
+    # The user may have been removed while this transaction waited for the lock.
+    if chat.type == ChatType.GROUP and not chat.members.filter(user=user).exists():
+        raise NotFoundError(f"user_id={user.id} is not a member of chat_id={chat_id}.")
+    return chat
+
+
+def ensure_peer_is_reachable(*, chat: Chat, sender: User) -> None:
+    if chat.type == ChatType.DIRECT:
+        peer = chat.members.exclude(user=sender).select_related("user").get().user
+        ensure_user_is_reachable(user=sender, recipient=peer)
 
 
 def append_message(*, chat: Chat, message: Message) -> Message:
@@ -29,7 +37,7 @@ def append_message(*, chat: Chat, message: Message) -> Message:
     chat.change_sequence += 1
     message.chat = chat
     message.sequence = message.change_sequence = chat.change_sequence
-    message.set_search_columns(text=message.text, file_name=message.attachment.file_name if message.attachment else "")
+    message.update_search_columns()
     message.save(force_insert=True)
 
     chat.last_message = message
@@ -53,9 +61,7 @@ def send_message(
     chat = get_chat_for_update(user=sender, chat_id=chat_id)
     if first_message := sender.messages.filter(client_key=client_key).first():
         return first_message
-    if chat.type == ChatType.DIRECT:
-        peer = chat.members.exclude(user=sender).select_related("user").get().user
-        ensure_user_is_reachable(user=sender, recipient=peer)
+    ensure_peer_is_reachable(chat=chat, sender=sender)
 
     message = Message(
         sender=sender,
@@ -78,26 +84,22 @@ def post_message_reference(
 
 
 @transaction.atomic
-def delete_message(*, user: User, message_id: UUID) -> Message:
-    message = get_visible_messages(user=user).get(id=message_id)
-    if message.sender_id != user.id:
-        raise PermissionDeniedError(f"user_id={user.id} is not the sender of message_id={message_id}.")
-    chat = get_chat_for_update(user=user, chat_id=message.chat_id)
-    message.refresh_from_db()
-    if message.deleted:
-        return message
-
-    attachment_id = message.attachment_id
-    chat.change_sequence += 1
-    chat.save(update_fields=["change_sequence"])
-    message.change_sequence = chat.change_sequence
-    message.deleted = True
-    message.text = ""
-    message.attachment = message.reply_to = message.reference = None
-    message.set_search_columns(text="", file_name="")
-    message.save()
-
-    if attachment_id:
-        delete_unreferenced_attachments(attachments=Attachment.objects.filter(id=attachment_id))
-    publish_event(event_type=MESSAGE_DELETED, payload=message, user_ids=get_member_ids(chat))
-    return message
+def forward_message(*, sender: User, message_id: UUID, chat_ids: list[UUID], client_key: UUID) -> None:
+    """Send a copy of the message to each chat, or to none. The copies share the original's attachment."""
+    original = get_visible_messages(user=sender).get(id=message_id, deleted=False, event_type="")
+    # A fixed lock order prevents deadlocks between concurrent forwards.
+    for chat_id in sorted(set(chat_ids)):
+        chat = get_chat_for_update(user=sender, chat_id=chat_id)
+        copy_key = uuid5(client_key, str(chat_id))
+        if sender.messages.filter(client_key=copy_key).exists():
+            continue
+        ensure_peer_is_reachable(chat=chat, sender=sender)
+        copy = Message(
+            sender=sender,
+            client_key=copy_key,
+            text=original.text,
+            attachment=original.attachment,
+            reference=original.reference,
+            is_forwarded=True,
+        )
+        append_message(chat=chat, message=copy)

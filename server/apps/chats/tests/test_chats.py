@@ -2,7 +2,7 @@ import pytest
 
 from apps.accounts.tests.factories import UserFactory
 from apps.chats.models import Chat
-from apps.chats.services.messages import delete_message
+from apps.chats.services.message_changes import delete_message
 from apps.chats.tests.factories import create_direct_chat, create_message
 from apps.common.tests.utilities import run_concurrently
 

@@ -6,7 +6,7 @@ from channels.db import database_sync_to_async
 
 from apps.accounts.services.sessions import issue_tokens, sign_out
 from apps.accounts.tests.factories import DeviceSessionFactory, UserFactory
-from apps.chats.services.messages import delete_message
+from apps.chats.services.message_changes import delete_message
 from apps.chats.tests.factories import create_direct_chat, create_message
 from apps.realtime.tests.utilities import RECEIVE_TIMEOUT_SECONDS, receive_event, send_text
 

@@ -10,26 +10,24 @@ from apps.accounts.base_views import AuthenticatedListView, AuthenticatedView
 from apps.chats import selectors
 from apps.chats.models import Chat
 from apps.chats.serializers import (
+    ChatListQuerySerializer,
     ChatSerializer,
     MarkChatReadSerializer,
-    MessageChangesQuerySerializer,
-    MessageChangesSerializer,
-    MessagePageQuerySerializer,
-    MessagePageSerializer,
-    MessageSerializer,
+    MuteChatSerializer,
     OpenDirectChatSerializer,
     UnreadCountSerializer,
 )
-from apps.chats.services.chats import mark_chat_read, open_direct_chat
-from apps.chats.services.messages import delete_message
+from apps.chats.services.chats import mark_chat_read, open_direct_chat, set_chat_muted
 
 
-@extend_schema_view(get=extend_schema(operation_id="listChats"))
+@extend_schema_view(get=extend_schema(operation_id="listChats", parameters=[ChatListQuerySerializer]))
 class ChatListView(AuthenticatedListView):
     serializer_class = ChatSerializer
 
     def get_queryset(self) -> QuerySet[Chat]:
-        return selectors.get_listed_chats(user=self.user)
+        return selectors.get_listed_chats(
+            user=self.user, **ChatListQuerySerializer.parse_input(self.request.query_params)
+        )
 
 
 class ChatView(AuthenticatedView):
@@ -59,27 +57,8 @@ class ChatReadView(AuthenticatedView):
         return Response(status=HTTPStatus.NO_CONTENT)
 
 
-class MessagePageView(AuthenticatedView):
-    @extend_schema(
-        operation_id="getMessagePage", parameters=[MessagePageQuerySerializer], responses=MessagePageSerializer
-    )
-    def get(self, request: Request, chat_id: UUID) -> Response:
-        query = MessagePageQuerySerializer.parse_input(request.query_params)
-        page = selectors.get_message_page(user=self.user, chat_id=chat_id, **query)
-        return Response(MessagePageSerializer(page).data)
-
-
-class MessageChangesView(AuthenticatedView):
-    @extend_schema(
-        operation_id="getMessageChanges", parameters=[MessageChangesQuerySerializer], responses=MessageChangesSerializer
-    )
-    def get(self, request: Request, chat_id: UUID) -> Response:
-        query = MessageChangesQuerySerializer.parse_input(request.query_params)
-        changes = selectors.get_message_changes(user=self.user, chat_id=chat_id, **query)
-        return Response(MessageChangesSerializer(changes).data)
-
-
-class MessageView(AuthenticatedView):
-    @extend_schema(operation_id="deleteMessage", responses={200: MessageSerializer})
-    def delete(self, request: Request, message_id: UUID) -> Response:
-        return Response(MessageSerializer(delete_message(user=self.user, message_id=message_id)).data)
+class ChatMuteView(AuthenticatedView):
+    @extend_schema(operation_id="setChatMuted", request=MuteChatSerializer, responses={204: None})
+    def put(self, request: Request, chat_id: UUID) -> Response:
+        set_chat_muted(user=self.user, chat_id=chat_id, **MuteChatSerializer.parse_input(request.data))
+        return Response(status=HTTPStatus.NO_CONTENT)
