@@ -69,9 +69,8 @@ def get_chat_members(*, user: User, chat_id: UUID) -> QuerySet[ChatMember]:
 
 def count_unread_messages(*, user: User) -> int:
     """Count the unread messages of the chats that are not muted."""
-    total: int = (
-        annotate_unread_count(user=user).filter(UNMUTED_CHATS).aggregate(total=Sum("unread_count", default=0))["total"]
-    )
+    unmuted_chats = annotate_unread_count(user=user).filter(UNMUTED_CHATS)
+    total: int = unmuted_chats.aggregate(total=Sum("unread_count", default=0))["total"]
     return total
 
 
@@ -86,9 +85,8 @@ def get_visible_messages(*, user: User) -> QuerySet[Message]:
 def get_messages_with_files(*, user: User, chat_id: UUID) -> QuerySet[Message]:
     """Return the chat's messages that have an attachment or refer to a document, newest first."""
     messages = get_visible_messages(user=user).filter(chat=get_visible_chats(user=user).get(id=chat_id))
-    return messages.filter(Q(attachment__isnull=False) | Q(reference__type=ReferenceType.DOCUMENT)).order_by(
-        "-sequence"
-    )
+    has_file = Q(attachment__isnull=False) | Q(reference__type=ReferenceType.DOCUMENT)
+    return messages.filter(has_file).order_by("-sequence")
 
 
 def is_attached_to_visible_message(user: User, attachment: Attachment) -> bool:

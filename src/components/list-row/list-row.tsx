@@ -32,7 +32,7 @@ export function ListRow({ title, subtitle, titleColor, leading, trailing, onPres
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="secondary" color="mutedText" numberOfLines={2}>
+          <AppText variant="secondary" color="mutedText" numberOfLines={4}>
             {subtitle}
           </AppText>
         ) : null}

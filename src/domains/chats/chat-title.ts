@@ -1,6 +1,11 @@
 import { getUserName } from '@/domains/users/user-names';
 import type { Chat } from '@/infrastructure/api/generated/schema';
+import { i18n } from '@/infrastructure/i18n/i18n';
 
 export function getChatTitle(chat: Pick<Chat, 'title' | 'peer'>): string {
   return chat.peer ? getUserName(chat.peer) : chat.title;
+}
+
+export function getChatSubtitle(chat: Chat): string {
+  return chat.peer ? chat.peer.company : i18n.t('chats.group.memberCount', { count: chat.memberIds.length });
 }

@@ -7,6 +7,8 @@ interface SessionState {
 
 /** `storedSlices` replaces the state of the account's slices. */
 export const sessionStarted = createAction<{ userId: string; storedSlices: object }>('session/started');
+/** Precedes the deletion of the account's slices. */
+export const signOutStarted = createAction('session/signOutStarted');
 /** Resets the account's slices. */
 export const sessionEnded = createAction('session/ended');
 

@@ -1,5 +1,5 @@
 import { deleteAccountSlices, deleteOfflineCache, readAccountSlices, readOfflineCache } from './account-storage';
-import { selectCurrentUserId, sessionEnded, sessionStarted } from './session.slice';
+import { selectCurrentUserId, sessionEnded, sessionStarted, signOutStarted } from './session.slice';
 import { api } from '../api/api';
 import type { SessionTokens } from '../api/generated/schema';
 import { restoreOfflineEntries } from '../api/offline-cache';
@@ -44,6 +44,7 @@ export function startSession(sessionTokens: SessionTokens): AppThunk<Promise<voi
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { device, tokens }) => {
     const userId = selectCurrentUserId(getState());
+    dispatch(signOutStarted());
     await tokens.signOut();
     await dispatch(closeAccount());
     if (userId) await deleteAccountSlices(device.storage, userId);

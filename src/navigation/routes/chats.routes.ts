@@ -1,4 +1,12 @@
+import { AddMembersScreen } from '@/features/chats/screens/add-members.screen';
+import { ChatFilesScreen } from '@/features/chats/screens/chat-files.screen';
+import { ChatInfoScreen } from '@/features/chats/screens/chat-info.screen';
+import { ConversationScreen } from '@/features/chats/screens/conversation.screen';
+import { ForwardMessageScreen } from '@/features/chats/screens/forward-message.screen';
 import { NewChatScreen } from '@/features/chats/screens/new-chat.screen';
+import { NewGroupScreen } from '@/features/chats/screens/new-group.screen';
+import { PhotoViewerScreen } from '@/features/chats/screens/photo-viewer.screen';
+import type { Attachment } from '@/infrastructure/api/generated/schema';
 
 import type { RouteTable } from '../route-params';
 
@@ -6,8 +14,21 @@ export type ChatRouteParams = {
   /** With `sequence`, opens at that message and marks it. */
   Conversation: { chatId: string; sequence?: number };
   NewChat: undefined;
+  NewGroup: undefined;
+  ChatInfo: { chatId: string };
+  ChatFiles: { chatId: string };
+  AddMembers: { chatId: string };
+  ForwardMessage: { messageId: string };
+  PhotoViewer: { attachment: Attachment };
 };
 
-export const chatRoutes: Partial<RouteTable<ChatRouteParams>> = {
+export const chatRoutes: RouteTable<ChatRouteParams> = {
+  Conversation: { screen: ConversationScreen, path: 'chats/:chatId' },
   NewChat: { screen: NewChatScreen },
+  NewGroup: { screen: NewGroupScreen },
+  ChatInfo: { screen: ChatInfoScreen },
+  ChatFiles: { screen: ChatFilesScreen },
+  AddMembers: { screen: AddMembersScreen },
+  ForwardMessage: { screen: ForwardMessageScreen },
+  PhotoViewer: { screen: PhotoViewerScreen },
 };

@@ -7,6 +7,7 @@ from apps.accounts.models import User
 from apps.accounts.selectors import ensure_user_is_reachable
 from apps.chats.events import MESSAGE_NEW
 from apps.chats.models import Chat, ChatType, Message, ReferenceType
+from apps.chats.pushes import queue_message_push
 from apps.chats.selectors import get_member_ids, get_visible_chats, get_visible_messages
 from apps.common.errors import NotFoundError
 from apps.common.events import publish_event
@@ -43,7 +44,10 @@ def append_message(*, chat: Chat, message: Message) -> Message:
     chat.last_message = message
     chat.last_message_at = message.sent_at
     chat.save(update_fields=["change_sequence", "last_message", "last_message_at"])
-    publish_event(event_type=MESSAGE_NEW, payload=message, user_ids=get_member_ids(chat))
+    member_ids = get_member_ids(chat)
+    publish_event(event_type=MESSAGE_NEW, payload=message, user_ids=member_ids)
+    if not message.event_type:
+        queue_message_push(message=message, member_ids=member_ids)
     return message
 
 

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { StackHeader } from '@/components/header/header';
+import { IconTile } from '@/components/icon-tile/icon-tile';
+import { ListRow } from '@/components/list-row/list-row';
 import { Screen } from '@/components/screen/screen';
 import { useToast } from '@/components/toast/toast-provider';
 import { useOpenDirectChatMutation } from '@/domains/chats/chats.service';
@@ -21,7 +23,18 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>) {
 
   return (
     <Screen header={<StackHeader title={t('chats.newChat')} />}>
-      <ContactPicker onPickUser={chatOpening.run} />
+      <ContactPicker
+        onPickUser={chatOpening.run}
+        header={
+          <ListRow
+            title={t('chats.group.new')}
+            titleColor="primary"
+            leading={<IconTile icon="people" size={44} />}
+            trailing={null}
+            onPress={() => navigation.navigate('NewGroup')}
+          />
+        }
+      />
     </Screen>
   );
 }

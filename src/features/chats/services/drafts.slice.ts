@@ -8,7 +8,7 @@ export const draftsSlice = createSlice({
   initialState,
   reducers: {
     draftChanged(state, { payload: { chatId, text } }: PayloadAction<{ chatId: string; text: string }>) {
-      if (text.trim()) state[chatId] = text;
+      if (text) state[chatId] = text;
       else delete state[chatId];
     },
   },

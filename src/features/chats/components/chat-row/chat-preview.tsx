@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/app-text/app-text';
+import { Icon } from '@/components/icon/icon';
+import type { OutboxMessage } from '@/domains/chats/outbox.slice';
+import { getShortUserName } from '@/domains/users/user-names';
+import type { Chat } from '@/infrastructure/api/generated/schema';
+import { useAppSelector } from '@/infrastructure/store/store.hooks';
+import { useThemedStyles } from '@/styles/theme.context';
+
+import { createChatPreviewStyles } from './chat-preview.styles';
+import { selectDraft } from '../../services/drafts.slice';
+import { describeGroupEvent, type MessageSummary, summarizeMessage } from '../../services/message-descriptions';
+
+interface ChatPreviewProps {
+  chat: Chat;
+  userId: string;
+  queuedMessage?: OutboxMessage;
+}
+
+/** One line: the draft, or else the latest message. */
+export function ChatPreview({ chat, userId, queuedMessage }: ChatPreviewProps) {
+  const styles = useThemedStyles(createChatPreviewStyles);
+  const { t } = useTranslation();
+  const draft = useAppSelector((state) => selectDraft(state, chat.id)).trim();
+  const { lastMessage } = chat;
+
+  function getSummary(): MessageSummary & { senderName?: string } {
+    if (draft) return { text: draft.replace(/\s+/g, ' ') };
+    if (queuedMessage)
+      return { senderName: t('common.you'), text: queuedMessage.text || (queuedMessage.attachment?.file.name ?? '') };
+    if (!lastMessage) return { text: t('chats.conversation.emptyTitle') };
+    if (lastMessage.eventType !== '') return { text: describeGroupEvent(lastMessage, userId) };
+
+    const summary = summarizeMessage(lastMessage);
+    if (lastMessage.deleted || lastMessage.reference) return summary;
+    if (lastMessage.sender.id === userId) return { ...summary, senderName: t('common.you') };
+    return chat.type === 'group' ? { ...summary, senderName: getShortUserName(lastMessage.sender) } : summary;
+  }
+
+  const { icon, senderName, text } = getSummary();
+
+  return (
+    <View style={styles.preview}>
+      {icon && <Icon name={icon} size={16} color={lastMessage?.reference ? 'primary' : 'mutedText'} />}
+      <AppText color="mutedText" numberOfLines={1} style={styles.text}>
+        {draft !== '' && <AppText color="danger">{t('chats.list.draft')} </AppText>}
+        {senderName ? `${senderName}: ${text}` : text}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/app-text/app-text';
+import { StackHeader } from '@/components/header/header';
+import { IconButton } from '@/components/icon-button/icon-button';
+import { Touchable } from '@/components/touchable/touchable';
+import { getChatSubtitle, getChatTitle } from '@/domains/chats/chat-title';
+import { ChatAvatar } from '@/domains/chats/components/chat-avatar/chat-avatar';
+import { ConversationSearchBar } from '@/domains/search/components/conversation-search-bar/conversation-search-bar';
+import type { Chat } from '@/infrastructure/api/generated/schema';
+import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
+import { useThemedStyles } from '@/styles/theme.context';
+
+import { createConversationHeaderStyles } from './conversation-header.styles';
+
+interface ConversationHeaderProps {
+  chat: Chat;
+  onJumpToMessage: (sequence: number) => void;
+  onSearchClosed: () => void;
+}
+
+export function ConversationHeader({ chat, onJumpToMessage, onSearchClosed }: ConversationHeaderProps) {
+  const styles = useThemedStyles(createConversationHeaderStyles);
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [isSearching, setIsSearching] = useState(false);
+  const subtitle = getChatSubtitle(chat);
+
+  function openChatInfo() {
+    navigation.navigate('ChatInfo', { chatId: chat.id });
+  }
+
+  function closeSearch() {
+    setIsSearching(false);
+    onSearchClosed();
+  }
+
+  if (isSearching)
+    return <ConversationSearchBar chatId={chat.id} onSelectMatch={onJumpToMessage} onClose={closeSearch} />;
+
+  return (
+    <StackHeader
+      title={
+        <Touchable onPress={openChatInfo} style={styles.summary}>
+          <ChatAvatar chat={chat} size={38} />
+          <View style={styles.text}>
+            <AppText variant="title" numberOfLines={1}>
+              {getChatTitle(chat)}
+            </AppText>
+            {subtitle !== '' && (
+              <AppText variant="secondary" color="mutedText" numberOfLines={1}>
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+        </Touchable>
+      }
+      actions={
+        <>
+          <IconButton
+            icon="search-outline"
+            label={t('chats.conversation.search')}
+            onPress={() => setIsSearching(true)}
+          />
+          <IconButton icon="ellipsis-horizontal" label={t('chats.info.title')} onPress={openChatInfo} />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { memo } from 'react';
+
+import { UserAvatar } from '@/domains/users/components/user-avatar/user-avatar';
+import { getUserName } from '@/domains/users/user-names';
+import type { Message } from '@/infrastructure/api/generated/schema';
+
+import { MessageRowFrame } from './message-row-frame';
+import { TimelineLabel } from './timeline-label';
+import { describeGroupEvent } from '../../services/message-descriptions';
+import { MessageAttachment } from '../message-attachment/message-attachment';
+import { DeletedMessageBubble, MessageBubble } from '../message-bubble/message-bubble';
+
+interface SentMessageRowProps {
+  message: Message;
+  userId: string;
+  isInGroup: boolean;
+  startsRun: boolean;
+  isRead: boolean;
+  isMarked: boolean;
+  onOpenMenu: (message: Message) => void;
+  onPressReply: (sequence: number) => void;
+}
+
+export const SentMessageRow = memo(function SentMessageRow({
+  message,
+  userId,
+  isInGroup,
+  startsRun,
+  isRead,
+  isMarked,
+  onOpenMenu,
+  onPressReply,
+}: SentMessageRowProps) {
+  if (message.eventType !== '') return <TimelineLabel text={describeGroupEvent(message, userId)} />;
+
+  const { sender, attachment, reference } = message;
+  const isOwn = sender.id === userId;
+  const showsSender = isInGroup && !isOwn;
+  const ownStatus = isRead ? 'read' : 'sent';
+
+  function renderContent() {
+    if (message.deleted) return <DeletedMessageBubble />;
+    return (
+      <MessageBubble
+        text={reference?.title ?? message.text}
+        time={message.sentAt}
+        deliveryStatus={isOwn ? ownStatus : undefined}
+        senderName={showsSender && startsRun ? getUserName(sender) : undefined}
+        isEdited={message.editedAt !== null}
+        isForwarded={message.isForwarded}
+        replyTo={message.replyTo}
+        onPressReply={onPressReply}
+        attachment={
+          attachment && <MessageAttachment attachment={attachment} chatId={message.chatId} isOnFill={isOwn} />
+        }
+      />
+    );
+  }
+
+  return (
+    <MessageRowFrame
+      isOwn={isOwn}
+      startsRun={startsRun}
+      isMarked={isMarked}
+      leading={showsSender ? startsRun && <UserAvatar user={sender} size={30} /> : undefined}
+      onOpenMenu={message.deleted ? undefined : () => onOpenMenu(message)}
+    >
+      {renderContent()}
+    </MessageRowFrame>
+  );
+});

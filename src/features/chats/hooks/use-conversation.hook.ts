@@ -1,0 +1,84 @@
+import { useCallback, useEffect, useMemo, useState } from 'react';
+
+import { useToast } from '@/components/toast/toast-provider';
+import type { Chat, MessagePage } from '@/infrastructure/api/generated/schema';
+import { useAsyncAction } from '@/infrastructure/hooks/use-async-action.hook';
+import { selectIsOffline } from '@/infrastructure/realtime/connection.slice';
+import { useAppDispatch, useAppSelector } from '@/infrastructure/store/store.hooks';
+import type { AppThunk } from '@/infrastructure/store/store.types';
+
+import type { PageDirection } from '../services/conversation-window';
+import { useGetConversationQuery } from '../services/conversation.service';
+import { catchUpConversation, loadMessagePage, selectWindow } from '../services/conversation.thunks';
+
+/** Where the message list opens. Without `sequence`, that is the latest message. */
+export interface ScrollTarget {
+  /** Differs for each jump. */
+  id: number;
+  around?: number;
+  sequence?: number;
+  isMarked?: boolean;
+}
+
+// The latest page holds 50 messages.
+const MAX_UNREAD_COUNT_IN_LATEST_PAGE = 30;
+
+/** Returns the `around` of a window that holds the message: undefined if the latest window does. */
+function chooseWindow(chatId: string, sequence: number): AppThunk<number | undefined> {
+  return (_dispatch, getState) => {
+    const messages = selectWindow(getState(), { chatId })?.results;
+    return messages?.some((message) => message.sequence === sequence) ? undefined : sequence;
+  };
+}
+
+function getInitialTarget({ firstUnreadSequence, unreadCount }: Chat, markedSequence?: number): ScrollTarget {
+  if (markedSequence !== undefined) return { id: 0, around: markedSequence, sequence: markedSequence, isMarked: true };
+  if (firstUnreadSequence === null) return { id: 0 };
+  const around = unreadCount > MAX_UNREAD_COUNT_IN_LATEST_PAGE ? firstUnreadSequence : undefined;
+  return { id: 0, around, sequence: firstUnreadSequence };
+}
+
+export function useConversation(chat: Chat, markedSequence?: number) {
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const isOffline = useAppSelector(selectIsOffline);
+  const [target, setTarget] = useState(() => getInitialTarget(chat, markedSequence));
+  const key = useMemo(() => ({ chatId: chat.id, around: target.around }), [chat.id, target.around]);
+  const query = useGetConversationQuery(key, { refetchOnMountOrArgChange: false });
+
+  // The chat's summary can reveal a message whose event was lost.
+  const lastChangeSequence = chat.lastMessage?.changeSequence ?? 0;
+  const isBehind = (query.currentData?.changeSequence ?? Infinity) < lastChangeSequence;
+  useEffect(() => void dispatch(catchUpConversation(key)), [dispatch, key, isBehind]);
+
+  const paging = useAsyncAction(
+    (direction: PageDirection) => dispatch(loadMessagePage(key, direction)),
+    (error) => !isOffline && toast.showError(error),
+  );
+
+  const jumpToMessage = useCallback(
+    (sequence: number) => {
+      const around = dispatch(chooseWindow(chat.id, sequence));
+      setTarget(({ id }) => ({ id: id + 1, around, sequence, isMarked: true }));
+    },
+    [dispatch, chat.id],
+  );
+  const jumpToLatest = useCallback(() => setTarget(({ id }) => ({ id: id + 1 })), []);
+
+  // Offline, a chat that was never opened still shows its last message and accepts new ones.
+  const offlineWindow: MessagePage = {
+    results: chat.lastMessage ? [chat.lastMessage] : [],
+    hasOlder: false,
+    hasNewer: false,
+    changeSequence: 0,
+  };
+
+  return {
+    query: { ...query, currentData: query.currentData ?? (isOffline ? offlineWindow : undefined) },
+    target,
+    loadPage: paging.run,
+    jumpToMessage,
+    jumpToLatest,
+    clearMark: () => setTarget({ ...target, isMarked: false }),
+  };
+}

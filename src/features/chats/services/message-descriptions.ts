@@ -1,0 +1,38 @@
+import type { IconName } from '@/components/icon/icon';
+import { getUserName } from '@/domains/users/user-names';
+import type { Attachment, Message, RepliedMessage } from '@/infrastructure/api/generated/schema';
+import { formatFileSize } from '@/infrastructure/i18n/formatters';
+import { i18n } from '@/infrastructure/i18n/i18n';
+
+import { isPhoto } from './message-rules';
+
+const REFERENCE_ICONS = { document: 'create', listing: 'pricetag', order: 'bag-check' } as const;
+
+export interface MessageSummary {
+  text: string;
+  icon?: IconName;
+}
+
+/** A message in one line, for the chat list and for replies. */
+export function summarizeMessage({ deleted, text, attachment, reference }: RepliedMessage): MessageSummary {
+  const singleLineText = text.replace(/\s+/g, ' ');
+  if (deleted) return { text: i18n.t('chats.message.deleted') };
+  if (reference) return { text: reference.title, icon: REFERENCE_ICONS[reference.type] };
+  if (!attachment) return { text: singleLineText };
+  if (isPhoto(attachment)) return { text: singleLineText || i18n.t('chats.message.photo'), icon: 'image-outline' };
+  return { text: singleLineText || attachment.fileName, icon: 'document-attach-outline' };
+}
+
+export function describeGroupEvent({ eventType, sender, eventUser, eventTitle }: Message, userId: string): string {
+  if (eventType === '') return '';
+  const values = { actor: getUserName(sender), member: eventUser ? getUserName(eventUser) : '', title: eventTitle };
+  if (sender.id === userId) return i18n.t(`chats.ownGroupEvents.${eventType}`, values);
+  if (eventType === 'member_added' && eventUser?.id === userId) return i18n.t('chats.groupEvents.you_added', values);
+  return i18n.t(`chats.groupEvents.${eventType}`, values);
+}
+
+/** "4 pages · 212 KB" */
+export function describeAttachment({ pageCount, sizeBytes }: Attachment): string {
+  const size = formatFileSize(sizeBytes);
+  return pageCount ? `${i18n.t('chats.message.pageCount', { count: pageCount })} · ${size}` : size;
+}

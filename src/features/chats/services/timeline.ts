@@ -1,0 +1,50 @@
+import dayjs from 'dayjs';
+
+import type { OutboxMessage } from '@/domains/chats/outbox.slice';
+import type { Message } from '@/infrastructure/api/generated/schema';
+
+interface RowBase {
+  key: string;
+  /** Set on the first row of each day. */
+  dayStart?: string;
+}
+
+export type TimelineRow = RowBase &
+  (
+    | { type: 'sent'; message: Message; startsRun: boolean; isFirstUnread: boolean }
+    | { type: 'queued'; message: OutboxMessage }
+  );
+
+function isSameDay(first: string | undefined, second: string): boolean {
+  return first !== undefined && new Date(first).toDateString() === new Date(second).toDateString();
+}
+
+/** Lists the sent messages, then the queued ones that are not among them yet. */
+export function buildTimeline(
+  messages: Message[],
+  outbox: OutboxMessage[],
+  firstUnreadSequence: number | null,
+): TimelineRow[] {
+  const sentRows = messages.map((message, index): TimelineRow => {
+    const previous = messages[index - 1];
+    const startsDay = !isSameDay(previous?.sentAt, message.sentAt);
+    return {
+      type: 'sent',
+      key: message.id,
+      message,
+      dayStart: startsDay ? message.sentAt : undefined,
+      startsRun: startsDay || previous?.sender.id !== message.sender.id || previous.eventType !== '',
+      isFirstUnread: message.sequence === firstUnreadSequence,
+    };
+  });
+
+  const sentKeys = new Set(messages.map((message) => message.clientKey));
+  const queuedMessages = outbox.filter((message) => !sentKeys.has(message.clientKey));
+  const queuedRows = queuedMessages.map((message, index): TimelineRow => {
+    const previousTime = queuedMessages[index - 1]?.queuedAt ?? messages.at(-1)?.sentAt;
+    const startsDay = previousTime === undefined || dayjs(message.queuedAt).isAfter(previousTime, 'day');
+    return { type: 'queued', key: message.clientKey, message, dayStart: startsDay ? message.queuedAt : undefined };
+  });
+
+  return [...sentRows, ...queuedRows];
+}
