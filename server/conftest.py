@@ -4,6 +4,9 @@ from rest_framework.test import APIClient
 
 from apps.accounts.services.sessions import issue_tokens
 from apps.accounts.tests.factories import DeviceSessionFactory
+from apps.signing.sealing.keys import create_seal_key
+
+SEAL_KEY_PASSWORD = "test password"
 
 
 @pytest.fixture(autouse=True)
@@ -14,6 +17,20 @@ def _use_database(db):
 @pytest.fixture(autouse=True)
 def _use_temporary_storage(settings, tmp_path):
     settings.MEDIA_ROOT = str(tmp_path / "storage")
+
+
+@pytest.fixture(scope="session")
+def seal_key_path(tmp_path_factory):
+    path = tmp_path_factory.mktemp("keys") / "seal.p12"
+    create_seal_key(path=path, password=SEAL_KEY_PASSWORD, common_name="Handsel test")
+    return path
+
+
+@pytest.fixture(autouse=True)
+def _use_temporary_seal_key(settings, seal_key_path):
+    settings.SEAL_KEY_PATH = seal_key_path
+    settings.SEAL_KEY_PASSWORD = SEAL_KEY_PASSWORD
+    settings.TIMESTAMP_AUTHORITY_URL = ""
 
 
 @pytest.fixture
