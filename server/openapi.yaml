@@ -624,6 +624,302 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /clients:
+    get:
+      operationId: listClients
+      description: Serves `get_queryset()` through `serializer_class`, a page at a
+        time.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: query
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - clients
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedClientSummaryList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createClient
+      description: Serves `get_queryset()` through `serializer_class`, a page at a
+        time.
+      tags:
+      - clients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateClientRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Client'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /clients/{clientId}:
+    get:
+      operationId: getClient
+      parameters:
+      - in: path
+        name: clientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clients
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Client'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateClient
+      parameters:
+      - in: path
+        name: clientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedClientFieldsRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Client'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteClient
+      parameters:
+      - in: path
+        name: clientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clients
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /clients/{clientId}/deletion-counts:
+    get:
+      operationId: getClientDeletionCounts
+      parameters:
+      - in: path
+        name: clientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clients
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClientDeletionCounts'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /clients/{clientId}/link:
+    post:
+      operationId: linkClientByEmail
+      parameters:
+      - in: path
+        name: clientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clients
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClientAccount'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /clients/{clientId}/related:
+    get:
+      operationId: getClientRelatedRecords
+      parameters:
+      - in: path
+        name: clientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clients
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RelatedRecords'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /clients/duplicates:
+    post:
+      operationId: findDuplicateClients
+      tags:
+      - clients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DuplicateClientQueryRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ClientSummary'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /clients/export:
+    get:
+      operationId: exportClients
+      tags:
+      - clients
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /clients/import:
+    post:
+      operationId: importClients
+      tags:
+      - clients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClientImportRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportPlan'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /clients/import/preview:
+    post:
+      operationId: previewClientImport
+      tags:
+      - clients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClientImportRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportPlan'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /clients/participant:
+    post:
+      operationId: ensureClientForParticipant
+      tags:
+      - clients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ParticipantClientRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Client'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /contacts/lookup:
     post:
       operationId: findUserByEmail
@@ -668,6 +964,30 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /crm/overview:
+    get:
+      operationId: getCrmOverview
+      parameters:
+      - in: query
+        name: dueBefore
+        schema:
+          type: string
+          format: date-time
+        description: The end of the day on the phone.
+        required: true
+      tags:
+      - crm
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CrmOverview'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /currencies:
     get:
       operationId: listCurrencies
@@ -683,6 +1003,289 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/Currency'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /deals:
+    get:
+      operationId: listDeals
+      description: Serves `get_queryset()` through `serializer_class`, a page at a
+        time.
+      parameters:
+      - in: query
+        name: clientId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: query
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      - in: query
+        name: stage
+        schema:
+          enum:
+          - new
+          - qualified
+          - proposal
+          - won
+          - lost
+          type: string
+          x-spec-enum-id: 8bbadea8f963ace2
+          minLength: 1
+        description: |-
+          * `new` - New
+          * `qualified` - Qualified
+          * `proposal` - Proposal
+          * `won` - Won
+          * `lost` - Lost
+      tags:
+      - deals
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDealList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createDeal
+      description: Serves `get_queryset()` through `serializer_class`, a page at a
+        time.
+      tags:
+      - deals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateDealRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deal'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /deals/{dealId}:
+    get:
+      operationId: getDeal
+      parameters:
+      - in: path
+        name: dealId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deals
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deal'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateDeal
+      parameters:
+      - in: path
+        name: dealId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDealFieldsRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deal'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteDeal
+      parameters:
+      - in: path
+        name: dealId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deals
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /deals/{dealId}/attachments:
+    get:
+      operationId: getDealAttachments
+      parameters:
+      - in: path
+        name: dealId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deals
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RelatedRecords'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /deals/{dealId}/chats/{chatId}:
+    put:
+      operationId: attachChatToDeal
+      parameters:
+      - in: path
+        name: chatId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: dealId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deals
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: detachChatFromDeal
+      parameters:
+      - in: path
+        name: chatId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: dealId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deals
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /deals/{dealId}/documents/{documentId}:
+    put:
+      operationId: attachDocumentToDeal
+      parameters:
+      - in: path
+        name: dealId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: documentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deals
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: detachDocumentFromDeal
+      parameters:
+      - in: path
+        name: dealId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: documentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deals
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /deals/stages:
+    get:
+      operationId: getStageSummaries
+      tags:
+      - deals
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/StageSummary'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -2281,6 +2884,149 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /tasks:
+    get:
+      operationId: listTasks
+      description: Serves `get_queryset()` through `serializer_class`, a page at a
+        time.
+      parameters:
+      - in: query
+        name: clientId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: dealId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - tasks
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTaskList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createTask
+      description: Serves `get_queryset()` through `serializer_class`, a page at a
+        time.
+      tags:
+      - tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateTaskRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /tasks/{taskId}:
+    get:
+      operationId: getTask
+      parameters:
+      - in: path
+        name: taskId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateTask
+      parameters:
+      - in: path
+        name: taskId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateTaskRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteTask
+      parameters:
+      - in: path
+        name: taskId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /tasks/upcoming:
+    get:
+      operationId: getUpcomingTasks
+      tags:
+      - tasks
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Task'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /uploads/files/{clientKey}:
     put:
       operationId: uploadFile
@@ -2793,6 +3539,127 @@ components:
       - chat
       - companySegments
       - nameSegments
+    Client:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        company:
+          type: string
+        email:
+          type: string
+        phone:
+          type: string
+        linkedUser:
+          allOf:
+          - $ref: '#/components/schemas/User'
+          nullable: true
+        notes:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - company
+      - createdAt
+      - email
+      - id
+      - linkedUser
+      - name
+      - notes
+      - phone
+    ClientAccount:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        user:
+          allOf:
+          - $ref: '#/components/schemas/User'
+          nullable: true
+      required:
+      - user
+    ClientDeletionCounts:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        dealCount:
+          type: integer
+        taskCount:
+          type: integer
+      required:
+      - dealCount
+      - taskCount
+    ClientImportRequest:
+      type: object
+      description: The server guesses hasHeader and columnFields when they are null.
+      properties:
+        attachmentId:
+          type: string
+          format: uuid
+        hasHeader:
+          type: boolean
+          nullable: true
+        columnFields:
+          type: array
+          items:
+            enum:
+            - name
+            - first_name
+            - last_name
+            - company
+            - email
+            - phone
+            - notes
+            - ignored
+            type: string
+            description: |-
+              * `name` - Name
+              * `first_name` - First Name
+              * `last_name` - Last Name
+              * `company` - Company
+              * `email` - Email
+              * `phone` - Phone
+              * `notes` - Notes
+              * `ignored` - Ignored
+            x-spec-enum-id: 7d8c9bc5ea333a1e
+          nullable: true
+          maxItems: 200
+      required:
+      - attachmentId
+    ClientSummary:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        company:
+          type: string
+        email:
+          type: string
+        phone:
+          type: string
+        linkedUser:
+          allOf:
+          - $ref: '#/components/schemas/User'
+          nullable: true
+      required:
+      - company
+      - email
+      - id
+      - linkedUser
+      - name
+      - phone
     ContactMatch:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -2844,6 +3711,94 @@ components:
           format: uuid
       required:
       - clientKey
+    CreateClientRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        company:
+          type: string
+          default: ''
+          maxLength: 120
+        email:
+          oneOf:
+          - type: string
+            format: email
+            default: ''
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+          default: ''
+          maxLength: 40
+        notes:
+          type: string
+          default: ''
+          maxLength: 4000
+        clientKey:
+          type: string
+          format: uuid
+      required:
+      - clientKey
+      - name
+    CreateDealRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        amountMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 0
+          format: int64
+        currency:
+          type: string
+          minLength: 1
+        stage:
+          enum:
+          - new
+          - qualified
+          - proposal
+          - won
+          - lost
+          type: string
+          description: |-
+            * `new` - New
+            * `qualified` - Qualified
+            * `proposal` - Proposal
+            * `won` - Won
+            * `lost` - Lost
+          x-spec-enum-id: 8bbadea8f963ace2
+          default: new
+        dueDate:
+          type: string
+          format: date
+          nullable: true
+        notes:
+          type: string
+          default: ''
+          maxLength: 4000
+        clientKey:
+          type: string
+          format: uuid
+      required:
+      - amountMinor
+      - clientId
+      - clientKey
+      - currency
+      - title
     CreateDraftRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -2955,6 +3910,48 @@ components:
       - currency
       - priceMinor
       - title
+    CreateTaskRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        dueAt:
+          type: string
+          format: date-time
+        clientId:
+          type: string
+          format: uuid
+          nullable: true
+        dealId:
+          type: string
+          format: uuid
+          nullable: true
+        clientKey:
+          type: string
+          format: uuid
+      required:
+      - clientKey
+      - dueAt
+      - title
+    CrmOverview:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        clientCount:
+          type: integer
+        openDealCount:
+          type: integer
+        dueTaskCount:
+          type: integer
+      required:
+      - clientCount
+      - dueTaskCount
+      - openDealCount
     Currency:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -2967,6 +3964,20 @@ components:
       required:
       - code
       - minorDigitCount
+    CurrencyTotal:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        currency:
+          type: string
+        amountMinor:
+          type: string
+          pattern: ^\d+$
+          readOnly: true
+      required:
+      - amountMinor
+      - currency
     CurrentUser:
       type: object
       description: What any member may see of another.
@@ -3011,6 +4022,63 @@ components:
       - isDeleted
       - language
       - timeZone
+    Deal:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        client:
+          $ref: '#/components/schemas/ClientSummary'
+        title:
+          type: string
+        amountMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 0
+          format: int64
+        currency:
+          type: string
+        stage:
+          enum:
+          - new
+          - qualified
+          - proposal
+          - won
+          - lost
+          type: string
+          description: |-
+            * `new` - New
+            * `qualified` - Qualified
+            * `proposal` - Proposal
+            * `won` - Won
+            * `lost` - Lost
+          x-spec-enum-id: 8bbadea8f963ace2
+        dueDate:
+          type: string
+          format: date
+          nullable: true
+        notes:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - amountMinor
+      - client
+      - createdAt
+      - currency
+      - dueDate
+      - id
+      - notes
+      - stage
+      - title
+      - updatedAt
     DeclineDocumentRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -3372,6 +4440,22 @@ components:
       - status
       - title
       - updatedAt
+    DuplicateClientQueryRequest:
+      type: object
+      description: Takes a form's current input, which may be incomplete.
+      properties:
+        email:
+          type: string
+          default: ''
+          maxLength: 254
+        phone:
+          type: string
+          default: ''
+          maxLength: 40
+        excludedClientId:
+          type: string
+          format: uuid
+          nullable: true
     EditMessageRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -3554,6 +4638,85 @@ components:
       - isSmsConfigured
       - maxEmailCount
       - maxPhoneNumberCount
+    ImportColumn:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        header:
+          type: string
+        sampleCells:
+          type: array
+          items:
+            type: string
+        field:
+          enum:
+          - name
+          - first_name
+          - last_name
+          - company
+          - email
+          - phone
+          - notes
+          - ignored
+          type: string
+          description: |-
+            * `name` - Name
+            * `first_name` - First Name
+            * `last_name` - Last Name
+            * `company` - Company
+            * `email` - Email
+            * `phone` - Phone
+            * `notes` - Notes
+            * `ignored` - Ignored
+          x-spec-enum-id: 7d8c9bc5ea333a1e
+      required:
+      - field
+      - header
+      - sampleCells
+    ImportPlan:
+      type: object
+      description: The counts cover the whole file, and the lists only its first rows.
+      properties:
+        hasHeader:
+          type: boolean
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+        newCount:
+          type: integer
+          readOnly: true
+        duplicateCount:
+          type: integer
+          readOnly: true
+        invalidCount:
+          type: integer
+          readOnly: true
+        newClients:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientSummary'
+          readOnly: true
+        duplicateRows:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkippedRow'
+          readOnly: true
+        invalidRows:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkippedRow'
+          readOnly: true
+      required:
+      - columns
+      - duplicateCount
+      - duplicateRows
+      - hasHeader
+      - invalidCount
+      - invalidRows
+      - newClients
+      - newCount
     Listing:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -4249,6 +5412,32 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedClientSummaryList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientSummary'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedDealList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deal'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedDeviceSessionList:
       type: object
       required:
@@ -4327,6 +5516,29 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedTaskList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Task'
+        nextCursor:
+          type: string
+          nullable: true
+    ParticipantClientRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        userId:
+          type: string
+          format: uuid
+      required:
+      - userId
     Party:
       type: object
       description: A field is empty where the viewer may not see it.
@@ -4343,6 +5555,79 @@ components:
       - email
       - name
       - user
+    PatchedClientFieldsRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        company:
+          type: string
+          default: ''
+          maxLength: 120
+        email:
+          oneOf:
+          - type: string
+            format: email
+            default: ''
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+          default: ''
+          maxLength: 40
+        notes:
+          type: string
+          default: ''
+          maxLength: 4000
+    PatchedDealFieldsRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        amountMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 0
+          format: int64
+        currency:
+          type: string
+          minLength: 1
+        stage:
+          enum:
+          - new
+          - qualified
+          - proposal
+          - won
+          - lost
+          type: string
+          description: |-
+            * `new` - New
+            * `qualified` - Qualified
+            * `proposal` - Proposal
+            * `won` - Won
+            * `lost` - Lost
+          x-spec-enum-id: 8bbadea8f963ace2
+          default: new
+        dueDate:
+          type: string
+          format: date
+          nullable: true
+        notes:
+          type: string
+          default: ''
+          maxLength: 4000
     PatchedNotificationSettingsRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -4462,6 +5747,28 @@ components:
         timeZone:
           type: string
           minLength: 1
+    PatchedUpdateTaskRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        dueAt:
+          type: string
+          format: date-time
+        clientId:
+          type: string
+          format: uuid
+          nullable: true
+        dealId:
+          type: string
+          format: uuid
+          nullable: true
+        done:
+          type: boolean
     PdfPreview:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -4562,6 +5869,22 @@ components:
           minLength: 1
       required:
       - refreshToken
+    RelatedRecords:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        chats:
+          type: array
+          items:
+            $ref: '#/components/schemas/Chat'
+        documents:
+          type: array
+          items:
+            $ref: '#/components/schemas/DocumentSummary'
+      required:
+      - chats
+      - documents
     RemoveIdentifierRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -4992,6 +6315,69 @@ components:
       - email
       - lockedUntil
       - requestId
+    SkippedRow:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        rowNumber:
+          type: integer
+        name:
+          type: string
+        reason:
+          enum:
+          - duplicate
+          - missing_name
+          - invalid_email
+          - invalid_phone
+          - too_long
+          - too_many_cells
+          type: string
+          description: |-
+            * `duplicate` - Duplicate
+            * `missing_name` - Missing Name
+            * `invalid_email` - Invalid Email
+            * `invalid_phone` - Invalid Phone
+            * `too_long` - Too Long
+            * `too_many_cells` - Too Many Cells
+          x-spec-enum-id: ce7cde20b1aa7a6b
+        value:
+          type: string
+      required:
+      - name
+      - reason
+      - rowNumber
+      - value
+    StageSummary:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        stage:
+          enum:
+          - new
+          - qualified
+          - proposal
+          - won
+          - lost
+          type: string
+          description: |-
+            * `new` - New
+            * `qualified` - Qualified
+            * `proposal` - Proposal
+            * `won` - Won
+            * `lost` - Lost
+          x-spec-enum-id: 8bbadea8f963ace2
+        dealCount:
+          type: integer
+        totals:
+          type: array
+          items:
+            $ref: '#/components/schemas/CurrencyTotal'
+      required:
+      - dealCount
+      - stage
+      - totals
     Storefront:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -5004,6 +6390,62 @@ components:
       required:
       - listingCount
       - seller
+    Task:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        dueAt:
+          type: string
+          format: date-time
+        client:
+          allOf:
+          - $ref: '#/components/schemas/TaskClient'
+          nullable: true
+        deal:
+          allOf:
+          - $ref: '#/components/schemas/TaskDeal'
+          nullable: true
+        done:
+          type: boolean
+      required:
+      - client
+      - deal
+      - done
+      - dueAt
+      - id
+      - title
+    TaskClient:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - id
+      - name
+    TaskDeal:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+      required:
+      - id
+      - title
     UnreadCount:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -5233,8 +6675,16 @@ components:
       - account_suspended
       - authorization_required
       - chat_with_self
+      - client_is_owner
       - code_expired
       - code_locked
+      - csv_empty
+      - csv_is_workbook
+      - csv_malformed
+      - csv_not_text
+      - csv_too_large
+      - csv_too_many_columns
+      - csv_too_many_rows
       - deadline_passed
       - document_already_sent
       - document_changed
@@ -5278,6 +6728,7 @@ components:
       - sms_not_configured
       - sms_unavailable
       - storage_unavailable
+      - too_many_deal_attachments
       - too_many_emails
       - too_many_phone_numbers
       - too_many_quick_replies

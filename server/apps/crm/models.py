@@ -8,8 +8,10 @@ from django.utils import timezone
 from apps.accounts.models import User
 from apps.chats.models import Chat
 from apps.common.models import UuidModel
-from apps.common.search_text import normalize_search_text
+from apps.common.money import build_amount_constraint
+from apps.common.search_text import join_search_fields, normalize_search_text
 from apps.crm.phone_numbers import extract_phone_digits
+from apps.signing.models import SignatureDocument
 
 MAX_NAME_LENGTH = 120
 MAX_PHONE_LENGTH = 40
@@ -52,7 +54,7 @@ class Client(UuidModel):
     def update_derived_fields(self) -> None:
         self.sort_name = normalize_search_text(self.name)[:MAX_NAME_LENGTH]
         self.phone_digits = extract_phone_digits(self.phone)
-        self.search_text = normalize_search_text(f"{self.name} {self.company} {self.email} {self.phone}")
+        self.search_text = join_search_fields(self.name, self.company, self.email, self.phone)
 
 
 class DealStage(models.TextChoices):
@@ -68,21 +70,30 @@ class Deal(UuidModel):
     client_key = models.UUIDField(default=uuid4)
     client = models.ForeignKey(Client, on_delete=models.CASCADE, related_name="deals")
     title = models.CharField(max_length=MAX_TITLE_LENGTH)
-    amount_minor = models.PositiveBigIntegerField()
+    amount_minor = models.BigIntegerField()
     currency = models.CharField(max_length=3)
     stage = models.CharField(max_length=9, choices=DealStage, default=DealStage.NEW)
     due_date = models.DateField(null=True)
     notes = models.CharField(max_length=MAX_NOTES_LENGTH, blank=True)
     # A link grants no access, so these are read only through the owner's visible rows.
     chats = models.ManyToManyField(Chat, related_name="attached_deals")
+    documents = models.ManyToManyField(SignatureDocument, related_name="attached_deals")
     created_at = models.DateTimeField(default=timezone.now)
     # Orders a column, so that editing a deal does not reorder it.
     stage_changed_at = models.DateTimeField(default=timezone.now)
     updated_at = models.DateTimeField(auto_now=True)
+    search_text = models.TextField()
 
     class Meta:
         indexes = [models.Index(fields=["owner", "stage", "-stage_changed_at", "-id"], name="deal_column")]
-        constraints = [models.UniqueConstraint(fields=["owner", "client_key"], name="unique_deal_client_key")]
+        constraints = [
+            models.UniqueConstraint(fields=["owner", "client_key"], name="unique_deal_client_key"),
+            build_amount_constraint(field_name="amount_minor", name="deal_amount_in_range"),
+        ]
+
+    def save(self, *args: Any, **kwargs: Any) -> None:
+        self.search_text = normalize_search_text(self.title)
+        super().save(*args, **kwargs)
 
 
 class Task(UuidModel):
