@@ -1,15 +1,14 @@
 from datetime import timedelta
 
 from django.utils import timezone
-from django.utils.text import Truncator
 
 from apps.accounts.models import DeviceSession, User
 from apps.accounts.selectors import get_active_users
 from apps.common.text_templates import render_text_template
 from apps.notifications.acknowledgements import is_acknowledged
-from apps.notifications.models import PushDelivery, PushToken, QueuedPush
+from apps.notifications.models import NotificationCategory, PushDelivery, PushToken, QueuedPush
 from apps.notifications.push_builders import PUSH_BUILDERS, PushContent, PushRequest
-from apps.notifications.push_sender import PushTokenExpiredError, create_push_sender
+from apps.notifications.push_sender import PushTokenExpiredError, get_push_sender
 from apps.notifications.selectors import get_notification_settings
 
 PUSH_LIFETIME = timedelta(days=1)
@@ -35,9 +34,10 @@ def create_deliveries(push: QueuedPush) -> None:
 
 
 def is_obsolete(delivery: PushDelivery) -> bool:
-    return timezone.now() - delivery.created_at > PUSH_LIFETIME or is_acknowledged(
-        session_id=delivery.session_id, message_id=delivery.subject_id
-    )
+    if timezone.now() - delivery.created_at > PUSH_LIFETIME:
+        return True
+    is_message = delivery.category == NotificationCategory.MESSAGES
+    return is_message and is_acknowledged(session_id=delivery.session_id, message_id=delivery.subject_id)
 
 
 def build_content(*, delivery: PushDelivery, recipient: User) -> PushContent | None:
@@ -48,6 +48,11 @@ def build_content(*, delivery: PushDelivery, recipient: User) -> PushContent | N
         return None
     request = PushRequest(recipient=recipient, subject_id=delivery.subject_id, event=delivery.event, actor=actor)
     return PUSH_BUILDERS[delivery.category](request)
+
+
+def truncate_text(text: str, max_length: int) -> str:
+    # Django's Truncator does not count combining marks, so it cannot bound the payload.
+    return text if len(text) <= max_length else f"{text[: max_length - 1]}…"
 
 
 def attempt_delivery(delivery: PushDelivery) -> None:
@@ -65,10 +70,10 @@ def attempt_delivery(delivery: PushDelivery) -> None:
         template_name=content.template_name, language=recipient.language, context=content.context
     )
     try:
-        create_push_sender().send(
+        get_push_sender().send(
             push_token.token,
-            Truncator(text.subject).chars(MAX_TITLE_LENGTH),
-            Truncator(text.body).chars(MAX_BODY_LENGTH),
+            truncate_text(text.subject, MAX_TITLE_LENGTH),
+            truncate_text(text.body, MAX_BODY_LENGTH),
             {"path": content.path, "category": delivery.category},
         )
     except PushTokenExpiredError:

@@ -60,7 +60,8 @@ class QueuedPush(PushEntry):
 class PushDelivery(PushEntry):
     """One push for one device, so that a retry repeats no other device's push."""
 
-    session = models.ForeignKey(DeviceSession, on_delete=models.CASCADE, related_name="+")
+    # No foreign key, so that a sign-out never waits for an attempt that holds this row's lock.
+    session_id = models.UUIDField()
 
 
 class UnreadEmailState(models.Model):

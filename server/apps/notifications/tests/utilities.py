@@ -19,6 +19,12 @@ class MemoryPushSender:
     failing_tokens = ()
     expired_tokens = ()
 
+    @classmethod
+    def reset(cls, *, failing_tokens=(), expired_tokens=()):
+        cls.sent_pushes = []
+        cls.failing_tokens = failing_tokens
+        cls.expired_tokens = expired_tokens
+
     def send(self, token, title, body, data):
         if token in self.failing_tokens:
             raise PushFailedError("The token is in failing_tokens.")
@@ -30,8 +36,6 @@ class MemoryPushSender:
 @override_settings(PUSH_SENDER_CLASS=f"{__name__}.MemoryPushSender")
 def send_due_pushes(*, failing_tokens=(), expired_tokens=()):
     """Run the push task once and return the pushes that it sent."""
-    MemoryPushSender.sent_pushes = []
-    MemoryPushSender.failing_tokens = failing_tokens
-    MemoryPushSender.expired_tokens = expired_tokens
+    MemoryPushSender.reset(failing_tokens=failing_tokens, expired_tokens=expired_tokens)
     send_pushes()
     return MemoryPushSender.sent_pushes
