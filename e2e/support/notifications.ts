@@ -10,6 +10,10 @@ export async function registerPushToken(account: Account) {
   await account.request('PUT', '/me/push-token', { token: `apns:${randomUUID()}` });
 }
 
+export async function getNotificationPermission(page: Page) {
+  return (await page.evaluate(() => sessionStorage.getItem('notificationPermission'))) ?? 'undetermined';
+}
+
 /** Changes the permission as the phone's settings would. The app notices when it returns to the foreground. */
 export async function setNotificationPermission(page: Page, permission: 'granted' | 'denied') {
   await page.evaluate((value) => sessionStorage.setItem('notificationPermission', value), permission);

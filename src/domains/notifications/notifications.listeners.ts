@@ -1,8 +1,10 @@
 import { messageQueued } from '@/domains/chats/outbox.slice';
+import { selectIsForeground } from '@/infrastructure/realtime/connection.slice';
 import { matchServerEvent, socketConnected } from '@/infrastructure/realtime/realtime.actions';
 import { selectCurrentUserId, sessionEnded } from '@/infrastructure/session/session.slice';
 import type { StartListening } from '@/infrastructure/store/store.types';
 
+import { notificationsApi } from './notifications.service';
 import { requestNotificationPermission, syncPushToken } from './notifications.thunks';
 
 // Well below the 3 seconds for which the server waits before it pushes.
@@ -31,7 +33,16 @@ function registerAcknowledgementListener(startListening: StartListening): void {
 export function registerNotificationListeners(startListening: StartListening): void {
   registerAcknowledgementListener(startListening);
 
-  // The socket connects whenever the app comes to the foreground, which is also when a changed permission shows.
+  // The user may return from changing the permission in the phone's settings.
+  startListening({
+    predicate: (_action, state, previousState) => selectIsForeground(state) && !selectIsForeground(previousState),
+    effect: (_action, { dispatch }) => {
+      const { getNotificationPermission } = notificationsApi.endpoints;
+      void dispatch(getNotificationPermission.initiate(undefined, { subscribe: false, forceRefetch: true }));
+    },
+  });
+
+  // The socket connects after sign-in and on every return to the foreground.
   startListening({
     actionCreator: socketConnected,
     effect: (_action, { dispatch }) => dispatch(syncPushToken()),
@@ -49,6 +60,9 @@ export function registerNotificationListeners(startListening: StartListening): v
 
   startListening({
     actionCreator: sessionEnded,
-    effect: (_action, { extra: { device } }) => device.notifications.clearNotifications(),
+    effect: async (_action, { extra: { device } }) => {
+      await device.storage.removeItem(PERMISSION_REQUESTED_STORAGE_KEY);
+      await device.notifications.clearNotifications();
+    },
   });
 }
