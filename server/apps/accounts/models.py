@@ -105,6 +105,8 @@ class DeviceSession(UuidModel):
 class VerificationChallenge(UuidModel):
     """The current code, and the count of wrong attempts, for one action on one subject."""
 
+    # Null for a sign-in code whose address has no account.
+    user = models.ForeignKey(User, null=True, on_delete=models.CASCADE, related_name="verification_challenges")
     purpose = models.CharField(max_length=32)
     # A keyed hash of what the code authorizes, such as an address.
     subject_hash = models.CharField(max_length=64)

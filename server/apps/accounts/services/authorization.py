@@ -28,7 +28,7 @@ def get_authorization_scope(*, recipient: Identifier, action: EmailAction, email
 
 def send_authorization_code(*, user: User, recipient_id: UUID, action: EmailAction, email: str) -> None:
     recipient = get_verified_emails(user=user).get(id=recipient_id)
-    code = issue_code(scope=get_authorization_scope(recipient=recipient, action=action, email=email))
+    code = issue_code(scope=get_authorization_scope(recipient=recipient, action=action, email=email), user=user)
     context = {"code": code, "action": action, "email": email}
     send_email_now(
         recipient=recipient.value, language=user.language, template_name="email_change_code", context=context

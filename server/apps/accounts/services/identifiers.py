@@ -108,7 +108,7 @@ def send_verification_code(*, user: User, identifier_id: UUID) -> None:
     CODES_PER_USER_AND_VALUE.consume(f"{user.id}:{identifier.value}")
     CODES_PER_VALUE.consume(identifier.value)
 
-    context = {"code": issue_code(scope=get_verification_scope(identifier))}
+    context = {"code": issue_code(scope=get_verification_scope(identifier), user=user)}
     if identifier.type == IdentifierType.EMAIL:
         send_email_now(recipient=identifier.value, language=user.language, template_name="email_code", context=context)
     else:

@@ -42,7 +42,8 @@ def request_sign_in_code(*, email: str, language: str, ip_address: str, previous
     CODE_REQUESTS_PER_IP_ADDRESS.consume(ip_address)
 
     challenge_id = uuid4()
-    code = issue_code(scope=get_sign_in_scope(email=email, challenge_id=challenge_id))
+    user = User.objects.filter(identifiers__value=email, identifiers__is_primary=True).first()
+    code = issue_code(scope=get_sign_in_scope(email=email, challenge_id=challenge_id), user=user)
     send_email_now(recipient=email, language=language, template_name="sign_in_code", context={"code": code})
     return challenge_id
 

@@ -19,7 +19,7 @@ from apps.accounts.errors import (
     ResendTooEarlyError,
     WrongCodeError,
 )
-from apps.accounts.models import VerificationChallenge
+from apps.accounts.models import User, VerificationChallenge
 from apps.common.hashing import compute_keyed_hash
 
 CODE_LENGTH = 6
@@ -79,7 +79,7 @@ def ensure_resend_is_due(challenge: VerificationChallenge) -> None:
         )
 
 
-def issue_code(*, scope: CodeScope) -> str:
+def issue_code(*, scope: CodeScope, user: User | None = None) -> str:
     """Replace the scope's code and keep its attempt count. Deliver the code in the same transaction."""
     challenge, _ = VerificationChallenge.objects.select_for_update().get_or_create(
         purpose=scope.purpose, subject_hash=scope.subject_hash
@@ -88,6 +88,7 @@ def issue_code(*, scope: CodeScope) -> str:
     ensure_resend_is_due(challenge)
 
     code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
+    challenge.user = user
     challenge.code_hash = scope.hash_code(code)
     challenge.sent_at = timezone.now()
     challenge.save()

@@ -1,35 +1,12 @@
 from datetime import UTC, datetime, timedelta
-from uuid import uuid4
 
 import pytest
-from rest_framework.test import APIClient
 
 from apps.accounts.models import User, VerificationChallenge
 from apps.accounts.services.sign_in import CODE_REQUESTS_PER_IP_ADDRESS
 from apps.accounts.tests.factories import UserFactory
-from apps.common.tests.utilities import create_wrong_code, get_emailed_code, run_concurrently
-
-EMAIL = "ana@example.com"
-
-
-@pytest.fixture(autouse=True)
-def _start_rate_limit_window(time_machine):
-    time_machine.move_to(datetime(2027, 1, 10, 9, tzinfo=UTC))
-
-
-def post_code_request(email=EMAIL, **fields):
-    return APIClient().post("/auth/code", {"email": email, **fields}, format="json")
-
-
-def request_code():
-    challenge_id = post_code_request().json()["challengeId"]
-    return challenge_id, get_emailed_code(EMAIL)
-
-
-def post_code(challenge_id, code, **fields):
-    device = {"deviceId": uuid4(), "deviceName": "Pixel 9", "platform": "android"}
-    body = {"email": EMAIL, "challengeId": challenge_id, "code": code, "device": device}
-    return APIClient().post("/auth/verify", {**body, "language": "en", "timeZone": "UTC", **fields}, format="json")
+from apps.accounts.tests.sign_in_requests import EMAIL, post_code, post_code_request, request_code
+from apps.common.tests.utilities import create_wrong_code, run_concurrently
 
 
 def test_first_sign_in_keeps_phone_language_and_time_zone():
