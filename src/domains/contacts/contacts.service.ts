@@ -1,5 +1,5 @@
 import { api } from '@/infrastructure/api/api';
-import type { EmailLookupResult } from '@/infrastructure/api/generated/schema';
+import type { ContactMatchList, EmailLookupResult, MatchContactsRequest } from '@/infrastructure/api/generated/schema';
 
 export const contactsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -7,6 +7,9 @@ export const contactsApi = api.injectEndpoints({
       query: (email) => ({ url: '/contacts/lookup', method: 'POST', body: { email } }),
       providesTags: ['Contact'],
       keepUnusedDataFor: 0,
+    }),
+    matchContacts: build.mutation<ContactMatchList, MatchContactsRequest>({
+      query: (body) => ({ url: '/contacts/match', method: 'POST', body }),
     }),
   }),
 });

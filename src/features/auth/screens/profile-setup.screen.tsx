@@ -5,6 +5,7 @@ import { Avatar } from '@/components/avatar/avatar';
 import { Button } from '@/components/button/button';
 import { InlineError } from '@/components/inline-error/inline-error';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/screen/screen';
+import { StepHeading } from '@/components/step-heading/step-heading';
 import { FormTextField } from '@/components/text-field/text-field';
 import { profileSchema } from '@/domains/users/profile-schema';
 import { useCurrentUser } from '@/domains/users/use-current-user.hook';
@@ -15,7 +16,6 @@ import { useAppDispatch } from '@/infrastructure/store/store.hooks';
 import { useThemedStyles } from '@/styles/theme.context';
 
 import { createProfileSetupScreenStyles } from './profile-setup.screen.styles';
-import { AuthHeading } from '../components/auth-heading/auth-heading';
 
 export function ProfileSetupScreen() {
   const styles = useThemedStyles(createProfileSetupScreenStyles);
@@ -51,7 +51,7 @@ export function ProfileSetupScreen() {
           onPress={() => dispatch(signOut())}
           style={styles.signOutButton}
         />
-        <AuthHeading
+        <StepHeading
           illustration={<Avatar id={user.id} name={displayName} size={72} />}
           title={t('auth.nameTitle')}
           description={t('auth.nameDescription')}

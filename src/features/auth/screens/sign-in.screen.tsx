@@ -7,6 +7,7 @@ import { Button } from '@/components/button/button';
 import { InlineError } from '@/components/inline-error/inline-error';
 import { Logo } from '@/components/logo/logo';
 import { Screen, ScreenScrollView } from '@/components/screen/screen';
+import { StepHeading } from '@/components/step-heading/step-heading';
 import { EMAIL_INPUT_PROPS, FormTextField } from '@/components/text-field/text-field';
 import { useAppServices } from '@/infrastructure/app-services';
 import { emailSchema } from '@/infrastructure/forms/field-schemas';
@@ -15,7 +16,6 @@ import type { ScreenProps } from '@/navigation/route-params';
 import { useThemedStyles } from '@/styles/theme.context';
 
 import { createSignInScreenStyles } from './sign-in.screen.styles';
-import { AuthHeading } from '../components/auth-heading/auth-heading';
 import { useRequestSignInCodeMutation } from '../services/auth.service';
 
 const signInSchema = z.object({ email: emailSchema });
@@ -39,7 +39,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     <Screen>
       <ScreenScrollView>
         <View style={styles.form}>
-          <AuthHeading illustration={<Logo size={72} />} title={t('auth.title')} description={t('auth.description')} />
+          <StepHeading illustration={<Logo size={72} />} title={t('auth.title')} description={t('auth.description')} />
           <FormTextField
             control={form.control}
             name="email"

@@ -1,16 +1,20 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/empty-state/empty-state';
+import { Chip, ChipRow } from '@/components/chip/chip';
+import { IconTile } from '@/components/icon-tile/icon-tile';
 import { ListRow } from '@/components/list-row/list-row';
-import { QueryState } from '@/components/query-state/query-state';
 import { ScreenToolbar } from '@/components/screen/screen';
 import { SearchField } from '@/components/search-field/search-field';
-import { useFindUserByEmailQuery } from '@/domains/contacts/contacts.service';
-import { UserAvatar } from '@/domains/users/components/user-avatar/user-avatar';
+import { ContactList } from '@/domains/contacts/components/contact-list/contact-list';
+import { ContactRow } from '@/domains/contacts/components/contact-row/contact-row';
+import { EmailLookup } from '@/domains/contacts/components/email-lookup/email-lookup';
+import { useContactMatching } from '@/domains/contacts/use-contact-matching.hook';
 import type { User } from '@/infrastructure/api/generated/schema';
 import { emailSchema } from '@/infrastructure/forms/field-schemas';
 import { useDebouncedValue } from '@/infrastructure/hooks/use-debounced-value.hook';
+
+const MAX_SEARCH_LENGTH = 254;
 
 interface ContactPickerProps {
   /** In multiple selection, a press on a selected user calls it too, and the caller removes that user. */
@@ -33,38 +37,45 @@ export function ContactPicker({
   header,
 }: ContactPickerProps) {
   const { t } = useTranslation();
+  const matching = useContactMatching();
   const [searchText, setSearchText] = useState('');
-  const email = emailSchema.safeParse(useDebouncedValue(searchText)).data;
-  const lookup = useFindUserByEmailQuery(email ?? '', { skip: !email || onPickEmail !== undefined });
+  const email = emailSchema.safeParse(searchText).data;
+  const isTyping = useDebouncedValue(searchText) !== searchText;
 
-  function renderResult() {
-    if (!email)
+  function pickUser(user: User) {
+    onPickUser(user);
+    if (selectedUsers) setSearchText('');
+  }
+
+  function renderUser(user: User, subtitle: string) {
+    const isSelected = selectedUsers?.some(({ id }) => id === user.id);
+    return <ContactRow user={user} subtitle={subtitle} isSelected={isSelected} onPress={() => pickUser(user)} />;
+  }
+
+  function renderResults() {
+    if (email && onPickEmail) {
       return (
-        <EmptyState icon="mail" title={t('contacts.noMatchesTitle')} description={t('contacts.noMatchesDescription')} />
+        <ListRow
+          title={email}
+          subtitle={t('contacts.useTypedEmail')}
+          leading={<IconTile icon="mail" size={44} />}
+          onPress={() => onPickEmail(email)}
+        />
       );
-    if (onPickEmail) return <ListRow title={email} onPress={() => onPickEmail(email)} />;
+    }
+    if (email) {
+      return (
+        <EmailLookup email={email} isTyping={isTyping} excludedUserIds={excludedUserIds} renderUser={renderUser} />
+      );
+    }
     return (
-      <QueryState query={lookup} skeleton="rows">
-        {({ user }) =>
-          user && !excludedUserIds.includes(user.id) ? (
-            <ListRow
-              title={user.displayName}
-              subtitle={user.company}
-              leading={<UserAvatar user={user} />}
-              selection={
-                selectedUsers && { role: 'checkbox', isChecked: selectedUsers.some(({ id }) => id === user.id) }
-              }
-              onPress={() => onPickUser(user)}
-            />
-          ) : (
-            <EmptyState
-              icon="search"
-              title={t('contacts.notFoundTitle')}
-              description={t('contacts.noMatchesDescription')}
-            />
-          )
-        }
-      </QueryState>
+      <ContactList
+        matching={matching}
+        searchText={searchText.trim()}
+        excludedUserIds={excludedUserIds}
+        header={header}
+        renderUser={renderUser}
+      />
     );
   }
 
@@ -74,12 +85,19 @@ export function ContactPicker({
         <SearchField
           placeholder={t('contacts.searchPlaceholder')}
           inputMode="email"
+          maxLength={MAX_SEARCH_LENGTH}
           value={searchText}
           onChangeText={setSearchText}
         />
       </ScreenToolbar>
-      {searchText === '' && header}
-      {renderResult()}
+      {selectedUsers?.length ? (
+        <ChipRow>
+          {[...selectedUsers].reverse().map((user) => (
+            <Chip key={user.id} label={user.displayName} trailingIcon="close" onPress={() => onPickUser(user)} />
+          ))}
+        </ChipRow>
+      ) : null}
+      {renderResults()}
     </>
   );
 }

@@ -7,7 +7,6 @@ export const contacts = {
   matchedBy: { email: 'matched by e-mail', phone: 'matched by phone' },
   useTypedEmail: 'Use this address',
   foundByEmail: 'found by e-mail',
-  removeSelected: 'Remove {{name}}',
   privacyNote: 'Your address book stays on this phone',
   checking: 'Checking your contacts',
   matchingFailed: 'We couldn’t check all your contacts.',

@@ -10,7 +10,6 @@ export const contacts: Translation<typeof en.contacts> = {
   matchedBy: { email: 'coincide el correo', phone: 'coincide el teléfono' },
   useTypedEmail: 'Usar este correo',
   foundByEmail: 'encontrado por correo',
-  removeSelected: 'Quitar a {{name}}',
   privacyNote: 'Tu agenda no sale de este teléfono',
   checking: 'Revisando tus contactos',
   matchingFailed: 'No pudimos revisar todos tus contactos.',

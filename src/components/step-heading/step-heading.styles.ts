@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Theme } from '@/styles/theme';
 
-export const createAuthHeadingStyles = ({ spacing }: Theme) =>
+export const createStepHeadingStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     heading: { gap: spacing.md, paddingBottom: spacing.md },
     illustration: { paddingBottom: spacing.md },

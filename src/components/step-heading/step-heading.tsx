@@ -4,16 +4,16 @@ import { View } from 'react-native';
 import { AppText } from '@/components/app-text/app-text';
 import { useThemedStyles } from '@/styles/theme.context';
 
-import { createAuthHeadingStyles } from './auth-heading.styles';
+import { createStepHeadingStyles } from './step-heading.styles';
 
-interface AuthHeadingProps {
+interface StepHeadingProps {
   illustration: ReactNode;
   title: string;
   description: ReactNode;
 }
 
-export function AuthHeading({ illustration, title, description }: AuthHeadingProps) {
-  const styles = useThemedStyles(createAuthHeadingStyles);
+export function StepHeading({ illustration, title, description }: StepHeadingProps) {
+  const styles = useThemedStyles(createStepHeadingStyles);
 
   return (
     <View style={styles.heading}>

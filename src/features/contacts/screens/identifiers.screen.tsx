@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/app-text/app-text';
+import { Button } from '@/components/button/button';
+import { StackHeader } from '@/components/header/header';
+import { Notice } from '@/components/notice/notice';
+import { QueryState } from '@/components/query-state/query-state';
+import { Screen, ScreenScrollView } from '@/components/screen/screen';
+import { Section } from '@/components/section/section';
+import type { Identifier, IdentifierList } from '@/infrastructure/api/generated/schema';
+import type { ScreenProps } from '@/navigation/route-params';
+
+import { IdentifierCard } from '../components/identifier-card/identifier-card';
+import { IdentifierOptions } from '../components/identifier-options/identifier-options';
+import { useListIdentifiersQuery } from '../services/identifiers.service';
+
+export function IdentifiersScreen({ navigation }: ScreenProps<'Identifiers'>) {
+  const { t } = useTranslation();
+  const query = useListIdentifiersQuery();
+  // It outlives the open state, so that a closing sheet keeps its text.
+  const [selectedIdentifier, setSelectedIdentifier] = useState<Identifier>();
+  const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+
+  function renderCard(identifier: Identifier) {
+    function openOptions() {
+      setSelectedIdentifier(identifier);
+      setAreOptionsOpen(true);
+    }
+
+    return <IdentifierCard key={identifier.id} identifier={identifier} onOpenOptions={openOptions} />;
+  }
+
+  function renderAddButton(route: 'AddEmail' | 'AddPhone', label: string, obstacle: string | false) {
+    if (obstacle) return <Notice tone="neutral" message={obstacle} />;
+    return <Button variant="secondary" icon="add" label={label} onPress={() => navigation.navigate(route)} />;
+  }
+
+  function renderIdentifiers({ identifiers, maxEmailCount, maxPhoneNumberCount, isSmsConfigured }: IdentifierList) {
+    const emails = identifiers.filter(({ type }) => type === 'email');
+    const phoneNumbers = identifiers.filter(({ type }) => type === 'phone');
+    const emailObstacle = emails.length >= maxEmailCount && t('errors.too_many_emails', { limit: maxEmailCount });
+    const phoneObstacle = isSmsConfigured
+      ? phoneNumbers.length >= maxPhoneNumberCount && t('errors.too_many_phone_numbers', { limit: maxPhoneNumberCount })
+      : t('errors.sms_not_configured');
+
+    return (
+      <ScreenScrollView>
+        <AppText variant="secondary" color="mutedText">
+          {t('identifiers.introduction')}
+        </AppText>
+        <Section title={t('identifiers.emails')}>
+          {emails.map(renderCard)}
+          {renderAddButton('AddEmail', t('identifiers.addEmail'), emailObstacle)}
+        </Section>
+        <Section title={t('identifiers.phoneNumbers')}>
+          {phoneNumbers.map(renderCard)}
+          {renderAddButton('AddPhone', t('identifiers.addPhone'), phoneObstacle)}
+        </Section>
+        <AppText variant="secondary" color="mutedText">
+          {t('identifiers.visibilityNote')}
+        </AppText>
+      </ScreenScrollView>
+    );
+  }
+
+  return (
+    <Screen background="grouped" header={<StackHeader title={t('identifiers.title')} />}>
+      <QueryState query={query} skeleton="cards">
+        {renderIdentifiers}
+      </QueryState>
+      {selectedIdentifier && (
+        <IdentifierOptions
+          identifier={selectedIdentifier}
+          isOpen={areOptionsOpen}
+          onClose={() => setAreOptionsOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}
