@@ -6,7 +6,7 @@ const MAX_CACHE_AGE_SECONDS = 3600;
 
 const currenciesApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getCurrencies: build.query<Currency[], void>({ query: () => '/currencies' }),
+    getCurrencies: build.query<Currency[], void>({ query: () => '/currencies', providesTags: ['Currency'] }),
   }),
 });
 

@@ -1,3 +1,89 @@
-export const orders = {};
+export const orders = {
+  title: 'Orders',
+  titleWithBadge: 'Orders, {{badgeCount}} waiting for you',
+  order: 'Order',
+  number: 'Order {{number}}',
+  numberAndQuantity: 'Order {{number}} · Qty {{quantity}}',
+  viewOrder: 'View order',
+  tabs: { buyer: 'Bought', seller: 'Sold' },
+  search: 'Search number, title or person',
+  noResultsDescription: 'No order matches your search and filter.',
+  browseOffers: 'Browse offers',
+  empty: {
+    buyer: { title: 'Nothing bought yet', description: 'Order from the market, and follow each order here.' },
+    seller: { title: 'Nothing sold yet', description: 'Orders for your offers arrive here.' },
+  },
+  statuses: {
+    pending: 'Pending',
+    accepted: 'Accepted',
+    fulfilled: 'Fulfilled',
+    received: 'Received',
+    cancelled: 'Cancelled',
+  },
 
-export const ordersErrors = {};
+  orderAction: 'Order',
+  sheetTitle: 'Your order',
+  quantity: 'Quantity',
+  quantityError: 'Enter a whole number from 1 to {{maxQuantity}}.',
+  decreaseQuantity: 'Decrease quantity',
+  increaseQuantity: 'Increase quantity',
+  note: 'Note (optional)',
+  notePlaceholder: 'Delivery address, dates, options',
+  total: 'Total',
+  paymentNotice: 'Payment is settled outside the app.',
+  disclosureNotice: 'The seller will see your name, company and e-mail address.',
+  placeOrder: 'Place order',
+
+  status: 'Status',
+  events: {
+    pending: { byYou: 'Ordered by you', byOther: 'Ordered by {{name}}' },
+    accepted: { byYou: 'Accepted by you', byOther: 'Accepted by {{name}}' },
+    fulfilled: { byYou: 'Fulfilled by you', byOther: 'Fulfilled by {{name}}' },
+    received: { byYou: 'Received by you', byOther: 'Received by {{name}}' },
+    cancelled: { byYou: 'Cancelled by you', byOther: 'Cancelled by {{name}}' },
+  },
+  accountDeleted: 'Their account was deleted.',
+  upcoming: {
+    accepted: { buyer: '{{name}} confirms the order', seller: 'Accept it if you can deliver' },
+    fulfilled: { buyer: '{{name}} sends or delivers it', seller: 'Mark it when the goods are on their way' },
+    received: { buyer: 'Confirm it when you have it', seller: '{{name}} confirms receipt' },
+  },
+  buyer: 'Buyer',
+  seller: 'Seller',
+  openClient: 'Open client card',
+  message: 'Message {{name}}',
+  buyerNote: 'Note:',
+  ownNote: 'Your note:',
+  orderAgain: 'Order again',
+  startDeal: 'Start a deal',
+  actions: {
+    accept: {
+      label: 'Accept order',
+      title: 'Accept order {{number}}?',
+      description: '{{name}} can no longer cancel it once you accept.',
+    },
+    fulfill: {
+      label: 'Mark fulfilled',
+      title: 'Mark order {{number}} fulfilled?',
+      description: '{{name}} will be asked to confirm receipt. The order can’t be cancelled after this.',
+    },
+    receive: {
+      label: 'Confirm receipt',
+      title: 'Received order {{number}}?',
+      description: 'This completes your order with {{name}}.',
+    },
+    cancel: {
+      label: 'Cancel order',
+      title: 'Cancel order {{number}}?',
+      description: 'This can’t be undone. {{name}} will see your reason, if you give one.',
+    },
+  },
+  reason: 'Reason (optional)',
+  keepOrder: 'Keep order',
+  notYet: 'Not yet',
+};
+
+export const ordersErrors = {
+  listing_unavailable: 'This offer is no longer available. Nothing was ordered.',
+  price_changed: 'The seller has changed the price, so nothing was ordered. Check the new total and order again.',
+};
