@@ -1,3 +1,14 @@
+import { documentsApi, getDocumentTags } from '@/domains/documents/documents.service';
+import { matchServerEvent } from '@/infrastructure/realtime/realtime.actions';
 import type { StartListening } from '@/infrastructure/store/store.types';
 
-export function registerDocumentListeners(_startListening: StartListening): void {}
+const isDocumentUpdate = matchServerEvent('document.updated');
+
+export function registerDocumentListeners(startListening: StartListening): void {
+  startListening({
+    matcher: isDocumentUpdate,
+    effect: ({ payload: event }, { dispatch }) => {
+      dispatch(documentsApi.util.invalidateTags(getDocumentTags(event.payload.documentId)));
+    },
+  });
+}

@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/app-text/app-text';
+import { Button } from '@/components/button/button';
+import { Notice } from '@/components/notice/notice';
+import { ScreenFooter } from '@/components/screen/screen';
+import { formatCurrentSigners } from '@/domains/documents/document-status';
+import type { DocumentDetail } from '@/infrastructure/api/generated/schema';
+import { formatDayAndTime } from '@/infrastructure/i18n/formatters';
+import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
+
+import type { OwnerActions } from '../../hooks/use-owner-actions.hook';
+import { useSigningObstacle } from '../../hooks/use-signing-obstacle.hook';
+
+export function SignerFooter({ document, onDecline }: { document: DocumentDetail; onDecline: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const obstacle = useSigningObstacle(document);
+
+  return (
+    <ScreenFooter
+      secondaryAction={
+        document.turn && <Button variant="secondary" label={t('documents.decline.action')} onPress={onDecline} />
+      }
+      primaryAction={
+        <Button
+          icon="create-outline"
+          label={t('documents.sign')}
+          isDisabled={obstacle !== undefined}
+          onPress={() => navigation.navigate('DocumentReview', { documentId: document.id })}
+        />
+      }
+    >
+      {obstacle && <Notice {...obstacle} />}
+    </ScreenFooter>
+  );
+}
+
+export function OwnerFooter({ document, actions }: { document: DocumentDetail; actions: OwnerActions }) {
+  const { t } = useTranslation();
+  const { nextReminderAt } = document;
+
+  if (document.status !== 'pending') {
+    return (
+      <ScreenFooter
+        primaryAction={
+          <Button
+            icon="duplicate-outline"
+            label={t('documents.detail.sendAgain')}
+            isLoading={actions.copying.isRunning}
+            onPress={actions.copying.run}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <ScreenFooter
+      primaryAction={
+        <Button
+          variant="secondary"
+          icon="notifications-outline"
+          label={t('documents.detail.remind', { names: formatCurrentSigners(document.signers) })}
+          isDisabled={nextReminderAt !== null}
+          isLoading={actions.reminder.isRunning}
+          onPress={actions.reminder.run}
+        />
+      }
+    >
+      {nextReminderAt && (
+        <AppText variant="secondary" color="mutedText" align="center">
+          {t('documents.detail.nextReminder', { time: formatDayAndTime(nextReminderAt) })}
+        </AppText>
+      )}
+    </ScreenFooter>
+  );
+}

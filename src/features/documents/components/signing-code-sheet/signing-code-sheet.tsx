@@ -1,0 +1,53 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet } from '@/components/bottom-sheet/bottom-sheet';
+import { CodeForm } from '@/components/code-form/code-form';
+import type { SignDocumentRequest, SigningTurn } from '@/infrastructure/api/generated/schema';
+import { playSuccessHaptic } from '@/infrastructure/device/haptics';
+
+import { useSendSigningCodeMutation, useSignDocumentMutation } from '../../services/signing.service';
+import { CONSENT_VERSION } from '../consent-sheet/consent-sheet';
+
+interface SigningCodeSheetProps {
+  documentId: string;
+  /** The turn when the sheet opened. The document's own is null once the user has signed. */
+  turn: SigningTurn;
+  signature: Omit<SignDocumentRequest, 'code' | 'consentVersion'>;
+  isOpen: boolean;
+  onClose: () => void;
+  /** Runs once the sheet has closed. */
+  onSigned: () => void;
+}
+
+export function SigningCodeSheet({ documentId, turn, signature, isOpen, onClose, onSigned }: SigningCodeSheetProps) {
+  const { t } = useTranslation();
+  const [sendSigningCode] = useSendSigningCodeMutation();
+  const [signDocument] = useSignDocumentMutation();
+  const hasSignedRef = useRef(false);
+  const request = { documentId, requestId: turn.requestId };
+
+  async function submitCode(code: string) {
+    await signDocument({ ...request, ...signature, code, consentVersion: CONSENT_VERSION }).unwrap();
+    playSuccessHaptic();
+    hasSignedRef.current = true;
+    onClose();
+  }
+
+  return (
+    <BottomSheet
+      isOpen={isOpen}
+      title={t('codeForm.title')}
+      description={t('codeForm.description', { destination: turn.email })}
+      onClose={onClose}
+      onHidden={() => hasSignedRef.current && onSigned()}
+    >
+      <CodeForm
+        submitLabel={t('documents.sign')}
+        sentAt={turn.codeSentAt ? Date.parse(turn.codeSentAt) : undefined}
+        onSubmit={submitCode}
+        onResend={() => sendSigningCode(request).unwrap()}
+      />
+    </BottomSheet>
+  );
+}
