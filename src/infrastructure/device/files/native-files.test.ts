@@ -1,0 +1,48 @@
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { nativeFiles } from './native-files';
+
+jest.mock('expo-image', () => ({}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-file-system', () => {
+  class Entry {
+    constructor(...segments) {
+      this.uri = segments.map((segment) => segment.uri ?? segment).join('/');
+    }
+    create() {}
+    async copy() {}
+    async upload() {}
+    static downloadFileAsync = async (_url, destination) => destination;
+  }
+  return { File: Entry, Directory: Entry, Paths: { document: 'file:///documents', cache: 'file:///cache' } };
+});
+
+const FILE = { uri: 'file:///cache/picked.pdf', name: 'picked.pdf', sizeBytes: 200 };
+
+test('retains a file in the document directory, which the system never purges', async () => {
+  expect((await nativeFiles.retain(FILE)).uri).toMatch(/^file:\/\/\/documents\//);
+});
+
+test('uploads by PUT with the given headers', async () => {
+  const upload = jest.spyOn(File.prototype, 'upload');
+
+  await nativeFiles.upload({ file: FILE, url: 'https://api.test/upload', headers: { Authorization: 'Bearer access' } });
+
+  expect(upload).toHaveBeenCalledWith('https://api.test/upload', expect.objectContaining({ httpMethod: 'PUT', headers: { Authorization: 'Bearer access' } }));
+});
+
+test('reports upload progress as a fraction', async () => {
+  jest.spyOn(File.prototype, 'upload').mockImplementation((_url, options) => options.onProgress({ bytesSent: 50, totalBytes: 200 }));
+  const onProgress = jest.fn();
+
+  await nativeFiles.upload({ file: FILE, url: 'https://api.test/upload', headers: {}, onProgress });
+
+  expect(onProgress).toHaveBeenCalledWith(0.25);
+});
+
+test('shares a download under its own file name', async () => {
+  await nativeFiles.downloadAndShare({ url: 'https://api.test/file', headers: {}, fileName: 'Lease.pdf', mimeType: 'application/pdf' });
+
+  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/Lease\.pdf$/), expect.objectContaining({ mimeType: 'application/pdf' }));
+});
