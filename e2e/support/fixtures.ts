@@ -18,7 +18,7 @@ interface TestFixtures {
 }
 
 function storeInitialValues(values: Record<string, string>) {
-  if (window !== window.top || sessionStorage.getItem('apiUrl')) return;
+  if (window !== window.top || location.href === 'about:blank' || sessionStorage.getItem('apiUrl')) return;
   Object.entries(values).forEach(([key, value]) => sessionStorage.setItem(key, value));
 }
 

@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatBadgeCount } from '@/components/count-badge/count-badge';
 import { Icon } from '@/components/icon/icon';
 import { useGetUnreadCountQuery } from '@/domains/chats/chats.service';
+import { useDocumentsBadgeCount } from '@/domains/documents/documents.service';
+import { useOrdersBadgeCount } from '@/domains/orders/use-orders-badge-count.hook';
 import { useLocaleSync } from '@/domains/users/use-locale-sync.hook';
 import { ChatListScreen } from '@/features/chats/screens/chat-list.screen';
 import { CrmScreen } from '@/features/crm/screens/crm.screen';
@@ -38,6 +40,8 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const unreadCount = useGetUnreadCountQuery().data?.unreadCount;
+  const documentCount = useDocumentsBadgeCount();
+  const orderCount = useOrdersBadgeCount();
   useLocaleSync();
 
   return (
@@ -59,9 +63,13 @@ export function TabNavigator() {
       <Tab.Screen
         name="Documents"
         component={DocumentListScreen}
-        options={createTabOptions(t('tabs.documents'), 'document-text')}
+        options={createTabOptions(t('tabs.documents'), 'document-text', documentCount)}
       />
-      <Tab.Screen name="Market" component={MarketScreen} options={createTabOptions(t('tabs.market'), 'storefront')} />
+      <Tab.Screen
+        name="Market"
+        component={MarketScreen}
+        options={createTabOptions(t('tabs.market'), 'storefront', orderCount)}
+      />
       <Tab.Screen name="Crm" component={CrmScreen} options={createTabOptions(t('tabs.crm'), 'briefcase')} />
       <Tab.Screen
         name="Profile"

@@ -36,7 +36,12 @@ export class FakeChatServer {
   getPage({ before = Infinity }) {
     const olderMessages = this.listMessages().filter((message) => message.sequence < Number(before));
     const results = olderMessages.slice(-PAGE_SIZE);
-    return { results, hasOlder: olderMessages.length > PAGE_SIZE, hasNewer: false, changeSequence: this.changeSequence };
+    return {
+      results,
+      hasOlder: olderMessages.length > PAGE_SIZE,
+      hasNewer: false,
+      changeSequence: this.changeSequence,
+    };
   }
 
   getChanges({ after }) {

@@ -44,6 +44,7 @@ export function createFakeDevice(overrides = {}) {
     secureStorage: createMemoryStorage(),
     openSocket: () => sockets[sockets.push(new FakeSocket()) - 1],
     files: { retain: async (file) => file, release: jest.fn(), upload: jest.fn(), clear: jest.fn() },
+    addressBook: { getPermission: async () => 'undetermined' },
     // Every notification call resolves to undefined unless a test overrides the adapter.
     notifications: new Proxy({}, { get: () => async () => undefined }),
     ...overrides,

@@ -11,7 +11,7 @@ interface AuthorizedImageProps extends Omit<ImageProps, 'source'> {
 }
 
 /** An image from the API. The phone caches it by path, so it shows offline too. */
-export function AuthorizedImage({ path, onError, ...imageProps }: AuthorizedImageProps) {
+export function AuthorizedImage({ path, alt = '', onError, ...imageProps }: AuthorizedImageProps) {
   const { apiUrl, tokens } = useAppServices();
   const isConnected = useAppSelector(selectIsConnected);
   const [headers, setHeaders] = useState(() => tokens.getHeaders());
@@ -32,7 +32,7 @@ export function AuthorizedImage({ path, onError, ...imageProps }: AuthorizedImag
       key={key}
       source={source}
       recyclingKey={path}
-      alt=""
+      accessibilityLabel={alt}
       transition={150}
       onError={handleError}
       {...imageProps}

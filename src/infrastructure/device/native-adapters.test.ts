@@ -14,7 +14,9 @@ test('sends the access token as a bearer header of the socket handshake', () => 
 
   nativeAdapters.openSocket('wss://api.test/socket', 'access');
 
-  expect(WebSocket).toHaveBeenCalledWith('wss://api.test/socket', null, { headers: { Authorization: 'Bearer access' } });
+  expect(WebSocket).toHaveBeenCalledWith('wss://api.test/socket', null, {
+    headers: { Authorization: 'Bearer access' },
+  });
 });
 
 test('keeps secrets out of backups', async () => {

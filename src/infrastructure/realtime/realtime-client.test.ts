@@ -6,7 +6,13 @@ function startClient() {
   const { sockets, openSocket } = createFakeDevice();
   const statuses = [];
   const tokens = { accessToken: 'access', refresh: jest.fn() };
-  const client = new RealtimeClient({ url: 'wss://api.test/socket', openSocket, tokens, onEvent: jest.fn(), onStatusChange: (status) => statuses.push(status) });
+  const client = new RealtimeClient({
+    url: 'wss://api.test/socket',
+    openSocket,
+    tokens,
+    onEvent: jest.fn(),
+    onStatusChange: (status) => statuses.push(status),
+  });
   client.start();
   return { client, sockets, statuses, tokens };
 }

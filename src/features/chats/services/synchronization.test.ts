@@ -107,7 +107,19 @@ class Simulation {
   }
 }
 
-const STEP_NAMES = ['typeMessage', 'handleFrames', 'sendPeerReply', 'editMessage', 'deleteMessage', 'duplicateEvent', 'loseEvent', 'deliverEvent', 'deliverResponse', 'loadOlderPage', 'reconnect'];
+const STEP_NAMES = [
+  'typeMessage',
+  'handleFrames',
+  'sendPeerReply',
+  'editMessage',
+  'deleteMessage',
+  'duplicateEvent',
+  'loseEvent',
+  'deliverEvent',
+  'deliverResponse',
+  'loadOlderPage',
+  'reconnect',
+];
 
 async function assertAfterAnySteps(checkOutcome) {
   const steps = fc.array(fc.tuple(fc.constantFrom(...STEP_NAMES), fc.nat(20)), { maxLength: 60, size: 'max' });
@@ -140,5 +152,8 @@ test('the conversation ends with the server’s messages, in order, once each', 
 test('typed messages reach the server in order, once each', () =>
   assertAfterAnySteps(({ server, typedTexts, store }) => {
     const clientKeys = server.listMessages().map((message) => message.clientKey);
-    expect({ sent: clientKeys.filter((key) => key.startsWith('Typed')), queued: selectOutbox(store.getState()) }).toEqual({ sent: typedTexts, queued: [] });
+    expect({
+      sent: clientKeys.filter((key) => key.startsWith('Typed')),
+      queued: selectOutbox(store.getState()),
+    }).toEqual({ sent: typedTexts, queued: [] });
   }));

@@ -22,5 +22,9 @@ test.each(['Sent INV-2027-0042', 'Due 2027-01-10', 'javascript:alert(1)'])('find
 test('keeps every character of the text', () => {
   const text = '👍 www.a.example and b@c.example!';
 
-  expect(splitTextIntoLinks(text, 'US').map((segment) => segment.text).join('')).toBe(text);
+  expect(
+    splitTextIntoLinks(text, 'US')
+      .map((segment) => segment.text)
+      .join(''),
+  ).toBe(text);
 });

@@ -25,7 +25,9 @@ const chooseDayAndTime = Platform.select({
 
 test('reports one value with both the chosen day and time', () => {
   const onChange = jest.fn();
-  render(<NativeDateTimePicker label="Due" mode="datetime" value={new Date()} onChange={onChange} onDismiss={jest.fn()} />);
+  render(
+    <NativeDateTimePicker label="Due" mode="datetime" value={new Date()} onChange={onChange} onDismiss={jest.fn()} />,
+  );
 
   chooseDayAndTime();
 

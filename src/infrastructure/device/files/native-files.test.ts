@@ -29,11 +29,16 @@ test('uploads by PUT with the given headers', async () => {
 
   await nativeFiles.upload({ file: FILE, url: 'https://api.test/upload', headers: { Authorization: 'Bearer access' } });
 
-  expect(upload).toHaveBeenCalledWith('https://api.test/upload', expect.objectContaining({ httpMethod: 'PUT', headers: { Authorization: 'Bearer access' } }));
+  expect(upload).toHaveBeenCalledWith(
+    'https://api.test/upload',
+    expect.objectContaining({ httpMethod: 'PUT', headers: { Authorization: 'Bearer access' } }),
+  );
 });
 
 test('reports upload progress as a fraction', async () => {
-  jest.spyOn(File.prototype, 'upload').mockImplementation((_url, options) => options.onProgress({ bytesSent: 50, totalBytes: 200 }));
+  jest
+    .spyOn(File.prototype, 'upload')
+    .mockImplementation((_url, options) => options.onProgress({ bytesSent: 50, totalBytes: 200 }));
   const onProgress = jest.fn();
 
   await nativeFiles.upload({ file: FILE, url: 'https://api.test/upload', headers: {}, onProgress });
@@ -42,7 +47,15 @@ test('reports upload progress as a fraction', async () => {
 });
 
 test('shares a download under its own file name', async () => {
-  await nativeFiles.downloadAndShare({ url: 'https://api.test/file', headers: {}, fileName: 'Lease.pdf', mimeType: 'application/pdf' });
+  await nativeFiles.downloadAndShare({
+    url: 'https://api.test/file',
+    headers: {},
+    fileName: 'Lease.pdf',
+    mimeType: 'application/pdf',
+  });
 
-  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/Lease\.pdf$/), expect.objectContaining({ mimeType: 'application/pdf' }));
+  expect(shareAsync).toHaveBeenCalledWith(
+    expect.stringMatching(/\/Lease\.pdf$/),
+    expect.objectContaining({ mimeType: 'application/pdf' }),
+  );
 });

@@ -4,8 +4,11 @@ import { View } from 'react-native';
 import { AppText } from '@/components/app-text/app-text';
 import { Icon } from '@/components/icon/icon';
 import type { OutboxMessage } from '@/domains/chats/outbox.slice';
+import { isViewersTurn } from '@/domains/documents/document-status';
+import { useGetDocumentCardQuery } from '@/domains/documents/documents.service';
+import { useOrderPreviewText } from '@/domains/orders/use-order-preview-text.hook';
 import { getShortUserName } from '@/domains/users/user-names';
-import type { Chat } from '@/infrastructure/api/generated/schema';
+import type { Chat, MessageReference } from '@/infrastructure/api/generated/schema';
 import { useAppSelector } from '@/infrastructure/store/store.hooks';
 import { useThemedStyles } from '@/styles/theme.context';
 
@@ -17,6 +20,23 @@ interface ChatPreviewProps {
   chat: Chat;
   userId: string;
   queuedMessage?: OutboxMessage;
+}
+
+function OrderText({ reference }: { reference: MessageReference }) {
+  return useOrderPreviewText(reference);
+}
+
+function DocumentText({ reference }: { reference: MessageReference }) {
+  const { t } = useTranslation();
+  const document = useGetDocumentCardQuery(reference.id).currentData?.document;
+  return document && isViewersTurn(document)
+    ? t('chats.list.signatureRequest', { title: reference.title })
+    : reference.title;
+}
+
+function ReferenceText({ reference }: { reference: MessageReference }) {
+  if (reference.type === 'order') return <OrderText reference={reference} />;
+  return reference.type === 'document' ? <DocumentText reference={reference} /> : reference.title;
 }
 
 /** One line: the draft, or else the latest message. */
@@ -46,7 +66,8 @@ export function ChatPreview({ chat, userId, queuedMessage }: ChatPreviewProps) {
       {icon && <Icon name={icon} size={16} color={lastMessage?.reference ? 'primary' : 'mutedText'} />}
       <AppText color="mutedText" numberOfLines={1} style={styles.text}>
         {draft !== '' && <AppText color="danger">{t('chats.list.draft')} </AppText>}
-        {senderName ? `${senderName}: ${text}` : text}
+        {senderName ? `${senderName}: ` : ''}
+        {icon && lastMessage?.reference ? <ReferenceText reference={lastMessage.reference} /> : text}
       </AppText>
     </View>
   );

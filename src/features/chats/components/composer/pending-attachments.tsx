@@ -32,7 +32,7 @@ export function PendingAttachments({ attachments, onRemove }: PendingAttachments
       {attachments.map(({ type, file }, index) => (
         <View key={file.uri} style={styles.attachment}>
           {type === 'photo' ? (
-            <Image alt="" source={file.uri} style={styles.photo} />
+            <Image accessibilityLabel="" source={file.uri} style={styles.photo} />
           ) : (
             <IconTile icon="document-text" />
           )}

@@ -94,7 +94,12 @@ export function UploadingAttachment({ attachment: { type, file }, clientKey }: U
   return (
     <>
       {type === 'photo' ? (
-        <Image alt={t('chats.message.photo')} source={file.uri} recyclingKey={clientKey} style={styles.photo} />
+        <Image
+          accessibilityLabel={t('chats.message.photo')}
+          source={file.uri}
+          recyclingKey={clientKey}
+          style={styles.photo}
+        />
       ) : (
         <FileSummary
           leading={<IconTile icon="document-text" />}

@@ -9,6 +9,7 @@ import { TimelineLabel } from './timeline-label';
 import { describeGroupEvent } from '../../services/message-descriptions';
 import { MessageAttachment } from '../message-attachment/message-attachment';
 import { DeletedMessageBubble, MessageBubble } from '../message-bubble/message-bubble';
+import { ReferenceCard } from '../reference-card/reference-card';
 
 interface SentMessageRowProps {
   message: Message;
@@ -40,9 +41,10 @@ export const SentMessageRow = memo(function SentMessageRow({
 
   function renderContent() {
     if (message.deleted) return <DeletedMessageBubble />;
+    if (reference) return <ReferenceCard reference={reference} />;
     return (
       <MessageBubble
-        text={reference?.title ?? message.text}
+        text={message.text}
         time={message.sentAt}
         deliveryStatus={isOwn ? ownStatus : undefined}
         senderName={showsSender && startsRun ? getUserName(sender) : undefined}

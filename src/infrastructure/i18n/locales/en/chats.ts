@@ -8,6 +8,7 @@ export const chats = {
     search: 'Search messages',
     startChat: 'Start chat',
     showAll: 'Show all chats',
+    signatureRequest: 'Asks you to sign {{title}}',
     draft: 'Draft:',
     muted: 'Muted',
     categories: {

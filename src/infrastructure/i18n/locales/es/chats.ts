@@ -11,6 +11,7 @@ export const chats: Translation<typeof en.chats> = {
     search: 'Buscar mensajes',
     startChat: 'Iniciar chat',
     showAll: 'Ver todos los chats',
+    signatureRequest: 'Te pide firmar {{title}}',
     draft: 'Borrador:',
     muted: 'Silenciado',
     categories: {
