@@ -1587,6 +1587,35 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /documents/{documentId}/fields:
+    put:
+      operationId: replaceFields
+      parameters:
+      - in: path
+        name: documentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReplaceFieldsRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /documents/{documentId}/remind:
     post:
       operationId: remindSigners
@@ -2861,6 +2890,28 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /signatures/name-check:
+    post:
+      operationId: checkName
+      tags:
+      - signatures
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NameCheckRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NameCheck'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /storefronts/{sellerId}:
     get:
       operationId: getStorefront
@@ -3096,6 +3147,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Attachment'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /verify/lookup:
+    post:
+      operationId: verifyFile
+      tags:
+      - verify
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FileVerificationRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FileVerification'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -4539,6 +4610,50 @@ components:
       required:
       - code
       - detail
+    FieldPlacementRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        requestId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - signature
+          - date
+          type: string
+          description: |-
+            * `signature` - Signature
+            * `date` - Date
+          x-spec-enum-id: e42cc22b42405034
+        pageNumber:
+          type: integer
+          minimum: 1
+        x:
+          type: number
+          format: double
+          minimum: 0
+        y:
+          type: number
+          format: double
+          minimum: 0
+        width:
+          type: number
+          format: double
+          minimum: 0.005
+        height:
+          type: number
+          format: double
+          minimum: 0.005
+      required:
+      - height
+      - pageNumber
+      - requestId
+      - type
+      - width
+      - x
+      - y
     FileSearchResult:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -4553,6 +4668,30 @@ components:
       required:
       - extension
       - nameSegments
+    FileVerification:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        match:
+          allOf:
+          - $ref: '#/components/schemas/SealedFileMatch'
+          readOnly: true
+          nullable: true
+      required:
+      - match
+    FileVerificationRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        sha256:
+          type: string
+          writeOnly: true
+          minLength: 1
+          pattern: ^[0-9a-f]{64}$
+      required:
+      - sha256
     ForwardMessageRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -5110,6 +5249,28 @@ components:
           type: boolean
       required:
       - isMuted
+    NameCheck:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        isPrintable:
+          type: boolean
+          readOnly: true
+      required:
+      - isPrintable
+    NameCheckRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        name:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 60
+      required:
+      - name
     NotificationSettings:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -5905,6 +6066,17 @@ components:
           maxLength: 80
       required:
       - title
+    ReplaceFieldsRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        placements:
+          type: array
+          items:
+            $ref: '#/components/schemas/FieldPlacementRequest'
+      required:
+      - placements
     RepliedMessage:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -5940,6 +6112,78 @@ components:
       - sender
       - sequence
       - text
+    SealedFileMatch:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        fileType:
+          enum:
+          - signed_copy
+          - certificate
+          type: string
+          description: |-
+            * `signed_copy` - Signed Copy
+            * `certificate` - Certificate
+          x-spec-enum-id: 051d2675b146a10f
+        status:
+          enum:
+          - draft
+          - pending
+          - completed
+          - declined
+          - cancelled
+          type: string
+          description: |-
+            * `draft` - Draft
+            * `pending` - Pending
+            * `completed` - Completed
+            * `declined` - Declined
+            * `cancelled` - Cancelled
+          x-spec-enum-id: c10b39e98c69a42d
+        endedAt:
+          type: string
+          format: date-time
+      required:
+      - endedAt
+      - fileType
+      - status
+    SealedFileMatchRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        fileType:
+          enum:
+          - signed_copy
+          - certificate
+          type: string
+          description: |-
+            * `signed_copy` - Signed Copy
+            * `certificate` - Certificate
+          x-spec-enum-id: 051d2675b146a10f
+        status:
+          enum:
+          - draft
+          - pending
+          - completed
+          - declined
+          - cancelled
+          type: string
+          description: |-
+            * `draft` - Draft
+            * `pending` - Pending
+            * `completed` - Completed
+            * `declined` - Declined
+            * `cancelled` - Cancelled
+          x-spec-enum-id: c10b39e98c69a42d
+        endedAt:
+          type: string
+          format: date-time
+      required:
+      - endedAt
+      - fileType
+      - status
     SearchSegment:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -6021,8 +6265,16 @@ components:
           x-spec-enum-id: b1700d94e98c949f
         printedName:
           type: string
-          minLength: 1
           maxLength: 60
+        strokes:
+          type: array
+          items:
+            type: array
+            items:
+              type: array
+              items:
+                type: integer
+          nullable: true
       required:
       - code
       - consentVersion
@@ -6309,11 +6561,14 @@ components:
           type: string
           format: date-time
           nullable: true
+        needsPrintedName:
+          type: boolean
       required:
       - codeAttempts
       - codeSentAt
       - email
       - lockedUntil
+      - needsPrintedName
       - requestId
     SkippedRow:
       type: object
@@ -6692,6 +6947,7 @@ components:
       - duplicate_signer
       - edit_period_ended
       - email_unavailable
+      - fields_not_allowed
       - file_empty
       - file_too_large
       - group_full
@@ -6702,6 +6958,7 @@ components:
       - listing_photo_unavailable
       - listing_unavailable
       - method_not_allowed
+      - name_not_printable
       - no_signers
       - not_an_image
       - not_authenticated

@@ -1,4 +1,4 @@
-from django.urls import path
+from django.urls import include, path
 
 from apps.signing import views
 
@@ -15,4 +15,5 @@ urlpatterns = [
     path("signature-requests/<uuid:request_id>/code", views.SigningCodeView.as_view()),
     path("signature-requests/<uuid:request_id>/sign", views.SignDocumentView.as_view()),
     path("signature-requests/<uuid:request_id>/decline", views.DeclineDocumentView.as_view()),
+    path("", include("apps.signing.sealing.urls")),
 ]

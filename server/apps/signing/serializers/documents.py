@@ -23,6 +23,7 @@ from apps.signing.models import (
     SignatureDocument,
     SignatureRequest,
 )
+from apps.signing.sealing.printable_text import is_name_printable
 from apps.signing.services.responses import get_code_state
 from apps.signing.services.sending import get_next_reminder_time
 
@@ -110,6 +111,7 @@ class SigningTurnSerializer(CamelCaseSerializer):
     code_sent_at = serializers.DateTimeField(source="code.sent_at", allow_null=True)
     code_attempts = serializers.IntegerField(source="code.attempt_count")
     locked_until = serializers.DateTimeField(source="code.locked_until", allow_null=True)
+    needs_printed_name = serializers.BooleanField()
 
 
 class DocumentSummarySerializer(ViewerSerializer):
@@ -156,7 +158,9 @@ class DocumentDetailSerializer(DocumentSummarySerializer):
     def get_turn(self, document: SignatureDocument) -> dict[str, Any] | None:
         for request in document.requests.all():
             if request.is_current and request.signer_id == self.viewer.id:
-                return SigningTurnSerializer({"request": request, "code": get_code_state(request)}).data
+                needs_printed_name = not is_name_printable(self.viewer.display_name)
+                turn = {"request": request, "code": get_code_state(request), "needs_printed_name": needs_printed_name}
+                return SigningTurnSerializer(turn).data
         return None
 
     def get_next_reminder_at(self, document: SignatureDocument) -> datetime | None:

@@ -9,6 +9,7 @@ from apps.accounts.serializers import VerificationCodeField
 from apps.common.pagination import PAGE_SIZE
 from apps.common.serializers import CamelCaseSerializer, EmailAddressField, SingleLineField
 from apps.signing.models import MAX_DECLINE_REASON_LENGTH, MAX_NOTE_LENGTH, MAX_SIGNER_COUNT, MAX_TITLE_LENGTH
+from apps.signing.sealing.serializers import StrokesField
 from apps.signing.selectors import DocumentFilter
 from apps.signing.services.responses import CONSENT_VERSIONS
 from apps.signing.services.signers import SignerEntry
@@ -62,7 +63,8 @@ class UpdateDraftSerializer(CamelCaseSerializer):
 class SignDocumentSerializer(CamelCaseSerializer):
     code = VerificationCodeField()
     consent_version = serializers.ChoiceField(CONSENT_VERSIONS)
-    printed_name = SingleLineField(max_length=MAX_DISPLAY_NAME_LENGTH, required=False)
+    printed_name = SingleLineField(max_length=MAX_DISPLAY_NAME_LENGTH, allow_blank=True, required=False)
+    strokes = StrokesField(allow_null=True, required=False)
 
 
 class DeclineDocumentSerializer(CamelCaseSerializer):

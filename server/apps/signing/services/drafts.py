@@ -18,6 +18,7 @@ from apps.common.rate_limits import RateLimit
 from apps.signing.audit import record_audit_event
 from apps.signing.errors import DocumentAlreadySentError, UnsignableFileError
 from apps.signing.models import MAX_TITLE_LENGTH, AuditAction, DocumentStatus, SignatureDocument, SignatureField
+from apps.signing.sealing.seal_modes import determine_seal_mode
 from apps.signing.selectors import get_owned_document_for_update
 from apps.signing.services.changes import publish_document_update, save_document
 from apps.signing.services.signers import (
@@ -90,6 +91,7 @@ def create_draft(
     chat = get_visible_chats(user=owner).get(id=chat_id) if chat_id else None
 
     draft = SignatureDocument(owner=owner, client_key=client_key, title=get_default_title(source.file_name), chat=chat)
+    draft.seal_mode = determine_seal_mode(source)
     store_draft(actor=actor, draft=draft, source=source, signers=signers or propose_signers(owner=owner, chat=chat))
     delete_unreferenced_attachments(attachments=owner.attachments.filter(id=source.id))
     return draft

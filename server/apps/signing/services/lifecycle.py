@@ -9,6 +9,7 @@ from apps.accounts.base_views import Actor
 from apps.signing.audit import record_audit_event
 from apps.signing.errors import DeadlinePassedError, DocumentNotPendingError
 from apps.signing.models import AuditAction, CancellationReason, DocumentStatus, SignatureDocument, SignatureRequest
+from apps.signing.sealing.tasks import queue_sealing
 from apps.signing.selectors import get_owned_document_for_update
 from apps.signing.services.changes import save_document
 from apps.signing.services.notices import notify_cancellation
@@ -27,6 +28,7 @@ def end_document(*, document: SignatureDocument, status: DocumentStatus) -> None
     document.current_order = None
     document.ended_at = timezone.now()
     save_document(document)
+    queue_sealing(document=document)
 
 
 def cancel_locked_document(

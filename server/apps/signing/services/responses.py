@@ -21,7 +21,7 @@ from apps.accounts.services.verification import (
     verification_transaction,
 )
 from apps.attachments.errors import FileChangedError
-from apps.attachments.storage import open_verified_copy
+from apps.attachments.storage import verify_stored_file
 from apps.common.emails import send_email_now
 from apps.signing.audit import record_audit_event
 from apps.signing.errors import SignerOutOfTurnError
@@ -33,6 +33,7 @@ from apps.signing.models import (
     SignatureDocument,
     SignatureRequest,
 )
+from apps.signing.sealing.printable_text import resolve_printed_name
 from apps.signing.selectors import get_own_request_for_update
 from apps.signing.services.changes import publish_document_update, save_document
 from apps.signing.services.lifecycle import end_document, ensure_document_is_open
@@ -81,9 +82,9 @@ def ensure_request_is_current(request: SignatureRequest) -> None:
 
 def ensure_file_is_unchanged(document: SignatureDocument) -> None:
     """Hash the stored bytes again, and compare them with the hash frozen at sending."""
-    with open_verified_copy(document.attachment):
-        if document.attachment.sha256 != document.sha256:
-            raise FileChangedError(f"The file of document_id={document.id} differs from its frozen SHA-256.")
+    verify_stored_file(document.attachment)
+    if document.attachment.sha256 != document.sha256:
+        raise FileChangedError(f"The file of document_id={document.id} differs from its frozen SHA-256.")
 
 
 @transaction.atomic
@@ -129,7 +130,7 @@ def send_signing_code(*, actor: Actor, request_id: UUID) -> SignatureDocument:
             recipient=request.email,
             language=actor.user.language,
             template_name="signing_code",
-            context={"code": issue_code(scope=get_code_scope(request)), "document": request.document},
+            context={"code": issue_code(scope=get_code_scope(request), user=actor.user), "document": request.document},
         )
         return request.document
 
@@ -184,12 +185,12 @@ def sign_document(
             return document
         ensure_request_is_current(request)
         ensure_file_is_unchanged(document)
+        request.printed_name = resolve_printed_name(display_name=actor.user.display_name, printed_name=printed_name)
         consume_signing_code(actor=actor, request=request, code=code)
 
         event = record_audit_event(
             document=document, action=AuditAction.SIGNED, actor=actor, request=request, consent_version=consent_version
         )
-        request.printed_name = printed_name
         request.strokes = strokes
         save_response(request=request, status=RequestStatus.SIGNED, actor=actor, event=event)
         advance_document(signed_request=request)

@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from apps.accounts.base_views import Actor
 from apps.accounts.selectors import get_primary_email, get_reachable_users
-from apps.attachments.storage import open_verified_copy
+from apps.attachments.storage import verify_stored_file
 from apps.chats.models import ChatType, ReferenceType
 from apps.chats.services.messages import post_message_reference
 from apps.common.rate_limits import RateLimit
@@ -74,8 +74,8 @@ def send_document(*, actor: Actor, document_id: UUID) -> SignatureDocument:
     ensure_signers_are_reachable(owner=owner, user_ids=get_picked_user_ids([*map(get_signer_entry, requests)]))
     INVITATIONS_PER_USER.consume(owner.id, amount=sum(request.signer_id != owner.id for request in requests))
 
-    with open_verified_copy(document.attachment):
-        document.sha256 = document.attachment.sha256
+    verify_stored_file(document.attachment)
+    document.sha256 = document.attachment.sha256
     for request in requests:
         freeze_address(request)
     document.status = DocumentStatus.PENDING
