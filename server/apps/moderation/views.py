@@ -7,8 +7,9 @@ from rest_framework.response import Response
 
 from apps.accounts.base_views import AuthenticatedListView, AuthenticatedView
 from apps.accounts.models import Block
-from apps.moderation.serializers import BlockSerializer, BlockStatusSerializer
+from apps.moderation.serializers import BlockSerializer, BlockStatusSerializer, CreateReportSerializer, ReportSerializer
 from apps.moderation.services.blocks import block_user, get_block_status, unblock_user
+from apps.moderation.services.reports import create_report
 
 
 @extend_schema_view(get=extend_schema(operation_id="listBlocks"))
@@ -31,3 +32,10 @@ class BlockView(AuthenticatedView):
     @extend_schema(operation_id="unblockUser", responses={200: BlockStatusSerializer})
     def delete(self, request: Request, user_id: UUID) -> Response:
         return Response(BlockStatusSerializer(unblock_user(user=self.user, user_id=user_id)).data)
+
+
+class ReportListView(AuthenticatedView):
+    @extend_schema(operation_id="createReport", request=CreateReportSerializer, responses=ReportSerializer)
+    def post(self, request: Request) -> Response:
+        report = create_report(reporter=self.user, **CreateReportSerializer.parse_input(request.data))
+        return Response(ReportSerializer(report).data)
