@@ -8,28 +8,25 @@ import { Icon } from '@/components/icon/icon';
 import { ListRow } from '@/components/list-row/list-row';
 import { Screen, ScreenScrollView } from '@/components/screen/screen';
 import { selectOutbox } from '@/domains/chats/outbox.slice';
-import { UserAvatar } from '@/domains/users/components/user-avatar/user-avatar';
-import { useCurrentUser } from '@/domains/users/use-current-user.hook';
+import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
 import { signOut } from '@/infrastructure/session/session.thunks';
 import { useAppDispatch, useAppSelector } from '@/infrastructure/store/store.hooks';
+
+import { ProfileCard } from '../components/profile-card/profile-card';
+import { SettingsMenu } from '../components/settings-menu/settings-menu';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const user = useCurrentUser();
+  const navigation = useAppNavigation();
   const unsentCount = useAppSelector(selectOutbox).length;
   const [isSignOutSheetOpen, setIsSignOutSheetOpen] = useState(false);
 
   return (
     <Screen background="grouped" header={<TabHeader title={t('profile.title')} subtitle={t('profile.subtitle')} />}>
       <ScreenScrollView>
-        <RowGroup>
-          <ListRow
-            title={user.displayName}
-            subtitle={user.company || user.email}
-            leading={<UserAvatar user={user} size={60} />}
-          />
-        </RowGroup>
+        <ProfileCard onEdit={() => navigation.navigate('EditProfile')} />
+        <SettingsMenu />
         <RowGroup>
           <ListRow
             title={t('profile.signOut')}
@@ -37,6 +34,13 @@ export function ProfileScreen() {
             leading={<Icon name="log-out-outline" />}
             trailing={null}
             onPress={() => setIsSignOutSheetOpen(true)}
+          />
+          <ListRow
+            title={t('privacy.deletion.title')}
+            titleColor="danger"
+            leading={<Icon name="trash-outline" color="danger" />}
+            trailing={null}
+            onPress={() => navigation.navigate('DeleteAccount')}
           />
         </RowGroup>
       </ScreenScrollView>

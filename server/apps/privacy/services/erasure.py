@@ -1,0 +1,105 @@
+"""What deleting an account does to each kind of record. Every step can be repeated."""
+
+from datetime import timedelta
+
+from django.db import transaction
+from django.db.models import Q
+from django.utils import timezone
+
+from apps.accounts.models import Block, User
+from apps.accounts.selectors import get_primary_email, get_verified_emails
+from apps.accounts.services.notices import notify_account
+from apps.accounts.services.sessions import revoke_device_sessions
+from apps.attachments.services import delete_unreferenced_attachments
+from apps.chats.services.departure import remove_user_from_chats
+from apps.common.emails import send_email_now
+from apps.common.events import publish_event
+from apps.common.models import OutgoingEmail
+from apps.common.public_pages import build_app_link
+from apps.crm.services.account_deletion import delete_crm_data
+from apps.market.services import delete_listings_of_user
+from apps.notifications.services import delete_notification_data
+from apps.orders.selectors import get_open_orders
+from apps.orders.services.accounts import close_orders_of_deleted_user
+from apps.orders.services.announcements import build_template_context
+from apps.privacy.events import ACCOUNT_DELETED
+from apps.privacy.models import DataExport, ErasureJob
+from apps.privacy.services.directories import queue_directory_deletions
+from apps.privacy.services.exports import delete_exports
+from apps.signing.services.accounts import close_account_documents
+
+SECOND_ERASURE_DELAY = timedelta(minutes=5)
+PROFILE_FIELDS = ["display_name", "company", "avatar_attachment_id", "language", "time_zone", "suspended_at"]
+
+
+def erase_profile(user: User) -> None:
+    """Reset the row, which stays because messages, orders and documents refer to it."""
+    blank_user = User()
+    for field_name in PROFILE_FIELDS:
+        setattr(user, field_name, getattr(blank_user, field_name))
+    user.deleted_at = user.deleted_at or timezone.now()
+    user.save(update_fields=[*PROFILE_FIELDS, "deleted_at"])
+
+
+def erase_credentials(user: User) -> None:
+    # An unverified address may belong to another account, whose e-mails must still go out.
+    OutgoingEmail.objects.filter(recipient__in=get_verified_emails(user=user).values("value")).delete()
+    user.identifiers.all().delete()
+    user.verification_challenges.all().delete()
+    revoke_device_sessions(sessions=user.device_sessions.all())
+
+
+def close_orders(user: User) -> None:
+    """Also e-mail each other party, because the cancellation's chat card may be erased and its push turned off."""
+    for order in get_open_orders(user=user).select_for_update(no_key=True).order_by("id"):
+        recipient = order.get_counterparty(user)
+        link = build_app_link(f"orders/{order.id}")
+        context = {**build_template_context(order=order, recipient=recipient), "link": link}
+        notify_account(user=recipient, template_name="order_cancelled_by_deletion", context=context)
+    close_orders_of_deleted_user(user=user)
+
+
+def get_attachment_directories(user: User) -> set[str]:
+    return {attachment.storage_directory for attachment in user.attachments.only("id", "owner")}
+
+
+@transaction.atomic
+def erase_account_data(*, user: User, erases_messages: bool) -> None:
+    previous_directories = get_attachment_directories(user)
+    # The profile goes first, so that no notice or event of the later steps carries the name.
+    erase_profile(user)
+    delete_exports(exports=DataExport.objects.filter(user=user))
+
+    delete_listings_of_user(user=user)
+    close_orders(user)
+    close_account_documents(user=user)
+    delete_crm_data(user=user)
+    remove_user_from_chats(user=user, erases_messages=erases_messages)
+    delete_notification_data(user=user)
+    Block.objects.filter(Q(blocker=user) | Q(blocked_user=user)).delete()
+    user.filed_reports.update(details="")
+
+    erase_credentials(user)
+    delete_unreferenced_attachments(attachments=user.attachments.all())
+    queue_directory_deletions(previous_directories - get_attachment_directories(user))
+
+
+@transaction.atomic
+def delete_account(*, user: User, erases_messages: bool) -> None:
+    """Delete the account in one transaction. Files, events and e-mails follow its commit."""
+    user = User.objects.select_for_update(no_key=True).get(id=user.id)
+    if user.is_deleted:
+        return
+    email, language = get_primary_email(user), user.language
+
+    # This event must precede the closing of the user's sockets.
+    publish_event(event_type=ACCOUNT_DELETED, payload=user, user_ids=[user.id])
+    erase_account_data(user=user, erases_messages=erases_messages)
+    ErasureJob.objects.create(
+        user=user, erases_messages=erases_messages, next_attempt_at=timezone.now() + SECOND_ERASURE_DELAY
+    )
+    # Not queued, so that no table holds the address.
+    transaction.on_commit(
+        lambda: send_email_now(recipient=email, language=language, template_name="account_deleted", context={}),
+        robust=True,
+    )
