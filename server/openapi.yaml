@@ -1678,6 +1678,30 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /exports/{exportId}/content:
+    get:
+      operationId: downloadDataExport
+      parameters:
+      - in: path
+        name: exportId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exports
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /identifiers:
     get:
       operationId: listIdentifiers
@@ -2132,6 +2156,82 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /me/deletion:
+    get:
+      operationId: getDeletionSummary
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionSummary'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: deleteAccount
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeleteAccountRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /me/deletion/code:
+    post:
+      operationId: requestDeletionCode
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /me/export:
+    get:
+      operationId: getDataExport
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentDataExport'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: requestDataExport
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DataExport'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -2639,6 +2739,28 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /reports:
+    post:
+      operationId: createReport
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateReportRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /search/chats:
@@ -3981,6 +4103,52 @@ components:
       - currency
       - priceMinor
       - title
+    CreateReportRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        clientKey:
+          type: string
+          format: uuid
+        targetType:
+          enum:
+          - message
+          - listing
+          - user
+          type: string
+          description: |-
+            * `message` - message
+            * `listing` - listing
+            * `user` - user
+          x-spec-enum-id: 8eb77c0be3163353
+        targetId:
+          type: string
+          format: uuid
+        reason:
+          enum:
+          - spam
+          - fraud
+          - harassment
+          - prohibited
+          - other
+          type: string
+          description: |-
+            * `spam` - spam
+            * `fraud` - fraud
+            * `harassment` - harassment
+            * `prohibited` - prohibited
+            * `other` - other
+          x-spec-enum-id: 57d4fc4d84f85980
+        details:
+          type: string
+          default: ''
+          maxLength: 1000
+      required:
+      - clientKey
+      - reason
+      - targetId
+      - targetType
     CreateTaskRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -4049,6 +4217,17 @@ components:
       required:
       - amountMinor
       - currency
+    CurrentDataExport:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        dataExport:
+          allOf:
+          - $ref: '#/components/schemas/DataExport'
+          nullable: true
+      required:
+      - dataExport
     CurrentUser:
       type: object
       description: What any member may see of another.
@@ -4093,6 +4272,39 @@ components:
       - isDeleted
       - language
       - timeZone
+    DataExport:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - pending
+          - ready
+          - failed
+          type: string
+          description: |-
+            * `pending` - Pending
+            * `ready` - Ready
+            * `failed` - Failed
+          x-spec-enum-id: 95a96ed85bfac560
+        sizeBytes:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - expiresAt
+      - id
+      - sizeBytes
+      - status
     Deal:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -4161,6 +4373,72 @@ components:
           maxLength: 500
       required:
       - reason
+    DeleteAccountRequest:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+        erasesMessages:
+          type: boolean
+          default: false
+      required:
+      - code
+    DeletedAccount:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        userId:
+          type: string
+          format: uuid
+      required:
+      - userId
+    DeletionSummary:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        listingCount:
+          type: integer
+        clientCount:
+          type: integer
+        dealCount:
+          type: integer
+        taskCount:
+          type: integer
+        draftCount:
+          type: integer
+        openOrderCount:
+          type: integer
+        pendingDocumentCount:
+          type: integer
+        directChatCount:
+          type: integer
+        groupCount:
+          type: integer
+        messageCount:
+          type: integer
+        keptDocumentCount:
+          type: integer
+        keptOrderCount:
+          type: integer
+      required:
+      - clientCount
+      - dealCount
+      - directChatCount
+      - draftCount
+      - groupCount
+      - keptDocumentCount
+      - keptOrderCount
+      - listingCount
+      - messageCount
+      - openOrderCount
+      - pendingDocumentCount
+      - taskCount
     DeviceDescriptionRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -6112,6 +6390,19 @@ components:
       - sender
       - sequence
       - text
+    Report:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        reportedUser:
+          $ref: '#/components/schemas/User'
+      required:
+      - id
+      - reportedUser
     SealedFileMatch:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`
@@ -6763,6 +7054,17 @@ components:
           type:
             type: string
             enum:
+            - account.deleted
+          payload:
+            $ref: '#/components/schemas/DeletedAccount'
+      - type: object
+        required:
+        - type
+        - payload
+        properties:
+          type:
+            type: string
+            enum:
             - block.updated
           payload:
             $ref: '#/components/schemas/BlockStatus'
@@ -6810,6 +7112,17 @@ components:
             - document.updated
           payload:
             $ref: '#/components/schemas/DocumentChange'
+      - type: object
+        required:
+        - type
+        - payload
+        properties:
+          type:
+            type: string
+            enum:
+            - export.updated
+          payload:
+            $ref: '#/components/schemas/DataExport'
       - type: object
         required:
         - type
