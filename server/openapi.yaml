@@ -3620,7 +3620,6 @@ components:
           allOf:
           - $ref: '#/components/schemas/User'
           nullable: true
-          readOnly: true
         memberIds:
           type: array
           items:

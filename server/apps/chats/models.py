@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
@@ -41,6 +43,16 @@ class Chat(UuidModel):
             ),
             models.UniqueConstraint(fields=["created_by", "client_key"], name="unique_group_client_key"),
         ]
+
+    # Set by `get_chat_summaries` and `get_chat_for_update`.
+    member_ids: list[UUID]
+    # Prefetched by `get_chat_summaries`.
+    peer_members: list["ChatMember"]
+
+    @property
+    def peer(self) -> User | None:
+        """The other member of a direct chat."""
+        return self.peer_members[0].user if self.peer_members else None
 
 
 class ChatMember(UuidModel):

@@ -43,7 +43,7 @@ def get_chat_summaries(*, user: User) -> QuerySet[Chat]:
     other_read_sequences = members.exclude(user=user).order_by("-last_read_sequence").values("last_read_sequence")
     peers = ChatMember.objects.filter(chat__type=ChatType.DIRECT).exclude(user=user).select_related("user")
     return (
-        annotate_unread_count(user=user)
+        annotate_unread_count(user=user)  # type: ignore[no-redef]
         .annotate(
             member_ids=ArraySubquery(members.values("user_id")),
             first_unread_sequence=Subquery(
@@ -75,7 +75,7 @@ def count_unread_messages(*, user: User) -> int:
 
 
 def get_member_ids(chat: Chat) -> list[UUID]:
-    return list(chat.members.values_list("user_id", flat=True))
+    return list(ChatMember.objects.values_list("user_id", flat=True).filter(chat_id=chat.id))
 
 
 def get_visible_messages(*, user: User) -> QuerySet[Message]:

@@ -1,6 +1,5 @@
 from typing import Any
 
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from apps.accounts.serializers import UserSerializer
@@ -95,7 +94,7 @@ class ChatSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     type = serializers.ChoiceField(ChatType.choices)
     title = serializers.CharField()
-    peer = serializers.SerializerMethodField()
+    peer = UserSerializer(allow_null=True)
     member_ids = serializers.ListField(child=serializers.UUIDField())
     created_by = serializers.UUIDField(source="created_by_id")
     last_message = MessageSerializer(allow_null=True)
@@ -108,10 +107,6 @@ class ChatSerializer(CamelCaseSerializer):
         allow_null=True, help_text="The furthest that another member has read."
     )
     unread_count = serializers.IntegerField()
-
-    @extend_schema_field(UserSerializer(allow_null=True))
-    def get_peer(self, chat: Any) -> dict[str, Any] | None:
-        return UserSerializer(chat.peer_members[0].user).data if chat.peer_members else None
 
 
 class ChatChangeSerializer(CamelCaseSerializer):

@@ -2,6 +2,8 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass
+from functools import cached_property
+from typing import Any
 from uuid import UUID
 
 from asgiref.sync import async_to_sync
@@ -18,8 +20,18 @@ class EventType:
     name: str
     payload_serializer: type[CamelCaseSerializer]
 
+    @cached_property
+    def serializer(self) -> CamelCaseSerializer:
+        """One instance serves every frame, because building its fields costs more than using them."""
+        return self.payload_serializer()
+
+    def parse_payload(self, payload: dict[str, Any]) -> dict[str, Any]:
+        return dict(self.serializer.run_validation(payload))
+
     def encode_frame(self, payload: object) -> str:
-        return JSONRenderer().render({"type": self.name, "payload": self.payload_serializer(payload).data}).decode()
+        return (
+            JSONRenderer().render({"type": self.name, "payload": self.serializer.to_representation(payload)}).decode()
+        )
 
 
 SERVER_EVENT_TYPES: list[EventType] = []

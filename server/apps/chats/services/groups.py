@@ -9,7 +9,6 @@ from apps.accounts.selectors import get_reachable_users
 from apps.chats.errors import ChatWithSelfError, GroupFullError
 from apps.chats.events import CHAT_REMOVED
 from apps.chats.models import MAX_GROUP_MEMBER_COUNT, Chat, ChatMember, ChatType, GroupEventType, Message
-from apps.chats.selectors import get_member_ids
 from apps.chats.services.messages import append_message, get_chat_for_update
 from apps.common.errors import PermissionDeniedError
 from apps.common.events import publish_event
@@ -34,9 +33,8 @@ def get_administered_group_for_update(*, user: User, chat_id: UUID) -> Chat:
 
 def insert_members(*, chat: Chat, actor: User, user_ids: list[UUID]) -> list[User]:
     """Add those of `user_ids` that are not members yet, in the given order, and return them."""
-    member_ids = get_member_ids(chat)
-    new_user_ids = [user_id for user_id in dict.fromkeys(user_ids) if user_id not in member_ids]
-    if len(member_ids) + len(new_user_ids) > MAX_GROUP_MEMBER_COUNT:
+    new_user_ids = [user_id for user_id in dict.fromkeys(user_ids) if user_id not in chat.member_ids]
+    if len(chat.member_ids) + len(new_user_ids) > MAX_GROUP_MEMBER_COUNT:
         raise GroupFullError(f"chat_id={chat.id} would exceed {MAX_GROUP_MEMBER_COUNT} members.")
     users_by_id = get_reachable_users(user=actor).in_bulk(new_user_ids)
     if len(users_by_id) < len(new_user_ids):
@@ -44,6 +42,7 @@ def insert_members(*, chat: Chat, actor: User, user_ids: list[UUID]) -> list[Use
 
     users = [users_by_id[user_id] for user_id in new_user_ids]
     ChatMember.objects.bulk_create(ChatMember(chat=chat, user=user) for user in users)
+    chat.member_ids += new_user_ids
     return users
 
 
@@ -57,6 +56,7 @@ def create_group(*, user: User, client_key: UUID, title: str, user_ids: list[UUI
 
     GROUPS_PER_USER.consume(user.id)
     chat.members.create(user=user)
+    chat.member_ids = [user.id]
     if not insert_members(chat=chat, actor=user, user_ids=user_ids):
         raise ChatWithSelfError("A group needs a second member, but userIds names only the caller.")
     record_group_event(chat=chat, actor=user, event_type=GroupEventType.CREATED, title=title)
@@ -89,6 +89,7 @@ def remove_group_member(*, user: User, chat_id: UUID, member_user_id: UUID) -> N
 
     member = chat.members.select_related("user").get(user_id=member_user_id)
     member.delete()
+    chat.member_ids.remove(member_user_id)
     if chat.administrator_id == member_user_id:
         chat.administrator_id = chat.members.order_by("joined_at", "id").values_list("user_id", flat=True).first()
         chat.save(update_fields=["administrator"])

@@ -10,7 +10,7 @@ from apps.attachments.services import delete_unreferenced_attachments
 from apps.chats.errors import EditPeriodEndedError
 from apps.chats.events import MESSAGE_DELETED, MESSAGE_EDITED
 from apps.chats.models import Chat, Message
-from apps.chats.selectors import get_member_ids, get_visible_messages
+from apps.chats.selectors import get_visible_messages
 from apps.chats.services.messages import ensure_peer_is_reachable, get_chat_for_update
 from apps.common.errors import InvalidInputError, PermissionDeniedError
 from apps.common.events import publish_event
@@ -53,7 +53,7 @@ def delete_message(*, user: User, message_id: UUID) -> Message:
     message = get_own_message_for_update(user=user, message_id=message_id)
     if not message.deleted:
         erase_message(chat=message.chat, message=message)
-        publish_event(event_type=MESSAGE_DELETED, payload=message, user_ids=get_member_ids(message.chat))
+        publish_event(event_type=MESSAGE_DELETED, payload=message, user_ids=message.chat.member_ids)
     return message
 
 
@@ -72,5 +72,5 @@ def edit_message(*, user: User, message_id: UUID, text: str) -> Message:
         message.text = text
         message.edited_at = timezone.now()
         save_message_change(chat=message.chat, message=message)
-        publish_event(event_type=MESSAGE_EDITED, payload=message, user_ids=get_member_ids(message.chat))
+        publish_event(event_type=MESSAGE_EDITED, payload=message, user_ids=message.chat.member_ids)
     return message

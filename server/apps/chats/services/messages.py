@@ -1,15 +1,16 @@
 from typing import TypedDict
 from uuid import UUID, uuid4, uuid5
 
-from django.db import transaction
+from django.core.exceptions import ObjectDoesNotExist
+from django.db import IntegrityError, transaction
 
 from apps.accounts.models import User
 from apps.accounts.selectors import ensure_user_is_reachable
 from apps.chats.events import MESSAGE_NEW
 from apps.chats.models import Chat, ChatType, Message, ReferenceType
 from apps.chats.pushes import queue_message_push
-from apps.chats.selectors import get_member_ids, get_visible_chats, get_visible_messages
-from apps.common.errors import NotFoundError
+from apps.chats.selectors import get_member_ids, get_visible_messages
+from apps.common.errors import ApiError, NotFoundError
 from apps.common.events import publish_event
 
 
@@ -20,21 +21,22 @@ class MessageReference(TypedDict):
 
 
 def get_chat_for_update(*, user: User, chat_id: UUID) -> Chat:
-    chat = get_visible_chats(user=user).select_for_update(of=["self"], no_key=True).get(id=chat_id)
-    # The user may have been removed while this transaction waited for the lock.
-    if chat.type == ChatType.GROUP and not chat.members.filter(user=user).exists():
+    chat = Chat.objects.select_for_update(no_key=True).get(id=chat_id)
+    # Read after the lock, because the user may have been removed while this transaction waited for it.
+    chat.member_ids = get_member_ids(chat)
+    if user.id not in chat.member_ids:
         raise NotFoundError(f"user_id={user.id} is not a member of chat_id={chat_id}.")
     return chat
 
 
 def ensure_peer_is_reachable(*, chat: Chat, sender: User) -> None:
     if chat.type == ChatType.DIRECT:
-        peer = chat.members.exclude(user=sender).select_related("user").get().user
-        ensure_user_is_reachable(user=sender, recipient=peer)
+        [peer_id] = [member_id for member_id in chat.member_ids if member_id != sender.id]
+        ensure_user_is_reachable(user=sender, recipient=User.objects.get(id=peer_id))
 
 
 def append_message(*, chat: Chat, message: Message) -> Message:
-    """Store `message` as the latest of `chat`, whose row the caller has locked, and publish it."""
+    """Store `message` as the latest of `chat`, which comes from `get_chat_for_update`, and publish it."""
     chat.change_sequence += 1
     message.chat = chat
     message.sequence = message.change_sequence = chat.change_sequence
@@ -44,14 +46,12 @@ def append_message(*, chat: Chat, message: Message) -> Message:
     chat.last_message = message
     chat.last_message_at = message.sent_at
     chat.save(update_fields=["change_sequence", "last_message", "last_message_at"])
-    member_ids = get_member_ids(chat)
-    publish_event(event_type=MESSAGE_NEW, payload=message, user_ids=member_ids)
+    publish_event(event_type=MESSAGE_NEW, payload=message, user_ids=chat.member_ids)
     if not message.event_type:
-        queue_message_push(message=message, member_ids=member_ids)
+        queue_message_push(message=message, member_ids=chat.member_ids)
     return message
 
 
-@transaction.atomic
 def send_message(
     *,
     sender: User,
@@ -61,20 +61,25 @@ def send_message(
     attachment_id: UUID | None = None,
     reply_to_id: UUID | None = None,
 ) -> Message:
-    """Send a message. A repeated `client_key` returns the first message."""
-    chat = get_chat_for_update(user=sender, chat_id=chat_id)
-    if first_message := sender.messages.filter(client_key=client_key).first():
+    """Send a message. A repeated `client_key` returns the first message, even if sending is refused by now."""
+    try:
+        with transaction.atomic():
+            chat = get_chat_for_update(user=sender, chat_id=chat_id)
+            ensure_peer_is_reachable(chat=chat, sender=sender)
+            message = Message(
+                sender=sender,
+                client_key=client_key,
+                text=text,
+                attachment=sender.attachments.get(id=attachment_id) if attachment_id else None,
+                reply_to=chat.messages.get(id=reply_to_id) if reply_to_id else None,
+            )
+            return append_message(chat=chat, message=message)
+    except (IntegrityError, ApiError, ObjectDoesNotExist):
+        # Repeats are rare, so the unique constraint finds them and a first send needs no look-up.
+        first_message = sender.messages.filter(client_key=client_key).first()
+        if first_message is None:
+            raise
         return first_message
-    ensure_peer_is_reachable(chat=chat, sender=sender)
-
-    message = Message(
-        sender=sender,
-        client_key=client_key,
-        text=text,
-        attachment=sender.attachments.get(id=attachment_id) if attachment_id else None,
-        reply_to=chat.messages.get(id=reply_to_id) if reply_to_id else None,
-    )
-    return append_message(chat=chat, message=message)
 
 
 @transaction.atomic

@@ -109,3 +109,10 @@ def test_concurrent_sends_get_contiguous_sequences(chat, user):
     messages = run_concurrently(*[lambda: create_message(chat, user)] * 6)
 
     assert sorted(message.sequence for message in messages) == [1, 2, 3, 4, 5, 6]
+
+
+def test_resend_after_block_returns_first_message(chat, user, peer):
+    message = create_message(chat, user)
+    BlockFactory(blocker=peer, blocked_user=user)
+
+    assert create_message(chat, user, client_key=message.client_key) == message

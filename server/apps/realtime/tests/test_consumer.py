@@ -112,3 +112,11 @@ async def test_sign_out_closes_socket(open_socket, tokens):
     await database_sync_to_async(sign_out)(refresh_token=tokens.refresh_token)
 
     assert (await socket.receive_output(RECEIVE_TIMEOUT_SECONDS))["code"] == 4401
+
+
+async def test_lost_redis_connection_closes_socket(open_socket, sender, settings, unused_tcp_port):
+    settings.REDIS_URL = f"redis://127.0.0.1:{unused_tcp_port}"
+
+    socket = await open_socket(sender)
+
+    assert (await socket.receive_output(RECEIVE_TIMEOUT_SECONDS))["code"] == 4503
