@@ -107,7 +107,7 @@ test('loading and error states', async ({ openApp, server, ana }) => {
   await page.addInitScript(() => sessionStorage.removeItem('offlineCache'));
   let failRequest;
   await page.route(
-    `${server.apiUrl}/chats`,
+    (url) => url.origin === server.apiUrl && url.pathname === '/chats',
     (route) => (failRequest = () => route.fulfill({ status: 502, headers: { 'Access-Control-Allow-Origin': '*' } })),
   );
   await page.reload();

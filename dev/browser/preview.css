@@ -8,3 +8,25 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* Gives switches the proportions and the white thumb of a phone's. */
+div:has(> input[role='switch']) {
+  width: 48px !important;
+  height: 28px !important;
+
+  > div:nth-child(1) {
+    height: 100% !important;
+    border-radius: 14px !important;
+  }
+
+  > div:nth-child(2) {
+    width: 24px !important;
+    height: 24px !important;
+    margin-left: 2px !important;
+    background: white !important;
+  }
+
+  &:has(:checked) > div:nth-child(2) {
+    margin-left: -26px !important;
+  }
+}

@@ -6,6 +6,7 @@ import { formatBadgeCount } from '@/components/count-badge/count-badge';
 import { Icon } from '@/components/icon/icon';
 import { useGetUnreadCountQuery } from '@/domains/chats/chats.service';
 import { useDocumentsBadgeCount } from '@/domains/documents/documents.service';
+import { useCurrenciesQuery } from '@/domains/money/currencies.service';
 import { useOrdersBadgeCount } from '@/domains/orders/use-orders-badge-count.hook';
 import { useLocaleSync } from '@/domains/users/use-locale-sync.hook';
 import { ChatListScreen } from '@/features/chats/screens/chat-list.screen';
@@ -43,6 +44,8 @@ export function TabNavigator() {
   const documentCount = useDocumentsBadgeCount();
   const orderCount = useOrdersBadgeCount();
   useLocaleSync();
+  // Amounts cannot be shown or typed offline until the currency table is on the phone.
+  useCurrenciesQuery();
 
   return (
     <Tab.Navigator

@@ -7,6 +7,8 @@ export const createSegmentedControlStyles = ({ colors, radius, sizes, spacing }:
     track: { flexDirection: 'row', borderRadius: radius.input, backgroundColor: colors.controlBackground },
     target: { flex: 1, minHeight: sizes.touchTarget, padding: 3 },
     segment: {
+      flexDirection: 'row',
+      gap: 6,
       flex: 1,
       alignItems: 'center',
       justifyContent: 'center',

@@ -1,13 +1,14 @@
 import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text/app-text';
+import { CountBadge } from '@/components/count-badge/count-badge';
 import { Touchable } from '@/components/touchable/touchable';
 import { useThemedStyles } from '@/styles/theme.context';
 
 import { createSegmentedControlStyles } from './segmented-control.styles';
 
 interface SegmentedControlProps<Value> {
-  options: { value: Value; label: string }[];
+  options: { value: Value; label: string; badgeCount?: number }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -36,6 +37,7 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
               >
                 {option.label}
               </AppText>
+              <CountBadge count={option.badgeCount ?? 0} color="badge" />
             </View>
           </Touchable>
         );

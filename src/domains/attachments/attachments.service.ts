@@ -25,6 +25,8 @@ export function getAttachmentThumbnailPath(attachmentId: string): string {
   return `/attachments/${attachmentId}/thumbnail`;
 }
 
-export function shareAttachment({ id, fileName, mimeType }: Pick<Attachment, 'id' | 'fileName' | 'mimeType'>) {
+export type ShareableAttachment = Pick<Attachment, 'id' | 'fileName' | 'mimeType'>;
+
+export function shareAttachment({ id, fileName, mimeType }: ShareableAttachment) {
   return shareRemoteFile({ path: getAttachmentContentPath(id), fileName, mimeType });
 }

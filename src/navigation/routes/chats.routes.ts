@@ -1,3 +1,4 @@
+import type { ShareableAttachment } from '@/domains/attachments/attachments.service';
 import { AddMembersScreen } from '@/features/chats/screens/add-members.screen';
 import { ChatFilesScreen } from '@/features/chats/screens/chat-files.screen';
 import { ChatInfoScreen } from '@/features/chats/screens/chat-info.screen';
@@ -6,7 +7,6 @@ import { ForwardMessageScreen } from '@/features/chats/screens/forward-message.s
 import { NewChatScreen } from '@/features/chats/screens/new-chat.screen';
 import { NewGroupScreen } from '@/features/chats/screens/new-group.screen';
 import { PhotoViewerScreen } from '@/features/chats/screens/photo-viewer.screen';
-import type { Attachment } from '@/infrastructure/api/generated/schema';
 
 import type { RouteTable } from '../route-params';
 
@@ -19,7 +19,7 @@ export type ChatRouteParams = {
   ChatFiles: { chatId: string };
   AddMembers: { chatId: string };
   ForwardMessage: { messageId: string };
-  PhotoViewer: { attachment: Attachment };
+  PhotoViewer: { attachment: ShareableAttachment };
 };
 
 export const chatRoutes: RouteTable<ChatRouteParams> = {

@@ -1,5 +1,5 @@
 import { useToast } from '@/components/toast/toast-provider';
-import { shareAttachment } from '@/domains/attachments/attachments.service';
+import { type ShareableAttachment, shareAttachment } from '@/domains/attachments/attachments.service';
 import type { Attachment } from '@/infrastructure/api/generated/schema';
 import { useAsyncAction } from '@/infrastructure/hooks/use-async-action.hook';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
@@ -12,7 +12,10 @@ export function useOpenAttachment() {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const toast = useToast();
-  const sharing = useAsyncAction((attachment: Attachment) => dispatch(shareAttachment(attachment)), toast.showError);
+  const sharing = useAsyncAction(
+    (attachment: ShareableAttachment) => dispatch(shareAttachment(attachment)),
+    toast.showError,
+  );
 
   function openAttachment(attachment: Attachment) {
     if (isPhoto(attachment)) navigation.navigate('PhotoViewer', { attachment });

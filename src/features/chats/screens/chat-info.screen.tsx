@@ -48,6 +48,7 @@ export function ChatInfoScreen({ navigation, route }: ScreenProps<'ChatInfo'>) {
         <RowGroup>
           <SwitchRow
             title={t('chats.info.mute')}
+            leading={<IconTile icon="notifications-off" tone="neutral" />}
             subtitle={t('chats.info.muteDescription')}
             value={chat.isMuted}
             onChange={(isMuted) => setChatMuted({ chatId, isMuted }).unwrap().catch(toast.showError)}

@@ -4,6 +4,7 @@ import type { Theme } from '@/styles/theme';
 
 export const createMessageAttachmentStyles = ({ colors, radius, spacing }: Theme) =>
   StyleSheet.create({
+    button: { marginVertical: spacing.xs },
     photo: {
       aspectRatio: 4 / 3,
       marginHorizontal: -spacing.sm,

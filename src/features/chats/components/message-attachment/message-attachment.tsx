@@ -31,14 +31,12 @@ function getAspectRatio({ width, height }: Attachment): number {
 
 interface MessageAttachmentProps {
   attachment: Attachment;
-  chatId: string;
   isOnFill: boolean;
 }
 
-export function MessageAttachment({ attachment, chatId, isOnFill }: MessageAttachmentProps) {
+export function MessageAttachment({ attachment, isOnFill }: MessageAttachmentProps) {
   const styles = useThemedStyles(createMessageAttachmentStyles);
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { openAttachment, isDownloading } = useOpenAttachment();
 
   if (isPhoto(attachment)) {
@@ -53,31 +51,37 @@ export function MessageAttachment({ attachment, chatId, isOnFill }: MessageAttac
   }
 
   return (
-    <>
-      <Touchable onPress={() => openAttachment(attachment)}>
-        <FileSummary
-          leading={
-            isReadablePdf(attachment) ? (
-              <PdfThumbnail attachment={attachment} width={40} />
-            ) : (
-              <IconTile icon="document-text" />
-            )
-          }
-          name={attachment.fileName}
-          details={isDownloading ? t('chats.message.downloading') : describeAttachment(attachment)}
-          isOnFill={isOnFill}
-        />
-      </Touchable>
-      {isReadablePdf(attachment) && (
-        <Button
-          variant="secondary"
-          isCompact
-          icon="create-outline"
-          label={t('chats.message.requestSignature')}
-          onPress={() => navigation.navigate('NewDocument', { attachmentId: attachment.id, chatId })}
-        />
-      )}
-    </>
+    <Touchable onPress={() => openAttachment(attachment)}>
+      <FileSummary
+        leading={
+          isReadablePdf(attachment) ? (
+            <PdfThumbnail attachment={attachment} width={40} />
+          ) : (
+            <IconTile icon="document-text" />
+          )
+        }
+        name={attachment.fileName}
+        details={isDownloading ? t('chats.message.downloading') : describeAttachment(attachment)}
+        isOnFill={isOnFill}
+      />
+    </Touchable>
+  );
+}
+
+export function RequestSignatureButton({ attachmentId, chatId }: { attachmentId: string; chatId: string }) {
+  const styles = useThemedStyles(createMessageAttachmentStyles);
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+
+  return (
+    <Button
+      variant="secondary"
+      isCompact
+      icon="create-outline"
+      label={t('chats.message.requestSignature')}
+      onPress={() => navigation.navigate('NewDocument', { attachmentId, chatId })}
+      style={styles.button}
+    />
   );
 }
 

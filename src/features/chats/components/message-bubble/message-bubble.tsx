@@ -27,6 +27,7 @@ interface MessageBubbleProps {
   replyTo: RepliedMessage | null;
   onPressReply: (sequence: number) => void;
   attachment?: ReactNode;
+  action?: ReactNode;
 }
 
 export function MessageBubble({
@@ -39,6 +40,7 @@ export function MessageBubble({
   replyTo,
   onPressReply,
   attachment,
+  action,
 }: MessageBubbleProps) {
   const styles = useThemedStyles(createMessageBubbleStyles);
   const { t } = useTranslation();
@@ -81,6 +83,7 @@ export function MessageBubble({
           {deliveryStatus && <DeliveryIcon status={deliveryStatus} color={mutedColor} size={14} />}
         </View>
       </View>
+      {action}
     </View>
   );
 }

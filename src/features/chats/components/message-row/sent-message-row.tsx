@@ -7,7 +7,8 @@ import type { Message } from '@/infrastructure/api/generated/schema';
 import { MessageRowFrame } from './message-row-frame';
 import { TimelineLabel } from './timeline-label';
 import { describeGroupEvent } from '../../services/message-descriptions';
-import { MessageAttachment } from '../message-attachment/message-attachment';
+import { isReadablePdf } from '../../services/message-rules';
+import { MessageAttachment, RequestSignatureButton } from '../message-attachment/message-attachment';
 import { DeletedMessageBubble, MessageBubble } from '../message-bubble/message-bubble';
 import { ReferenceCard } from '../reference-card/reference-card';
 
@@ -52,9 +53,11 @@ export const SentMessageRow = memo(function SentMessageRow({
         isForwarded={message.isForwarded}
         replyTo={message.replyTo}
         onPressReply={onPressReply}
-        attachment={
-          attachment && <MessageAttachment attachment={attachment} chatId={message.chatId} isOnFill={isOwn} />
+        action={
+          attachment &&
+          isReadablePdf(attachment) && <RequestSignatureButton attachmentId={attachment.id} chatId={message.chatId} />
         }
+        attachment={attachment && <MessageAttachment attachment={attachment} isOnFill={isOwn} />}
       />
     );
   }
