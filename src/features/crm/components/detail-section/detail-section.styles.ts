@@ -1,0 +1,20 @@
+import { StyleSheet } from 'react-native';
+
+import type { Theme } from '@/styles/theme';
+
+export const createDetailSectionStyles = ({ colors, radius, spacing }: Theme) =>
+  StyleSheet.create({
+    skeleton: { height: 54, borderRadius: radius.card, backgroundColor: colors.controlBackground },
+    valueRow: {
+      minHeight: 48,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignContent: 'center',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      columnGap: spacing.lg,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.md,
+    },
+    value: { flexShrink: 1, maxWidth: '100%' },
+  });

@@ -1,0 +1,84 @@
+import dayjs from 'dayjs';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet, type SheetAction } from '@/components/action-sheet/action-sheet';
+import { ConfirmSheet } from '@/components/confirm-sheet/confirm-sheet';
+import { useToast } from '@/components/toast/toast-provider';
+import type { Task } from '@/infrastructure/api/generated/schema';
+import { formatDayAndTime } from '@/infrastructure/i18n/formatters';
+import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
+
+import type { SheetState } from '../../hooks/use-sheet.hook';
+import { useDeleteTaskMutation, useUpdateTaskMutation } from '../../services/tasks.service';
+import { getSuggestedDueTimes } from '../../task-schedule';
+
+const DUE_TIME_ICONS = { inOneHour: 'time-outline', tomorrow: 'sunny-outline', nextWeek: 'calendar-outline' } as const;
+
+interface DeleteTaskSheetProps {
+  task: Task;
+  isOpen: boolean;
+  onClose: () => void;
+  onDeleted?: () => void;
+}
+
+export function DeleteTaskSheet({ task, isOpen, onClose, onDeleted }: DeleteTaskSheetProps) {
+  const { t } = useTranslation();
+  const [deleteTask] = useDeleteTaskMutation();
+
+  return (
+    <ConfirmSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('crm.tasks.deleteTitle')}
+      description={t('crm.tasks.deleteDescription', { title: task.title })}
+      confirmLabel={t('crm.tasks.delete')}
+      onConfirm={() => deleteTask(task.id).unwrap().then(onDeleted)}
+    />
+  );
+}
+
+/** Reschedules, edits or deletes a task of a list. */
+export function TaskMenu({ sheet: { item: task, isOpen, close } }: { sheet: SheetState<Task> }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const toast = useToast();
+  const [updateTask] = useUpdateTaskMutation();
+  const [isDeleting, setIsDeleting] = useState(false);
+  if (!task) return null;
+
+  const rescheduleActions = getSuggestedDueTimes(dayjs()).map(({ name, dueAt }): SheetAction => ({
+    icon: DUE_TIME_ICONS[name],
+    label: t(`crm.tasks.dueTimes.${name}`),
+    description: formatDayAndTime(dueAt),
+    onPress: () =>
+      updateTask({ taskId: task.id, dueAt: dueAt.toISOString(), done: false })
+        .unwrap()
+        .then(() => toast.showSuccess(t('crm.tasks.rescheduled', { time: formatDayAndTime(dueAt) })), toast.showError),
+  }));
+
+  return (
+    <>
+      <ActionSheet
+        isOpen={isOpen}
+        onClose={close}
+        title={task.title}
+        actions={[
+          ...rescheduleActions,
+          {
+            icon: 'create-outline',
+            label: t('crm.tasks.editOrPickTime'),
+            onPress: () => navigation.push('TaskEditor', { taskId: task.id }),
+          },
+          {
+            icon: 'trash-outline',
+            label: t('crm.tasks.delete'),
+            isDestructive: true,
+            onPress: () => setIsDeleting(true),
+          },
+        ]}
+      />
+      <DeleteTaskSheet task={task} isOpen={isDeleting} onClose={() => setIsDeleting(false)} />
+    </>
+  );
+}

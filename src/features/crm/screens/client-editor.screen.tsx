@@ -1,0 +1,99 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { EMAIL_INPUT_PROPS, FormTextField } from '@/components/text-field/text-field';
+import type { Client } from '@/infrastructure/api/generated/schema';
+import { useApiForm } from '@/infrastructure/forms/use-api-form.hook';
+import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
+import type { ScreenProps } from '@/navigation/route-params';
+
+import { DuplicateNotice } from '../components/duplicate-notice/duplicate-notice';
+import { EditorLoader, EditorScreen } from '../components/editor-screen/editor-screen';
+import { clientSchema } from '../form-schemas';
+import { useCreateClientMutation, useGetClientQuery, useUpdateClientMutation } from '../services/clients.service';
+
+const EMPTY_FIELDS = { name: '', company: '', email: '', phone: '', notes: '' };
+
+function ClientForm({ title, client }: { title: string; client?: Client }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [createClient] = useCreateClientMutation();
+  const [updateClient] = useUpdateClientMutation();
+  const [clientKey] = useState(randomUUID);
+  const { name, company, email, phone, notes } = client ?? EMPTY_FIELDS;
+
+  const form = useApiForm({
+    schema: clientSchema,
+    defaultValues: { name, company, email, phone, notes },
+    async onSubmit(values) {
+      if (client) {
+        await updateClient({ clientId: client.id, ...values }).unwrap();
+        navigation.goBack();
+      } else {
+        const { id } = await createClient({ clientKey, ...values }).unwrap();
+        navigation.replace('ClientDetail', { clientId: id });
+      }
+    },
+  });
+  const { control } = form;
+  const [typedEmail, typedPhone] = useWatch({ control, name: ['email', 'phone'] });
+
+  return (
+    <EditorScreen title={title} form={form}>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('crm.fields.name')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoFocus={!client}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('company')}
+      />
+      <FormTextField
+        control={control}
+        name="company"
+        label={t('crm.fields.company')}
+        autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('crm.fields.email')}
+        {...EMAIL_INPUT_PROPS}
+        autoComplete="off"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('phone')}
+      />
+      <DuplicateNotice field="email" value={typedEmail} excludedClientId={client?.id} />
+      <FormTextField control={control} name="phone" label={t('crm.fields.phone')} inputMode="tel" autoComplete="off" />
+      <DuplicateNotice field="phone" value={typedPhone} excludedClientId={client?.id} />
+      <FormTextField
+        control={control}
+        name="notes"
+        label={t('crm.fields.notes')}
+        hint={t('crm.privateHint')}
+        multiline
+      />
+    </EditorScreen>
+  );
+}
+
+export function ClientEditorScreen({ route }: ScreenProps<'ClientEditor'>) {
+  const { t } = useTranslation();
+  const clientId = route.params?.clientId;
+  const query = useGetClientQuery(clientId ?? skipToken);
+  if (!clientId) return <ClientForm title={t('crm.clients.new')} />;
+
+  const title = t('crm.clients.edit');
+  return (
+    <EditorLoader title={title} query={query}>
+      {(client) => <ClientForm title={title} client={client} />}
+    </EditorLoader>
+  );
+}
