@@ -1,6 +1,7 @@
 import { getStateFromPath, type NavigationContainerRef, StackActions } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { useAppServices } from '@/infrastructure/app-services';
 
@@ -23,9 +24,14 @@ export function useDeepLinks(navigation: NavigationContainerRef<RouteParams>, ca
   const pendingPathRef = useRef('');
 
   const openPath = useEffectEvent((path: string) => {
+    if (!path) return;
     pendingPathRef.current = canNavigate ? '' : path;
-    const route = canNavigate && path ? getStateFromPath(path, LINK_CONFIG)?.routes[0] : undefined;
-    if (route) navigation.dispatch(StackActions.push(route.name, route.params));
+    const route = canNavigate ? getStateFromPath(path, LINK_CONFIG)?.routes[0] : undefined;
+    if (!route) return;
+
+    const currentRoute = navigation.getCurrentRoute();
+    const isAlreadyOpen = currentRoute?.name === route.name && shallowEqual(currentRoute.params, route.params);
+    if (!isAlreadyOpen) navigation.dispatch(StackActions.push(route.name, route.params));
   });
 
   useEffect(() => {
