@@ -33,6 +33,11 @@ class User(UuidModel):
     def is_deleted(self) -> bool:
         return self.deleted_at is not None
 
+    @property
+    def is_active(self) -> bool:
+        """The rule of `get_active_users`, for a loaded row."""
+        return self.deleted_at is None and self.suspended_at is None and self.display_name != ""
+
 
 class IdentifierType(models.TextChoices):
     EMAIL = "email"

@@ -7,7 +7,7 @@ import phonenumbers
 
 # Unicode format characters, dashes and spaces.
 SEPARATOR_CATEGORIES = {"Cf", "Pd", "Zs"}
-SEPARATOR_CHARACTERS = "().[]/−\t"
+SEPARATOR_CHARACTERS = "().[]/~−\t"
 # An optional caller ID service code, then the digits before any label, pause or extension.
 DIAL_STRING_PATTERN = re.compile(r"(?:\*67|\*82|[*#]31#)?(\+?[0-9]+)")
 # Shorter numbers are service codes.

@@ -20,7 +20,9 @@ def get_reachable_users(*, user: User) -> QuerySet[User]:
 
 
 def ensure_user_is_reachable(*, user: User, recipient: User) -> None:
-    if not get_reachable_users(user=user).filter(id=recipient.id).exists():
+    """Apply the rule of `get_reachable_users` to a freshly loaded `recipient`, at a fraction of that query's cost."""
+    user_ids = [user.id, recipient.id]
+    if not recipient.is_active or Block.objects.filter(blocker_id__in=user_ids, blocked_user_id__in=user_ids).exists():
         raise UserUnavailableError(f"user_id={user.id} cannot reach user_id={recipient.id}.")
 
 

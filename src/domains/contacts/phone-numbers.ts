@@ -2,7 +2,7 @@
 import { getLocales } from 'expo-localization';
 import { type CountryCode, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 
-const SEPARATOR_PATTERN = /[\p{Cf}\p{Pd}\p{Zs}().[\]/−\t]/gu;
+const SEPARATOR_PATTERN = /[\p{Cf}\p{Pd}\p{Zs}().[\]/~−\t]/gu;
 const DIGIT_PATTERN = /\p{Nd}/u;
 const NON_ASCII_DIGIT_PATTERN = /(?![0-9])\p{Nd}/gu;
 /** An optional caller ID service code, then the digits before any label, pause or extension. */

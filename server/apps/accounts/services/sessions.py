@@ -52,10 +52,10 @@ def get_token_session(*, token_class: type[Token], encoded_token: str) -> Device
 
 
 def get_active_session(*, session_id: UUID) -> DeviceSession:
-    session = DeviceSession.objects.select_related("user").filter(id=session_id).first()
-    if session is None:
-        raise NotAuthenticatedError(f"session_id={session_id} was revoked.")
-    return session
+    try:
+        return DeviceSession.objects.select_related("user").get(id=session_id)
+    except DeviceSession.DoesNotExist as error:
+        raise NotAuthenticatedError(f"session_id={session_id} was revoked.") from error
 
 
 def authenticate_bearer_header(header_value: str) -> DeviceSession:

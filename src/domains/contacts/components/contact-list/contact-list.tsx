@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { EmptyState } from '@/components/empty-state/empty-state';
 import { IconTile } from '@/components/icon-tile/icon-tile';
@@ -15,9 +14,8 @@ import { useChatPeers } from '@/domains/contacts/use-chat-peers.hook';
 import { canReadContacts, type ContactMatching } from '@/domains/contacts/use-contact-matching.hook';
 import { useInvite } from '@/domains/contacts/use-invite.hook';
 import type { User } from '@/infrastructure/api/generated/schema';
-import { useThemedStyles } from '@/styles/theme.context';
 
-import { createContactListStyles } from './contact-list.styles';
+const INITIAL_ROW_COUNT = 15;
 
 interface ContactListProps {
   matching: ContactMatching;
@@ -29,7 +27,6 @@ interface ContactListProps {
 
 /** The people whom this phone already knows: matched contacts and chat peers. */
 export function ContactList({ matching, searchText, excludedUserIds, header, renderUser }: ContactListProps) {
-  const styles = useThemedStyles(createContactListStyles);
   const { t } = useTranslation();
   const invite = useInvite();
   const isSearching = searchText !== '';
@@ -43,7 +40,8 @@ export function ContactList({ matching, searchText, excludedUserIds, header, ren
   const inviteAction = { label: t('contacts.invite'), onPress: invite };
 
   function renderEmptyState() {
-    if (isSearching && !arePeersLoading && progress === undefined) {
+    if (progress !== undefined || (isSearching && arePeersLoading)) return <Skeleton layout="rows" />;
+    if (isSearching) {
       return (
         <EmptyState
           icon="search"
@@ -53,11 +51,11 @@ export function ContactList({ matching, searchText, excludedUserIds, header, ren
         />
       );
     }
-    if (!isSearching && !canReadContacts(permission)) return null;
-    if (arePeersLoading || progress !== undefined) return <Skeleton layout="rows" />;
+    // Without access or after a failure, the permission prompt or the footer says why the list is empty.
+    if (!canReadContacts(permission) || error || arePeersLoading) return null;
     return (
       <EmptyState
-        icon="people"
+        icon="person-add"
         title={t('contacts.noMatchesTitle')}
         description={t('contacts.noMatchesDescription')}
         action={inviteAction}
@@ -69,40 +67,38 @@ export function ContactList({ matching, searchText, excludedUserIds, header, ren
 
   return (
     <>
-      <View style={styles.list}>
-        <FlashList
-          data={items}
-          keyExtractor={(item) => item.key}
-          getItemType={(item) => item.type}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          maintainVisibleContentPosition={{ disabled: true }}
-          onEndReached={loadMore}
-          renderItem={({ item }) =>
-            item.type === 'header' ? <ListSectionHeader title={item.title} /> : renderUser(item.user, item.subtitle)
-          }
-          ListHeaderComponent={
-            isSearching ? null : (
-              <>
-                {header}
-                <PermissionPrompt permission={permission} onPermissionChange={matching.refresh} />
-              </>
-            )
-          }
-          ListEmptyComponent={emptyState}
-          ListFooterComponent={
-            isSearching || emptyState ? null : (
-              <ListRow
-                title={t('contacts.inviteTitle')}
-                titleColor="primary"
-                leading={<IconTile icon="share-outline" size={44} />}
-                trailing={null}
-                onPress={invite}
-              />
-            )
-          }
-        />
-      </View>
+      {/* FlashList throws when a row reports its layout after a search has shortened the list. */}
+      <FlatList
+        data={items}
+        keyExtractor={(item) => item.key}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        onEndReached={loadMore}
+        renderItem={({ item }) =>
+          item.type === 'header' ? <ListSectionHeader title={item.title} /> : renderUser(item.user, item.subtitle)
+        }
+        ListHeaderComponent={
+          isSearching ? null : (
+            <>
+              {header}
+              <PermissionPrompt permission={permission} onPermissionChange={matching.refresh} />
+            </>
+          )
+        }
+        ListEmptyComponent={emptyState}
+        ListFooterComponent={
+          isSearching || emptyState ? null : (
+            <ListRow
+              title={t('contacts.inviteTitle')}
+              titleColor="primary"
+              leading={<IconTile icon="share-outline" size={44} />}
+              trailing={null}
+              onPress={invite}
+            />
+          )
+        }
+      />
       <MatchingFooter progress={progress} error={error} showsPrivacyNote={!isSearching} onRetry={matching.refresh} />
     </>
   );

@@ -15,7 +15,7 @@ import { useThemedStyles } from '@/styles/theme.context';
 import { createPermissionPromptStyles } from './permission-prompt.styles';
 
 const CARD_APPEARANCES = {
-  undetermined: { icon: 'people', tone: 'primary', buttonVariant: 'primary' },
+  undetermined: { icon: 'book', tone: 'primary', buttonVariant: 'primary' },
   denied: { icon: 'eye-off', tone: 'neutral', buttonVariant: 'secondary' },
   blocked: { icon: 'lock-closed', tone: 'warning', buttonVariant: 'secondary' },
 } as const;

@@ -1,3 +1,0 @@
-import { StyleSheet } from 'react-native';
-
-export const createContactListStyles = () => StyleSheet.create({ list: { flex: 1 } });
