@@ -4,11 +4,14 @@ import ctypes
 import json
 import resource
 import sys
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from typing import TypeAlias
 
 import pypdfium2 as pdfium
 
 from apps.attachments.fonts import get_font_directories
+
+Annotation: TypeAlias = pdfium.raw.FPDF_ANNOTATION
 
 MAX_MEMORY_BYTES = 2 * 1024**3
 
@@ -20,6 +23,15 @@ def open_document(path: str) -> pdfium.PdfDocument:
     form_config = pdfium.raw.FPDF_FORMFILLINFO(version=2)
     document.formenv = pdfium.PdfFormEnv(pdfium.raw.FPDFDOC_InitFormFillEnvironment(document, form_config), form_config)
     return document
+
+
+def iterate_annotations(page: pdfium.PdfPage) -> Iterator[Annotation]:
+    for index in range(pdfium.raw.FPDFPage_GetAnnotCount(page)):
+        annotation = pdfium.raw.FPDFPage_GetAnnot(page, index)
+        try:
+            yield annotation
+        finally:
+            pdfium.raw.FPDFPage_CloseAnnot(annotation)
 
 
 def run_requested_function(*functions: Callable[..., object]) -> None:

@@ -51,6 +51,12 @@ def test_page_text_is_that_of_the_requested_page(api_client, attachment):
     assert "Page 2" in api_client.get(f"{get_pages_path(api_client, attachment)}/2/text").text
 
 
+def test_page_text_includes_form_values(api_client, user):
+    pages_path = get_pages_path(api_client, create_attachment(user, create_form_pdf()))
+
+    assert api_client.get(f"{pages_path}/1/text").text == "Northwind"
+
+
 @pytest.mark.parametrize(
     "content",
     [

@@ -6,7 +6,7 @@ from typing import TypedDict
 
 import pypdfium2 as pdfium
 
-from apps.attachments.pdfium_setup import open_document, run_requested_function
+from apps.attachments.pdfium_setup import Annotation, iterate_annotations, open_document, run_requested_function
 
 
 class Placement(TypedDict):
@@ -26,25 +26,40 @@ def create_placement_matrix(page: pdfium.PdfPage, placement: Placement) -> pdfiu
     return matrix.rotate(rotation, ccw=True).translate(*displayed_origin)
 
 
-def has_annotation_over(page: pdfium.PdfPage, bounds: tuple[float, float, float, float]) -> bool:
+def align_generated_appearance(annotation: Annotation) -> None:
+    """PDFium draws the appearance that it generates for a highlight over its quadrilaterals. Other readers use /Rect."""
+    points = []
+    for index in range(pdfium.raw.FPDFAnnot_CountAttachmentPoints(annotation)):
+        quad = pdfium.raw.FS_QUADPOINTSF()
+        pdfium.raw.FPDFAnnot_GetAttachmentPoints(annotation, index, quad)
+        points += [(quad.x2, quad.y2), (quad.x3, quad.y3)]
+    if points and pdfium.raw.FPDFAnnot_HasKey(annotation, b"PDFIUM_HasGeneratedAP"):
+        xs, ys = zip(*points, strict=True)
+        rect = pdfium.raw.FS_RECTF(left=min(xs), top=max(ys), right=max(xs), bottom=min(ys))
+        pdfium.raw.FPDFAnnot_SetRect(annotation, rect)
+
+
+def load_page(document: pdfium.PdfDocument, page_index: int) -> pdfium.PdfPage:
+    """Load a page, which generates and stores the appearances that its annotations and form fields lack."""
+    page = document[page_index]
+    for annotation in iterate_annotations(page):
+        align_generated_appearance(annotation)
+    return page
+
+
+def is_drawn_over(annotation: Annotation, bounds: tuple[float, float, float, float]) -> bool:
+    if pdfium.raw.FPDFAnnot_GetSubtype(annotation) == pdfium.raw.FPDF_ANNOT_LINK:
+        return False
+    rect = pdfium.raw.FS_RECTF()
+    pdfium.raw.FPDFAnnot_GetRect(annotation, rect)
+    rect_left, rect_right = sorted([rect.left, rect.right])
+    rect_bottom, rect_top = sorted([rect.bottom, rect.top])
     left, bottom, right, top = bounds
-    for index in range(pdfium.raw.FPDFPage_GetAnnotCount(page)):
-        annotation = pdfium.raw.FPDFPage_GetAnnot(page, index)
-        rect = pdfium.raw.FS_RECTF()
-        pdfium.raw.FPDFAnnot_GetRect(annotation, rect)
-        is_link = pdfium.raw.FPDFAnnot_GetSubtype(annotation) == pdfium.raw.FPDF_ANNOT_LINK
-        pdfium.raw.FPDFPage_CloseAnnot(annotation)
-        rect_bottom, rect_top = sorted([rect.bottom, rect.top])
-        rect_left, rect_right = sorted([rect.left, rect.right])
-        if not is_link and rect_left < right and left < rect_right and rect_bottom < top and bottom < rect_top:
-            return True
-    return False
+    return bool(rect_left < right and left < rect_right and rect_bottom < top and bottom < rect_top)
 
 
 def flatten_page(document: pdfium.PdfDocument, page: pdfium.PdfPage, page_index: int) -> pdfium.PdfPage:
     """Merge the page's annotations and form fields into its content, and return the reloaded page."""
-    # Rendering generates the appearance streams that annotations lack.
-    page.render(scale=1 / min(page.get_size()))
     # Flattening ignores boxes that the page inherits.
     page.set_cropbox(*page.get_bbox())
     page.flatten()
@@ -54,10 +69,11 @@ def flatten_page(document: pdfium.PdfDocument, page: pdfium.PdfPage, page_index:
 
 def add_stamp(document: pdfium.PdfDocument, stamps: pdfium.PdfDocument, stamp_index: int, placement: Placement) -> None:
     page_index = placement["page_number"] - 1
-    page = document[page_index]
+    page = load_page(document, page_index)
     matrix = create_placement_matrix(page, placement)
+    bounds = matrix.on_rect(0, 0, *stamps.get_page_size(stamp_index))
     # Readers draw annotations above the content, so an opaque form field would hide the stamp.
-    if has_annotation_over(page, matrix.on_rect(0, 0, *stamps.get_page_size(stamp_index))):
+    if any(is_drawn_over(annotation, bounds) for annotation in iterate_annotations(page)):
         page = flatten_page(document, page, page_index)
 
     stamp = stamps.page_as_xobject(stamp_index, document).as_pageobject()
@@ -79,8 +95,8 @@ def rewrite_document(document: pdfium.PdfDocument) -> bytes:
     if b"/Widget" not in content:
         return content
     # The seal removes /NeedAppearances. Loading a page generates the appearances, but is too slow for every file.
-    for page in document:
-        page.close()
+    for page_index in range(len(document)):
+        load_page(document, page_index).close()
     return serialize_document(document)
 
 

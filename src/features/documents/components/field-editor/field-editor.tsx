@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/button/button';
+import { FilterChips } from '@/components/chip/chip';
+import { DiscardGuard } from '@/components/discard-guard/discard-guard';
+import { StackHeader } from '@/components/header/header';
+import { Screen, ScreenFooter } from '@/components/screen/screen';
+import { useToast } from '@/components/toast/toast-provider';
+import { getPartyName } from '@/domains/documents/party-names';
+import { PdfPreviewState } from '@/domains/pdf/components/pdf-preview-state/pdf-preview-state';
+import { usePdfPreview } from '@/domains/pdf/pdf.service';
+import { MAX_FIELD_COUNT, useFieldPlacements } from '@/features/documents/hooks/use-field-placements.hook';
+import { createDefaultRect, type FieldType } from '@/features/documents/services/field-geometry';
+import { useReplaceFieldsMutation } from '@/features/documents/services/sealing.service';
+import type { DocumentDetail } from '@/infrastructure/api/generated/schema';
+import { useAsyncAction } from '@/infrastructure/hooks/use-async-action.hook';
+import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
+import { useThemedStyles } from '@/styles/theme.context';
+
+import { createFieldEditorStyles } from './field-editor.styles';
+import { FieldPage } from './field-page';
+import { PageNavigator } from './page-navigator';
+
+const FIELD_ICONS = { signature: 'create-outline', date: 'calendar-outline' } as const;
+
+/** Edits the fields of a draft that has at least one signer. */
+export function FieldEditor({ document }: { document: DocumentDetail }) {
+  const styles = useThemedStyles(createFieldEditorStyles);
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const toast = useToast();
+  const previewQuery = usePdfPreview(document.attachment.id);
+  const [replaceFields] = useReplaceFieldsMutation();
+  const placements = useFieldPlacements(document);
+  const { fields } = placements;
+  const [pageNumber, setPageNumber] = useState(fields[0]?.pageNumber ?? 1);
+  const [requestId, setRequestId] = useState(document.signers[0].id);
+  const pageSize = previewQuery.currentData?.pageSizes[pageNumber - 1];
+
+  const saving = useAsyncAction(async () => {
+    await replaceFields({ documentId: document.id, placements: fields }).unwrap();
+    navigation.goBack();
+  }, toast.showError);
+
+  function addField(type: FieldType) {
+    if (!pageSize) return;
+    if (fields.length >= MAX_FIELD_COUNT) return toast.showError(t('pdf.fields.tooMany', { count: MAX_FIELD_COUNT }));
+    const fieldCountOnPage = fields.filter((field) => field.pageNumber === pageNumber).length;
+    placements.addField({ requestId, type, pageNumber, ...createDefaultRect(type, pageSize, fieldCountOnPage) });
+  }
+
+  const footer = (
+    <ScreenFooter primaryAction={<Button label={t('common.save')} isLoading={saving.isRunning} onPress={saving.run} />}>
+      <View style={styles.addButtons}>
+        {(['signature', 'date'] as const).map((type) => (
+          <Button
+            key={type}
+            isCompact
+            variant="secondary"
+            icon={FIELD_ICONS[type]}
+            label={t(`pdf.fields.add.${type}`)}
+            isDisabled={!pageSize}
+            onPress={() => addField(type)}
+            style={styles.addButton}
+          />
+        ))}
+      </View>
+    </ScreenFooter>
+  );
+
+  return (
+    <Screen
+      background="grouped"
+      header={<StackHeader title={t('pdf.fields.title')} />}
+      footer={footer}
+      offlineMessage={t('pdf.fields.offline')}
+    >
+      <FilterChips
+        options={document.signers.map((signer) => ({ value: signer.id, label: getPartyName(signer.party) }))}
+        value={requestId}
+        onChange={setRequestId}
+      />
+      <PdfPreviewState query={previewQuery}>
+        {(preview) => (
+          <>
+            <FieldPage preview={preview} pageNumber={pageNumber} signers={document.signers} placements={placements} />
+            <PageNavigator
+              pageNumber={pageNumber}
+              pageCount={preview.pageSizes.length}
+              fields={fields}
+              onChange={setPageNumber}
+            />
+          </>
+        )}
+      </PdfPreviewState>
+      <DiscardGuard hasUnsavedChanges={placements.isDirty && !saving.isRunning} />
+    </Screen>
+  );
+}
