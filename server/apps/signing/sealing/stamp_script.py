@@ -27,7 +27,7 @@ def create_placement_matrix(page: pdfium.PdfPage, placement: Placement) -> pdfiu
 
 
 def align_generated_appearance(annotation: Annotation) -> None:
-    """PDFium draws the appearance that it generates for a highlight over its quadrilaterals. Other readers use /Rect."""
+    """PDFium fits a highlight's generated appearance to its /QuadPoints, but other readers fit it to /Rect."""
     points = []
     for index in range(pdfium.raw.FPDFAnnot_CountAttachmentPoints(annotation)):
         quad = pdfium.raw.FS_QUADPOINTSF()

@@ -1,7 +1,5 @@
-import type { Signature } from './saved-signature.slice';
-
-export type Strokes = NonNullable<Signature['strokes']>;
-export type Point = Strokes[number][number];
+export type Point = [x: number, y: number];
+export type Strokes = Point[][];
 
 // The server enforces the same limits.
 export const CANVAS_SIZE = { width: 600, height: 300 };
@@ -27,15 +25,15 @@ export function startStroke(strokes: Strokes, point: Point): Strokes {
 }
 
 export function extendStroke(strokes: Strokes, point: Point): Strokes {
-  const stroke = strokes.at(-1);
-  if (!stroke || isFull(strokes)) return strokes;
-  const [lastX, lastY] = stroke[stroke.length - 1];
-  if (Math.hypot(point[0] - lastX, point[1] - lastY) < MIN_POINT_DISTANCE) return strokes;
+  const stroke = strokes.at(-1) ?? [];
+  const [lastX, lastY] = stroke.at(-1) ?? point;
+  if (isFull(strokes) || Math.hypot(point[0] - lastX, point[1] - lastY) < MIN_POINT_DISTANCE) return strokes;
   return [...strokes.slice(0, -1), [...stroke, point]];
 }
 
 function getBounds(strokes: Strokes) {
-  const [xValues, yValues] = [0, 1].map((axis) => strokes.flat().map((point) => point[axis]));
+  const xValues = strokes.flat().map(([x]) => x);
+  const yValues = strokes.flat().map(([, y]) => y);
   const [left, top] = [Math.min(...xValues), Math.min(...yValues)];
   return { left, top, width: Math.max(...xValues) - left, height: Math.max(...yValues) - top };
 }
@@ -49,17 +47,19 @@ export function isDrawingLargeEnough(strokes: Strokes): boolean {
 /** Joins the midpoints of the sampled points with quadratic curves, as the signed copy does. */
 export function createStrokePath(strokes: Strokes): string {
   const strokePaths = strokes.map((stroke) => {
-    const curves = stroke.slice(1).map(([nextX, nextY], index) => {
-      const [x, y] = stroke[index];
+    const curves = stroke.map(([x, y], index) => {
+      const [nextX, nextY] = stroke[index + 1] ?? [x, y];
       return `Q${x},${y} ${(x + nextX) / 2},${(y + nextY) / 2}`;
     });
-    return `M${stroke[0]}${curves.join('')}L${stroke.at(-1)}`;
+    return `M${stroke[0]}${curves.join('')}`;
   });
   return strokePaths.join('');
 }
 
 /** Returns the SVG path, and a view box without the empty canvas around it. */
-export function createDrawing(strokes: Strokes): { path: string; viewBox: string } {
+export function createDrawing(storedStrokes: number[][][]): { path: string; viewBox: string } {
+  // OpenAPI 3.0 cannot describe a pair, which the server guarantees.
+  const strokes = storedStrokes as Strokes;
   const { left, top, width, height } = getBounds(strokes);
   const viewBox = [left - PEN_WIDTH, top - PEN_WIDTH, width + 2 * PEN_WIDTH, height + 2 * PEN_WIDTH].join(' ');
   return { path: createStrokePath(strokes), viewBox };

@@ -21,7 +21,7 @@ type MoveDirection = keyof typeof MOVE_DIRECTIONS;
 interface DraggableFieldProps {
   field: SignatureField;
   signerName: string;
-  color: string;
+  color?: string;
   displayedPageSize: PageSize;
   isSelected: boolean;
   onSelect: () => void;
@@ -55,7 +55,8 @@ export function DraggableField(props: DraggableFieldProps) {
   const [left, width] = [rect.x * page.width, rect.width * page.width];
   const [top, height] = [rect.y * page.height, rect.height * page.height];
   // A field is often smaller than a thumb, so its touch target extends beyond it.
-  const [paddingX, paddingY] = [width, height].map((side) => Math.max(0, (sizes.touchTarget - side) / 2));
+  const paddingX = Math.max(0, (sizes.touchTarget - width) / 2);
+  const paddingY = Math.max(0, (sizes.touchTarget - height) / 2);
   const toolbarOffset = TOOLBAR_SIZE.height + spacing.md;
   const toolbarPosition = {
     left: Math.max(0, Math.min(left + (width - TOOLBAR_SIZE.width) / 2, page.width - TOOLBAR_SIZE.width)),

@@ -36,7 +36,8 @@ export function FieldEditor({ document }: { document: DocumentDetail }) {
   const placements = useFieldPlacements(document);
   const { fields } = placements;
   const [pageNumber, setPageNumber] = useState(fields[0]?.pageNumber ?? 1);
-  const [requestId, setRequestId] = useState(document.signers[0].id);
+  const [chosenRequestId, setChosenRequestId] = useState<string>();
+  const requestId = (document.signers.find(({ id }) => id === chosenRequestId) ?? document.signers[0])?.id;
   const pageSize = previewQuery.currentData?.pageSizes[pageNumber - 1];
 
   const saving = useAsyncAction(async () => {
@@ -45,7 +46,7 @@ export function FieldEditor({ document }: { document: DocumentDetail }) {
   }, toast.showError);
 
   function addField(type: FieldType) {
-    if (!pageSize) return;
+    if (!pageSize || !requestId) return;
     if (fields.length >= MAX_FIELD_COUNT) return toast.showError(t('pdf.fields.tooMany', { count: MAX_FIELD_COUNT }));
     const fieldCountOnPage = fields.filter((field) => field.pageNumber === pageNumber).length;
     placements.addField({ requestId, type, pageNumber, ...createDefaultRect(type, pageSize, fieldCountOnPage) });
@@ -80,7 +81,7 @@ export function FieldEditor({ document }: { document: DocumentDetail }) {
       <FilterChips
         options={document.signers.map((signer) => ({ value: signer.id, label: getPartyName(signer.party) }))}
         value={requestId}
-        onChange={setRequestId}
+        onChange={setChosenRequestId}
       />
       <PdfPreviewState query={previewQuery}>
         {(preview) => (

@@ -26,7 +26,8 @@ export function FieldPage({ preview, pageNumber, signers, placements }: FieldPag
   const styles = useThemedStyles(createFieldEditorStyles);
   const { t } = useTranslation();
   const [areaSize, setAreaSize] = useState<PageSize>();
-  const displayedSize = areaSize && fitPageSize(preview.pageSizes[pageNumber - 1], areaSize);
+  const pageSize = preview.pageSizes[pageNumber - 1];
+  const displayedSize = pageSize && areaSize && fitPageSize(pageSize, areaSize);
   const pageFields = placements.fields.filter((field) => field.pageNumber === pageNumber);
 
   return (
@@ -43,13 +44,12 @@ export function FieldPage({ preview, pageNumber, signers, placements }: FieldPag
               label={t('pdf.fields.page', { pageNumber })}
               onPress={() => placements.selectField(undefined)}
             />
-            {pageFields.map((field) => {
-              const signerIndex = signers.findIndex((signer) => signer.id === field.requestId);
-              return (
+            {signers.flatMap((signer, signerIndex) =>
+              pageFields.filter((field) => field.requestId === signer.id).map((field) => (
                 <DraggableField
                   key={field.id}
                   field={field}
-                  signerName={getPartyName(signers[signerIndex].party)}
+                  signerName={getPartyName(signer.party)}
                   color={avatarColors[signerIndex % avatarColors.length]}
                   displayedPageSize={displayedSize}
                   isSelected={field.id === placements.selectedFieldId}
@@ -57,8 +57,8 @@ export function FieldPage({ preview, pageNumber, signers, placements }: FieldPag
                   onChange={(rect) => placements.setFieldRect(field.id, rect)}
                   onRemove={() => placements.removeField(field.id)}
                 />
-              );
-            })}
+              )),
+            )}
           </View>
         )}
       </View>

@@ -26,9 +26,15 @@ export function PageNavigator({ pageNumber, pageCount, fields, onChange }: PageN
   const { t } = useTranslation();
   const [isListOpen, setIsListOpen] = useState(false);
 
-  function renderButton(icon: 'play-skip-back' | 'chevron-back' | 'chevron-forward' | 'play-skip-forward', label: string, target: number) {
+  function renderButton(
+    icon: 'play-skip-back' | 'chevron-back' | 'chevron-forward' | 'play-skip-forward',
+    label: string,
+    target: number,
+  ) {
     const isDisabled = target === pageNumber || target < 1 || target > pageCount;
-    return <IconButton icon={`${icon}-outline`} label={label} isDisabled={isDisabled} onPress={() => onChange(target)} />;
+    return (
+      <IconButton icon={`${icon}-outline`} label={label} isDisabled={isDisabled} onPress={() => onChange(target)} />
+    );
   }
 
   function renderPageRow(rowPageNumber: number) {

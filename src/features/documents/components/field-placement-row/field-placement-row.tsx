@@ -14,7 +14,9 @@ export function FieldPlacementRow({ document }: { document: DocumentDetail }) {
   const { signers, sealMode } = document;
   if (sealMode !== 'stamp') return <Notice icon="shield-outline" message={t(`pdf.fields.sealModes.${sealMode}`)} />;
 
-  const placedCount = signers.filter((signer) => signer.signatureFields.some(({ type }) => type === 'signature')).length;
+  const placedCount = signers.filter((signer) =>
+    signer.signatureFields.some(({ type }) => type === 'signature'),
+  ).length;
 
   function describePlacement(): string {
     if (signers.length === 0) return t('pdf.fields.addSignersFirst');

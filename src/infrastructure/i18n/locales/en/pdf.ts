@@ -95,7 +95,10 @@ export const pdf = {
     offline: 'You’re offline. Connect to verify a file.',
     tooLarge: 'That file is larger than 100 MB, too large to check on a phone. Use the verification page.',
     outcomes: {
-      signed_copy: { title: 'Genuine signed copy', description: 'Signed by everyone on {{time}}, and unchanged since.' },
+      signed_copy: {
+        title: 'Genuine signed copy',
+        description: 'Signed by everyone on {{time}}, and unchanged since.',
+      },
       certificate: { title: 'Genuine certificate', description: 'Its document was signed by everyone on {{time}}.' },
       declined: {
         title: 'Genuine certificate, but declined',
@@ -116,7 +119,8 @@ export const pdf = {
 
 export const pdfErrors = {
   fields_not_allowed: 'This file must stay as it is, so it can’t get signature boxes.',
-  name_not_printable: 'We can’t print that name. Use Latin, Cyrillic, Greek, Arabic, Devanagari, Thai, Chinese, Japanese or Korean letters.',
+  name_not_printable:
+    'We can’t print that name. Use Latin, Cyrillic, Greek, Arabic, Devanagari, Thai, Chinese, Japanese or Korean letters.',
   not_previewable: 'This file can’t be shown here. Share it to open it in another app.',
   pdf_processing_failed: 'We couldn’t read this PDF. Save it again as a PDF, then try the new file.',
 };

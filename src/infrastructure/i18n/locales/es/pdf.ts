@@ -122,7 +122,8 @@ export const pdf: Translation<typeof en.pdf> = {
 
 export const pdfErrors: Translation<typeof en.pdfErrors> = {
   fields_not_allowed: 'Este archivo debe quedar como está, así que no admite casillas de firma.',
-  name_not_printable: 'No podemos imprimir ese nombre. Usa letras latinas, cirílicas, griegas, árabes, devanagari, tailandesas, chinas, japonesas o coreanas.',
+  name_not_printable:
+    'No podemos imprimir ese nombre. Usa letras latinas, cirílicas, griegas, árabes, devanagari, tailandesas, chinas, japonesas o coreanas.',
   not_previewable: 'Este archivo no se puede mostrar aquí. Compártelo para abrirlo en otra app.',
   pdf_processing_failed: 'No pudimos leer este PDF. Guárdalo de nuevo como PDF y prueba con el archivo nuevo.',
 };
