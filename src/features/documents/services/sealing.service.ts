@@ -1,5 +1,6 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 
+import { getDocumentTags } from '@/domains/documents/documents.service';
 import { api } from '@/infrastructure/api/api';
 import type {
   DocumentDetail,
@@ -14,7 +15,7 @@ const sealingApi = api.injectEndpoints({
   endpoints: (build) => ({
     replaceFields: build.mutation<DocumentDetail, ReplaceFieldsRequest & { documentId: string }>({
       query: ({ documentId, ...body }) => ({ url: `/documents/${documentId}/fields`, method: 'PUT', body }),
-      invalidatesTags: (_document, _error, { documentId }) => [{ type: 'Document', id: documentId }],
+      invalidatesTags: (_document, _error, { documentId }) => getDocumentTags(documentId),
     }),
     checkName: build.mutation<NameCheck, NameCheckRequest>({
       query: (body) => ({ url: '/signatures/name-check', method: 'POST', body }),

@@ -41,7 +41,7 @@ def completed_document(owner, first_signer):
 
 
 def get_completion_emails():
-    return OutgoingEmail.objects.filter(subject__contains="Signed by everyone")
+    return OutgoingEmail.objects.filter(subject__startswith="Everyone has signed")
 
 
 def create_timestamp_authority():
