@@ -45,19 +45,21 @@ export function FieldPage({ preview, pageNumber, signers, placements }: FieldPag
               onPress={() => placements.selectField(undefined)}
             />
             {signers.flatMap((signer, signerIndex) =>
-              pageFields.filter((field) => field.requestId === signer.id).map((field) => (
-                <DraggableField
-                  key={field.id}
-                  field={field}
-                  signerName={getPartyName(signer.party)}
-                  color={avatarColors[signerIndex % avatarColors.length]}
-                  displayedPageSize={displayedSize}
-                  isSelected={field.id === placements.selectedFieldId}
-                  onSelect={() => placements.selectField(field.id)}
-                  onChange={(rect) => placements.setFieldRect(field.id, rect)}
-                  onRemove={() => placements.removeField(field.id)}
-                />
-              )),
+              pageFields
+                .filter((field) => field.requestId === signer.id)
+                .map((field) => (
+                  <DraggableField
+                    key={field.id}
+                    field={field}
+                    signerName={getPartyName(signer.party)}
+                    color={avatarColors[signerIndex % avatarColors.length]}
+                    displayedPageSize={displayedSize}
+                    isSelected={field.id === placements.selectedFieldId}
+                    onSelect={() => placements.selectField(field.id)}
+                    onChange={(rect) => placements.setFieldRect(field.id, rect)}
+                    onRemove={() => placements.removeField(field.id)}
+                  />
+                )),
             )}
           </View>
         )}
