@@ -8,6 +8,7 @@ import { draftsSlice } from '@/features/chats/services/drafts.slice';
 import { uploadProgressSlice } from '@/features/chats/services/upload-progress.slice';
 import { registerCrmListeners } from '@/features/crm/services/crm.listeners';
 import { registerDocumentListeners } from '@/features/documents/services/documents.listeners';
+import { savedSignatureSlice } from '@/features/documents/services/saved-signature.slice';
 import { registerOrderListeners } from '@/features/orders/services/orders.listeners';
 import { registerProfileListeners } from '@/features/profile/services/profile.listeners';
 import { recentSearchesSlice } from '@/features/search/services/recent-searches.slice';
@@ -30,6 +31,7 @@ const accountReducers = {
   drafts: draftsSlice.reducer,
   outbox: outboxSlice.reducer,
   recentSearches: recentSearchesSlice.reducer,
+  savedSignature: savedSignatureSlice.reducer,
 };
 const ACCOUNT_SLICE_NAMES = Object.keys(accountReducers) as (keyof typeof accountReducers)[];
 

@@ -30,3 +30,9 @@ div:has(> input[role='switch']) {
     margin-left: -26px !important;
   }
 }
+
+/* A covered screen keeps its layout, as on a phone. Without one, its list measures empty rows and loses its offset. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -2,6 +2,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from apps.accounts.models import User
@@ -10,6 +11,7 @@ from apps.attachments.services import delete_unreferenced_attachments
 from apps.chats.errors import EditPeriodEndedError
 from apps.chats.events import MESSAGE_DELETED, MESSAGE_EDITED
 from apps.chats.models import Chat, Message
+from apps.chats.search_columns import SearchColumns
 from apps.chats.selectors import get_visible_messages
 from apps.chats.services.messages import ensure_peer_is_reachable, get_chat_for_update
 from apps.common.errors import InvalidInputError, PermissionDeniedError
@@ -38,22 +40,23 @@ def save_message_change(*, chat: Chat, message: Message) -> None:
     message.save()
 
 
-def erase_message(*, chat: Chat, message: Message) -> None:
-    attachment_id = message.attachment_id
-    message.deleted = True
-    message.text = ""
-    message.attachment = message.reply_to = message.reference = None
-    save_message_change(chat=chat, message=message)
-    if attachment_id:
-        delete_unreferenced_attachments(attachments=Attachment.objects.filter(id=attachment_id))
+def erase_messages(messages: QuerySet[Message]) -> None:
+    """Mark the messages as deleted, and remove their content and the files that nothing else refers to."""
+    attachment_ids = list(messages.exclude(attachment=None).values_list("attachment_id", flat=True))
+    empty_search_columns = {field.name: field.get_default() for field in SearchColumns._meta.fields}
+    messages.update(deleted=True, text="", attachment=None, reply_to=None, reference=None, **empty_search_columns)
+    delete_unreferenced_attachments(attachments=Attachment.objects.filter(id__in=attachment_ids))
 
 
 @transaction.atomic
 def delete_message(*, user: User, message_id: UUID) -> Message:
     message = get_own_message_for_update(user=user, message_id=message_id)
+    chat = message.chat
     if not message.deleted:
-        erase_message(chat=message.chat, message=message)
-        publish_event(event_type=MESSAGE_DELETED, payload=message, user_ids=message.chat.member_ids)
+        erase_messages(chat.messages.filter(id=message_id))
+        message.refresh_from_db()
+        save_message_change(chat=chat, message=message)
+        publish_event(event_type=MESSAGE_DELETED, payload=message, user_ids=chat.member_ids)
     return message
 
 
