@@ -10,9 +10,10 @@ from apps.attachments.models import Attachment
 from apps.chats.models import Message
 from apps.chats.selectors import get_visible_chats
 from apps.search.criteria import SearchCriteria
-from apps.search.selectors.messages import count_matches, search_messages
+from apps.search.selectors.messages import build_match_query, search_messages
 from apps.search.selectors.names import ChatLabel, get_chat_labels, search_chats
 from apps.search.snippets import Segment, build_snippet, highlight_text
+from apps.search.timeout import enforce_search_timeout
 
 MAX_CHAT_RESULT_COUNT = 5
 MAX_EXTENSION_LENGTH = 5
@@ -83,6 +84,7 @@ def build_message_result(message: Message, chat: ChatLabel, terms: list[str]) ->
     )
 
 
+@enforce_search_timeout()
 def get_search_results(*, user: User, criteria: SearchCriteria, cursor: str | None) -> SearchResults:
     """Return a page of messages. The first page of an unfiltered search also has the chats whose name matches."""
     includes_chats = not cursor and not criteria.has_filters
@@ -96,11 +98,12 @@ def get_search_results(*, user: User, criteria: SearchCriteria, cursor: str | No
     )
 
 
+@enforce_search_timeout()
 def get_conversation_matches(*, user: User, chat_id: UUID, terms: list[str], cursor: str | None) -> ConversationMatches:
     criteria = SearchCriteria(terms=terms, chat_id=get_visible_chats(user=user).get(id=chat_id).id)
     page = search_messages(user=user, criteria=criteria, cursor=cursor)
     return ConversationMatches(
         sequences=[message.sequence for message in page.messages],
-        total_count=count_matches(user=user, criteria=criteria),
+        total_count=build_match_query(user=user, criteria=criteria).count(),
         next_cursor=page.next_cursor,
     )

@@ -11,6 +11,7 @@ ELLIPSIS = "…"
 # Lengths count clusters.
 CONTEXT_LENGTH = 24
 SNIPPET_LENGTH = 110
+MAX_UNCUT_LENGTH = 80
 MAX_EXCERPT_COUNT = 3
 
 
@@ -41,10 +42,10 @@ class MatchedText:
         return matches
 
     def extend_start(self, index: int, length: int) -> int:
-        """Move `index` back by at most `length`, to the start of a word if that distance holds one."""
-        if index <= length:
-            return 0
-        return next((i for i in range(index - length, index + 1) if self.clusters[i - 1] == " "), index - length)
+        """Move `index` back by about `length`, to the nearest start of a word."""
+        target_index = max(0, index - length)
+        word_starts = [i for i in range(max(0, index - 2 * length), index + 1) if i == 0 or self.clusters[i - 1] == " "]
+        return min(word_starts, key=lambda i: abs(i - target_index), default=target_index)
 
     def extend_stop(self, index: int, length: int) -> int:
         """Move `index` forward by at most `length`, to the end of a word if that distance holds one."""
@@ -54,6 +55,9 @@ class MatchedText:
 
     def choose_excerpts(self) -> list[range]:
         """Cover the first match of each term with its context, then lengthen the last excerpt to fill the snippet."""
+        if len(self.clusters) <= MAX_UNCUT_LENGTH:
+            return [range(len(self.clusters))]
+
         first_matches = [matches[0] for matches in self.matches_by_term if matches] or [range(0)]
         excerpts: list[range] = []
         for match in sorted(first_matches, key=lambda match: match.start):

@@ -1,42 +1,25 @@
-from collections.abc import Iterator
-from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import datetime, time
 from typing import Any
 from zoneinfo import ZoneInfo
 
-from django.db import OperationalError, connection, transaction
 from django.db.models import QuerySet
-from psycopg.errors import QueryCanceled
 
 from apps.accounts.models import User
 from apps.chats.models import Message
 from apps.common.pagination import PAGE_SIZE, decode_cursor, encode_cursor
 from apps.common.search_text import filter_by_search_terms
 from apps.search.criteria import SearchCriteria
-from apps.search.errors import SearchTimeoutError
 
-SEARCH_TIMEOUT_MILLISECONDS = 5000
 ORDERING = ("-sent_at", "-id")
 RESULT_RELATIONS = ("chat", "sender", "attachment")
+RESULT_FIELDS = ("sequence", "sent_at", "text", "sender", "chat__type", "chat__title", "attachment__file_name")
 
 
 @dataclass(frozen=True)
 class MatchPage:
     messages: list[Message]
     next_cursor: str | None
-
-
-@contextmanager
-def enforce_search_timeout() -> Iterator[None]:
-    try:
-        with transaction.atomic(), connection.cursor() as cursor:
-            cursor.execute("SET LOCAL statement_timeout = %s", [SEARCH_TIMEOUT_MILLISECONDS])
-            yield
-    except OperationalError as error:
-        if isinstance(error.__cause__, QueryCanceled):
-            raise SearchTimeoutError(f"The search ran longer than {SEARCH_TIMEOUT_MILLISECONDS} ms.") from error
-        raise
 
 
 def get_searchable_messages(*, user: User, criteria: SearchCriteria) -> QuerySet[Message]:
@@ -73,20 +56,17 @@ def build_match_query(*, user: User, criteria: SearchCriteria, cursor: str | Non
     return sort_keys.filter(has_long_search_text=False).union(sort_keys.filter(has_long_search_text=True), all=True)
 
 
-def search_messages(*, user: User, criteria: SearchCriteria, cursor: str | None = None) -> MatchPage:
-    """Return one page of matches, newest first."""
-    match_query = build_match_query(user=user, criteria=criteria, cursor=cursor).order_by(*ORDERING)
-    with enforce_search_timeout():
-        sort_keys = list(match_query[: PAGE_SIZE + 1])
+def load_match_page(match_query: QuerySet[Message, Any]) -> MatchPage:
+    """Select the newest sort keys of `match_query`, then load only their rows."""
+    sort_keys = list(match_query.order_by(*ORDERING)[: PAGE_SIZE + 1])
 
     # A message can be deleted between the two queries.
     messages = Message.objects.filter(id__in=[sort_key.id for sort_key in sort_keys[:PAGE_SIZE]], deleted=False)
     return MatchPage(
-        messages=list(messages.select_related(*RESULT_RELATIONS).order_by(*ORDERING)),
+        messages=list(messages.select_related(*RESULT_RELATIONS).only(*RESULT_FIELDS).order_by(*ORDERING)),
         next_cursor=encode_cursor(sort_keys[PAGE_SIZE - 1], ORDERING) if len(sort_keys) > PAGE_SIZE else None,
     )
 
 
-def count_matches(*, user: User, criteria: SearchCriteria) -> int:
-    with enforce_search_timeout():
-        return build_match_query(user=user, criteria=criteria).count()
+def search_messages(*, user: User, criteria: SearchCriteria, cursor: str | None = None) -> MatchPage:
+    return load_match_page(build_match_query(user=user, criteria=criteria, cursor=cursor))

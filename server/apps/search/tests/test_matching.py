@@ -3,7 +3,7 @@ import random
 import pytest
 
 from apps.attachments.tests.factories import create_attachment
-from apps.chats.services.messages import delete_message
+from apps.chats.services.message_changes import delete_message
 from apps.chats.tests.factories import create_direct_chat, create_message
 from apps.common.search_text import normalize_search_text, parse_search_terms
 from apps.search.tests.utilities import get_highlights, get_message_ids, get_result_ids

@@ -5,12 +5,12 @@ from django.db.models import Func, TextField, Value
 from apps.accounts.tests.factories import UserFactory
 from apps.attachments.tests.factories import create_attachment
 from apps.chats.models import MAX_MESSAGE_LENGTH
-from apps.chats.services.messages import delete_message
-from apps.chats.tests.factories import create_direct_chat, create_message
+from apps.chats.services.message_changes import delete_message
+from apps.chats.tests.factories import create_direct_chat, create_group_chat, create_message
 from apps.common.pagination import PAGE_SIZE
 from apps.search.criteria import SearchCriteria
 from apps.search.selectors import messages as message_selectors
-from apps.search.tests.utilities import create_group, get_highlights, get_message_ids, get_result_ids
+from apps.search.tests.utilities import get_highlights, get_message_ids, get_result_ids
 
 
 def test_a_result_has_its_chat_sender_and_sequence(search, chat, peer):
@@ -30,7 +30,7 @@ def test_messages_of_other_chats_are_not_found(search, peer):
 
 
 def test_a_former_member_finds_nothing(search, user, peer):
-    group = create_group("Orders", peer, user)
+    group = create_group_chat(peer, user)
     create_message(group, peer, "invoice 42")
 
     group.members.filter(user=user).delete()
@@ -42,6 +42,21 @@ def test_a_deleted_message_is_not_found(search, chat, user):
     message = create_message(chat, user, "invoice 42", attachment_id=create_attachment(user, b"1", "invoice.txt").id)
 
     delete_message(user=user, message_id=message.id)
+
+    assert search("inv")["results"] == []
+
+
+def test_an_edited_message_is_found_by_its_new_text_only(search, api_client, chat, user):
+    message = create_message(chat, user, "invoice 42")
+
+    api_client.put(f"/messages/{message.id}", {"text": "receipt 42"}, format="json")
+
+    assert search("invoice")["results"] == []
+    assert get_result_ids(search("receipt")) == get_message_ids(message)
+
+
+def test_a_line_that_records_a_group_event_is_not_found(search, user, peer):
+    create_group_chat(user, peer, title="Invoices")
 
     assert search("inv")["results"] == []
 
@@ -133,9 +148,9 @@ def test_a_cursor_that_was_not_issued_is_refused(search):
 
 def test_a_statement_timeout_is_an_error_and_not_an_empty_result(api_client, chat, user, monkeypatch):
     create_message(chat, user, "invoice 42")
-    delay = Func(Value(1), template="pg_sleep(%(expressions)s)::text", output_field=TextField())
+    delay = Func(Value(5), template="pg_sleep(%(expressions)s)::text", output_field=TextField())
     monkeypatch.setattr(message_selectors, "filter_by_search_terms", lambda messages, _: messages.filter(text=delay))
-    monkeypatch.setattr(message_selectors, "SEARCH_TIMEOUT_MILLISECONDS", 50)
+    monkeypatch.setattr("apps.search.timeout.SEARCH_TIMEOUT_MILLISECONDS", 500)
 
     response = api_client.get("/search/messages", {"query": "inv"})
 
@@ -152,13 +167,13 @@ def test_the_query_count_does_not_grow_with_the_results(search, user, django_ass
         assert len(search("invoice")["results"]) == 12
 
 
-def test_the_covering_index_holds_every_column_that_a_filtered_search_reads(transactional_db, chat, user):
+def test_the_covering_index_holds_every_column_that_a_filtered_search_reads(chat, user):
     today = create_message(chat, user, "invoice").sent_at.date()
     criteria = SearchCriteria(
         ["inv"], sender_id=user.id, chat_id=chat.id, from_date=today, to_date=today, has_file=True, has_link=True
     )
 
-    with message_selectors.enforce_search_timeout(), connection.cursor() as cursor:
+    with connection.cursor() as cursor:
         # On a table this small, the planner would otherwise choose any other access path.
         cursor.execute("SET LOCAL enable_seqscan = off; SET LOCAL enable_bitmapscan = off")
         plan = message_selectors.build_match_query(user=user, criteria=criteria).explain()

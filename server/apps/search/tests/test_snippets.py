@@ -41,9 +41,19 @@ def test_line_breaks_become_spaces():
 
 def test_a_long_text_is_cut_between_words_around_the_match():
     assert render_snippet(f"{FILLER}invoice {FILLER}", "invoice") == (
-        "…ipsum dolor sit amet [invoice] lorem ipsum dolor sit amet lorem ipsum dolor sit amet "
-        "lorem ipsum dolor sit amet…"
+        "…lorem ipsum dolor sit amet [invoice] lorem ipsum dolor sit amet lorem ipsum dolor sit amet "
+        "lorem ipsum dolor sit…"
     )
+
+
+def test_a_short_text_is_shown_whole():
+    assert render_snippet("Please put the purchase order number on the invoice", "inv").startswith("Please put")
+
+
+def test_a_link_keeps_its_start():
+    snippet = render_snippet(f"{FILLER}https://northwind.example/invoices", "inv")
+
+    assert snippet == "…https://northwind.example/[inv]oices"
 
 
 def test_text_without_spaces_is_cut_at_a_fixed_distance():
@@ -52,7 +62,7 @@ def test_text_without_spaces_is_cut_at_a_fixed_distance():
 
 def test_distant_terms_each_get_an_excerpt():
     assert render_snippet(f"invoice {FILLER}0042", "0042 invoice") == (
-        "[invoice] lorem ipsum dolor sit … ipsum dolor sit amet [0042]"
+        "[invoice] lorem ipsum dolor sit … lorem ipsum dolor sit amet [0042]"
     )
 
 

@@ -13,5 +13,4 @@ export const createMessageSearchStyles = ({ spacing }: Theme) =>
       paddingBottom: 6,
     },
     field: { flex: 1 },
-    hint: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   });

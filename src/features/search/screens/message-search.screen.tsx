@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { AppText } from '@/components/app-text/app-text';
 import { Button } from '@/components/button/button';
 import { EmptyState } from '@/components/empty-state/empty-state';
 import { Screen } from '@/components/screen/screen';
@@ -61,15 +60,8 @@ export function MessageSearchScreen() {
         />
       );
     }
-    if (status === 'empty' && !hasActiveFilter(filters)) return <RecentSearches onSelect={setText} />;
-    return (
-      <>
-        <AppText aria-live="polite" variant="secondary" color="mutedText" style={styles.hint}>
-          {t('search.tooShort', QUERY_LIMITS)}
-        </AppText>
-        <RecentSearches onSelect={setText} />
-      </>
-    );
+    const needsMoreText = status === 'tooShort' || hasActiveFilter(filters);
+    return <RecentSearches hint={needsMoreText ? t('search.tooShort', QUERY_LIMITS) : undefined} onSelect={setText} />;
   }
 
   return (

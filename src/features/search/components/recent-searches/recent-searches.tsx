@@ -13,15 +13,23 @@ import { useThemedStyles } from '@/styles/theme.context';
 import { createRecentSearchesStyles } from './recent-searches.styles';
 import { recentSearchesCleared, recentSearchRemoved, selectRecentSearches } from '../../services/recent-searches.slice';
 
+interface RecentSearchesProps {
+  /** Says why no search runs yet. */
+  hint?: string;
+  onSelect: (query: string) => void;
+}
+
 /** The user's recent queries, or an introduction to search while there are none. */
-export function RecentSearches({ onSelect }: { onSelect: (query: string) => void }) {
+export function RecentSearches({ hint, onSelect }: RecentSearchesProps) {
   const styles = useThemedStyles(createRecentSearchesStyles);
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const queries = useAppSelector(selectRecentSearches);
 
   if (queries.length === 0) {
-    return <EmptyState icon="search" title={t('search.introTitle')} description={t('search.introDescription')} />;
+    return (
+      <EmptyState icon="search" title={hint ?? t('search.introTitle')} description={t('search.introDescription')} />
+    );
   }
 
   return (
@@ -53,6 +61,9 @@ export function RecentSearches({ onSelect }: { onSelect: (query: string) => void
           />
         </View>
       ))}
+      <AppText aria-live="polite" variant="secondary" color="mutedText" align="center" style={styles.hint}>
+        {hint}
+      </AppText>
     </ScrollView>
   );
 }

@@ -17,7 +17,7 @@ export const search = {
     directChat: 'Direct chat',
     file: 'File',
     noMessagesTitle: 'No messages found',
-    filteredDescription: 'No message matches with these filters.',
+    filteredDescription: 'No message matches these filters.',
     clearFilters: 'Clear filters',
   },
   recent: {
@@ -37,8 +37,8 @@ export const search = {
     anyChat: 'All chats',
     selectedChat: 'In: {{name}}',
     date: 'Date',
-    hasFile: 'Has file',
-    hasLink: 'Has link',
+    hasFile: 'Files',
+    hasLink: 'Links',
   },
   dates: {
     title: 'Date sent',

@@ -40,8 +40,8 @@ export const search: Translation<typeof en.search> = {
     anyChat: 'Todos los chats',
     selectedChat: 'En: {{name}}',
     date: 'Fecha',
-    hasFile: 'Con archivo',
-    hasLink: 'Con enlace',
+    hasFile: 'Archivos',
+    hasLink: 'Enlaces',
   },
   dates: {
     title: 'Fecha de envío',
