@@ -54,7 +54,7 @@ test('erased messages leave a conversation that is open', async ({ openApp, inbo
   const anaPage = await openApp(ana);
   await openProfileScreen(anaPage, 'Delete account');
 
-  await anaPage.getByRole('switch', { name: 'Also erase my messages' }).click();
+  await anaPage.getByRole('switch', { name: 'Erase my messages' }).click();
   await confirmDeletion(anaPage, ana, inbox);
 
   await expect(getText(mayaPage, 'Message deleted')).toBeVisible();

@@ -45,6 +45,7 @@ def capture_listing(reporter: User, listing_id: UUID) -> Snapshot:
             "Title": listing.title,
             "Description": listing.description,
             "Price": format_money(amount_minor=listing.price_minor, currency=listing.currency, language="en"),
+            "Unit": listing.unit,
         },
         attachments=[photo.attachment for photo in listing.photos.select_related("attachment")],
     )

@@ -11,6 +11,7 @@ from apps.accounts.selectors import get_primary_email
 from apps.accounts.services.verification import CodeScope, consume_code, issue_code, verification_transaction
 from apps.common.emails import send_email_now
 from apps.common.rate_limits import RateLimit
+from apps.privacy.selectors import find_account
 from apps.privacy.services.erasure import delete_account
 
 CODES_PER_USER = RateLimit("deletion_codes_per_user", max_count=10, window=timedelta(hours=1))
@@ -25,10 +26,6 @@ def get_app_scope(user: User) -> CodeScope:
 def get_page_scope(*, email: str, challenge_id: UUID) -> CodeScope:
     # Only the requester knows challenge_id, so another visitor can neither guess at this code nor lock it.
     return CodeScope(purpose="account_deletion_page", subject=f"{email}:{challenge_id}")
-
-
-def find_account(email: str) -> User | None:
-    return User.objects.filter(identifiers__value=email, identifiers__is_primary=True).first()
 
 
 @transaction.atomic

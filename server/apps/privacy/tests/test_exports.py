@@ -5,6 +5,7 @@ from zipfile import ZipFile
 
 import pytest
 from django.core.files.storage import default_storage
+from django.core.management import CommandError, call_command
 
 from apps.attachments.tests.factories import create_attachment
 from apps.chats.tests.factories import create_direct_chat, create_message
@@ -185,3 +186,14 @@ def test_deletion_during_the_build_leaves_no_archive(api_client, user):
     delete_queued_directories()
 
     assert list_stored_files() == []
+
+
+def test_command_writes_the_archive_of_an_account(user, tmp_path):
+    call_command("export_account", "ZQ@xochitl.example", tmp_path / "export.zip")
+
+    assert read_json(ZipFile(tmp_path / "export.zip"), "profile.json")["id"] == str(user.id)
+
+
+def test_command_refuses_an_unknown_address(tmp_path):
+    with pytest.raises(CommandError, match="No account"):
+        call_command("export_account", "nobody@example.com", tmp_path / "export.zip")

@@ -36,7 +36,7 @@ function DataExportIntro({ dataExport }: { dataExport: DataExport | null }) {
   const status = dataExport?.status ?? 'none';
   const details = dataExport && {
     size: formatFileSize(dataExport.sizeBytes),
-    createdAt: formatDayAndTime(dataExport.createdAt).toLowerCase(),
+    createdAt: formatDayAndTime(dataExport.createdAt),
     expiresAt: formatDate(dataExport.expiresAt),
   };
 

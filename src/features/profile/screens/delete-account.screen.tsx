@@ -67,6 +67,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
                 <SwitchRow
                   title={t('privacy.deletion.eraseMessages')}
                   subtitle={t('privacy.deletion.eraseMessagesNote')}
+                  leading={<IconTile icon="chatbubble-ellipses" tone="danger" />}
                   value={erasesMessages}
                   onChange={setErasesMessages}
                 />

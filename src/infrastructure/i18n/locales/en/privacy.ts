@@ -22,7 +22,7 @@ export const privacy = {
       },
       ready: {
         title: 'Your export is ready',
-        description: '{{size}}, made {{createdAt}}. Only you can download it, until {{expiresAt}}.',
+        description: '{{createdAt}} · {{size}}\nOnly you can download it, until {{expiresAt}}.',
       },
       failed: {
         title: 'We couldn’t make your export',
@@ -43,8 +43,8 @@ export const privacy = {
     heading: 'This can’t be undone',
     description: 'Check what happens, then confirm with a code that we e-mail you.',
     exportFirst: 'Download your data first',
-    eraseMessages: 'Also erase my messages',
-    eraseMessagesNote: 'Removes their text and files for everyone',
+    eraseMessages: 'Erase my messages',
+    eraseMessagesNote: 'Text and files, for everyone',
     erased: 'Erased for good',
     closed: 'Closed right away',
     kept: 'Kept for other people',

@@ -32,7 +32,7 @@ export const profile = {
     themes: { system: 'System', light: 'Light', dark: 'Dark' },
     language: 'Language',
     deviceLanguage: 'Same as this phone',
-    languageNote: 'Our e-mails and notifications use this language too.',
+    languageNote: 'E-mails and notifications use it too.',
   },
 };
 

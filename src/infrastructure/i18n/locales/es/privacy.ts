@@ -25,7 +25,7 @@ export const privacy: Translation<typeof en.privacy> = {
       },
       ready: {
         title: 'Tu exportación está lista',
-        description: '{{size}}, creada: {{createdAt}}. Solo tú puedes descargarla, hasta el {{expiresAt}}.',
+        description: '{{createdAt}} · {{size}}\nSolo tú puedes descargarla, hasta el {{expiresAt}}.',
       },
       failed: {
         title: 'No pudimos crear la exportación',
@@ -44,10 +44,10 @@ export const privacy: Translation<typeof en.privacy> = {
   deletion: {
     title: 'Eliminar cuenta',
     heading: 'No se puede deshacer',
-    description: 'Revisa lo que pasará y confirma con un código que te enviaremos por correo.',
+    description: 'Revisa lo que pasará y confirma con un código por correo.',
     exportFirst: 'Descarga antes tus datos',
-    eraseMessages: 'Borrar también mis mensajes',
-    eraseMessagesNote: 'Quita su texto y sus archivos para todos',
+    eraseMessages: 'Borrar mis mensajes',
+    eraseMessagesNote: 'Texto y archivos, para todos',
     erased: 'Se borra para siempre',
     closed: 'Se cierra al momento',
     kept: 'Se conserva para los demás',

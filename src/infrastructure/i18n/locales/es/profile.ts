@@ -35,7 +35,7 @@ export const profile: Translation<typeof en.profile> = {
     themes: { system: 'Sistema', light: 'Claro', dark: 'Oscuro' },
     language: 'Idioma',
     deviceLanguage: 'El de este teléfono',
-    languageNote: 'Nuestros correos y notificaciones también usan este idioma.',
+    languageNote: 'Los correos y las notificaciones también lo usan.',
   },
 };
 

@@ -17,6 +17,7 @@
 <ul>
   <li>Other members see your name, company, photo and active offers. People who already know one of your addresses or numbers can find you by it, unless you turn that off.</li>
   <li>A chat, a document or an order is seen by the people in it. Your CRM is seen only by you.</li>
+  <li>When you order, the seller gets your primary e-mail address and a client card for you. When you send, sign or decline a document, the others on it see your address, device and IP address.</li>
   <li>Anyone who has a signed copy or its certificate can see who signed, and check that the file is genuine.</li>
   <li>Our moderators see what was reported, and no other private content.</li>
   <li>Our hosting, e-mail, text-message and push providers carry data for us. A push passes through Apple or Google with the sender’s name and the start of the message. “Hide message text” leaves the text out.</li>
@@ -24,7 +25,7 @@
 <h2>How long we keep it</h2>
 <table>
   <tr><th scope="row">Your content</th><td>Until you delete it or your account. Documents that were sent for signing, and orders, are kept without a time limit.</td></tr>
-  <tr><th scope="row">Codes</th><td>One day, and only as a hash.</td></tr>
+  <tr><th scope="row">Codes and request counts</th><td>About a day, and only as hashes. We count requests by account, address and IP address to limit abuse.</td></tr>
   <tr><th scope="row">Exports and unused uploads</th><td>7 days.</td></tr>
   <tr><th scope="row">Devices</th><td>Until you sign out, or 180 days after their last use.</td></tr>
   <tr><th scope="row">Reports</th><td>The copy and the reporter’s words are erased when the report is closed. The reason and the outcome stay.</td></tr>

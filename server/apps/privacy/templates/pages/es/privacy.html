@@ -17,6 +17,7 @@
 <ul>
   <li>Los demás miembros ven tu nombre, empresa, foto y ofertas activas. Quien ya conoce uno de tus correos o teléfonos puede encontrarte con él, salvo que lo desactives.</li>
   <li>Un chat, un documento o un pedido lo ven quienes participan en él. Tu CRM solo lo ves tú.</li>
+  <li>Al hacer un pedido, quien vende recibe tu correo principal y una ficha de cliente sobre ti. Al enviar, firmar o rechazar un documento, las demás personas que figuran en él ven tu correo, tu dispositivo y tu dirección IP.</li>
   <li>Quien tenga una copia firmada o su certificado puede ver quién firmó y comprobar que el archivo es auténtico.</li>
   <li>Nuestro equipo de moderación ve lo denunciado, y ningún otro contenido privado.</li>
   <li>Nuestros proveedores de alojamiento, correo, SMS y notificaciones tratan datos por cuenta nuestra. Una notificación pasa por Apple o Google con el nombre del remitente y el comienzo del mensaje. Puedes ocultar el texto en los ajustes de notificaciones.</li>
@@ -24,7 +25,7 @@
 <h2>Cuánto tiempo lo guardamos</h2>
 <table>
   <tr><th scope="row">Tu contenido</th><td>Hasta que lo borres o elimines tu cuenta. Los documentos enviados a firmar y los pedidos se conservan sin límite de tiempo.</td></tr>
-  <tr><th scope="row">Códigos</th><td>Un día, y solo como hash.</td></tr>
+  <tr><th scope="row">Códigos y recuentos de solicitudes</th><td>Alrededor de un día, y solo como hashes. Contamos las solicitudes por cuenta, correo y dirección IP para limitar los abusos.</td></tr>
   <tr><th scope="row">Exportaciones y archivos sin usar</th><td>7 días.</td></tr>
   <tr><th scope="row">Dispositivos</th><td>Hasta que cierres sesión, o 180 días tras su último uso.</td></tr>
   <tr><th scope="row">Denuncias</th><td>La copia y el texto de quien denuncia se borran al cerrar la denuncia. Quedan el motivo y el resultado.</td></tr>
