@@ -1,16 +1,24 @@
 from http import HTTPStatus
 
 from django.conf import settings
-from django.db import connection
+from django.db import DatabaseError, connection
 from django.http import HttpRequest, HttpResponse
 from django.views.decorators.http import require_safe
+from redis import Redis, RedisError
 
 from apps.common.public_pages import render_public_page
+
+HEALTH_TIMEOUT_SECONDS = 2
 
 
 @require_safe
 def check_health(request: HttpRequest) -> HttpResponse:
-    connection.ensure_connection()
+    try:
+        connection.ensure_connection()
+        with Redis.from_url(settings.REDIS_URL, socket_timeout=HEALTH_TIMEOUT_SECONDS) as client:
+            client.ping()
+    except (DatabaseError, RedisError):
+        return HttpResponse(status=HTTPStatus.SERVICE_UNAVAILABLE)
     return HttpResponse(status=HTTPStatus.NO_CONTENT)
 
 

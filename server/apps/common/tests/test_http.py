@@ -22,3 +22,13 @@ def test_download_page_links_into_app(client):
 
 def test_download_page_follows_browser_language(client):
     assert "Abrir en Handsel" in client.get("/app", headers={"Accept-Language": "es-MX"}).text
+
+
+def test_health_check_passes(client):
+    assert client.get("/health").status_code == 204
+
+
+def test_health_check_fails_without_redis(client, settings, unused_tcp_port):
+    settings.REDIS_URL = f"redis://127.0.0.1:{unused_tcp_port}"
+
+    assert client.get("/health").status_code == 503
