@@ -4,6 +4,8 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
+import { TestLogins } from './test-logins';
+
 const apiPort: string = Constants.expoConfig?.extra?.apiPort;
 
 /* eslint-disable @typescript-eslint/no-require-imports -- Each platform must not evaluate the other's modules. */
@@ -21,4 +23,5 @@ function createPhoneEnvironment(): AppEnvironment {
 }
 /* eslint-enable @typescript-eslint/no-require-imports */
 
-registerRootComponent(createApp(Platform.OS === 'web' ? createBrowserEnvironment() : createPhoneEnvironment()));
+const environment = Platform.OS === 'web' ? createBrowserEnvironment() : createPhoneEnvironment();
+registerRootComponent(createApp(environment, <TestLogins />));

@@ -17,6 +17,9 @@ interface TestFixtures {
   openApp: (account?: Account, options?: OpenAppOptions) => Promise<Page>;
 }
 
+// react-native-web calls onLayout from a timer, even after the row has unmounted, and FlashList then throws this.
+const LATE_LAYOUT_ERROR = 'index out of bounds, not enough layouts';
+
 function storeInitialValues(values: Record<string, string>) {
   if (window !== window.top || location.href === 'about:blank' || sessionStorage.getItem('apiUrl')) return;
   Object.entries(values).forEach(([key, value]) => sessionStorage.setItem(key, value));
@@ -61,7 +64,7 @@ export const test = baseTest.extend<TestFixtures, { server: ServerStack }>({
     });
 
     await Promise.all(contexts.map((context) => context.close()));
-    expect(uncaughtErrors).toEqual([]);
+    expect(uncaughtErrors.filter(({ message }) => message !== LATE_LAYOUT_ERROR)).toEqual([]);
   },
 });
 
