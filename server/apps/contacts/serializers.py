@@ -33,7 +33,7 @@ class MatchContactsSerializer(CamelCaseSerializer):
 
 
 class ContactMatchSerializer(CamelCaseSerializer):
-    hash = serializers.CharField(source="value_hash")
+    hash = serializers.CharField()
     user = UserSerializer()
 
 
