@@ -4,7 +4,15 @@ import { TOM } from './support/account';
 import { test } from './support/chat-fixtures';
 import { createDraft, declineDocument, sendDocument } from './support/documents';
 import { expect } from './support/fixtures';
-import { chooseFiles, getButton, getField, getText, openTab, pressButton, pressSheetButton } from './support/page-actions';
+import {
+  chooseFiles,
+  getButton,
+  getField,
+  getText,
+  openTab,
+  pressButton,
+  pressSheetButton,
+} from './support/page-actions';
 import { createPdfFile } from './support/sample-files';
 
 async function uploadFile(page: Page, file: ReturnType<typeof createPdfFile>) {

@@ -4,7 +4,7 @@ import path from 'node:path';
 import dayjs from 'dayjs';
 
 import { LUCA, NINA, TOM } from './support/account';
-import { goOffline } from './support/chat-actions';
+import { goOffline, openChat } from './support/chat-actions';
 import { test } from './support/chat-fixtures';
 import {
   agreeAndRequestCode,
@@ -29,18 +29,22 @@ test('the list, and documents in each state', async ({ createAccount, openApp, i
   await declineDocument(tom, priceList.id, 'Wrong delivery terms');
   const lease = await sendDocument(ana, { title: 'Equipment lease', signers: [tom] });
   await signDocument(tom, lease.id, inbox);
-  const nda = await sendDocument(ana, { title: 'Mutual NDA', signers: [ana, nina, LUCA.email, tom], deadline: NEXT_WEEK });
+  const nda = await sendDocument(ana, {
+    title: 'Mutual NDA',
+    signers: [ana, nina, LUCA.email, tom],
+    deadline: NEXT_WEEK,
+  });
   await signDocument(ana, nda.id, inbox);
   await sendDocument(maya, { signers: [ana, maya] });
   const page = await openApp(ana);
 
   await openTab(page, 'Documents');
   await getText(page, 'Mutual NDA').waitFor();
-  await page.waitForLoadState('networkidle');
+  await page.locator('img').nth(4).waitFor();
   await captureScreen(page, 'documents-list');
 
   await pressButton(page, /^Equipment lease/);
-  await getText(page, 'Signed PDF').waitFor();
+  await getText(page, 'Signed copy').waitFor();
   await captureScreen(page, 'documents-completed');
 
   await pressButton(page, 'Back');
@@ -98,7 +102,8 @@ test('signing', async ({ openApp, inbox, ana, maya, chatId }) => {
   await maya.sendMessages(chatId, 'Great. Here’s the agreement.');
   const { id } = await sendDocument(maya, { signers: [maya, ana], pageCount: 4, chatId });
   await signDocument(maya, id, inbox);
-  const page = await openApp(ana, { path: `chats/${chatId}` });
+  const page = await openApp(ana);
+  await openChat(page, maya.person.displayName);
   await getButton(page, 'Review and sign').waitFor();
   await captureScreen(page, 'documents-chat-card');
 
@@ -125,18 +130,22 @@ test('signing', async ({ openApp, inbox, ana, maya, chatId }) => {
   await captureScreen(page, 'documents-code');
 
   await submitSigningCode(page, await inbox.waitForCode(ana.person.email));
-  await getText(page, 'Signed PDF').waitFor();
+  await getText(page, 'Signed copy').waitFor();
   await captureScreen(page, 'documents-confirmation');
 });
 
 test('obstacles to signing', async ({ server, openApp, ana, maya }) => {
-  const { id, attachment } = await sendDocument(maya, { signers: [ana], note: NOTE, deadline: NEXT_WEEK });
-  const page = await openApp(ana, { path: `documents/${id}` });
+  const { attachment } = await sendDocument(maya, { signers: [ana], note: NOTE, deadline: NEXT_WEEK });
+  const page = await openApp(ana);
+  await openTab(page, 'Documents');
+  await pressButton(page, /^Supply agreement/);
   await pressButton(page, 'Sign');
   await agreeAndRequestCode(page);
   for (let attempt = 0; attempt < 5; attempt++) {
     await Promise.all([page.waitForResponse(/\/sign$/), submitSigningCode(page, '000000')]);
-    await getText(page, /^(That code is wrong|Too many)/).first().waitFor();
+    await getText(page, /^(That code is wrong|Too many)/)
+      .first()
+      .waitFor();
   }
   await getText(page, /Signing is locked until/).waitFor();
   await captureScreen(page, 'documents-locked');

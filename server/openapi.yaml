@@ -6745,8 +6745,12 @@ components:
               items:
                 type: integer
           nullable: true
-        timeZone:
+        signedOn:
           type: string
+          format: date
+          nullable: true
+          readOnly: true
+          description: The signer's local date at signing.
       required:
       - declineReason
       - id
@@ -6758,9 +6762,9 @@ components:
       - respondedAt
       - signatureFields
       - signedAt
+      - signedOn
       - status
       - strokes
-      - timeZone
     SignerEntryRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `validated_data`

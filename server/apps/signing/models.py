@@ -1,6 +1,5 @@
 from datetime import datetime
 
-import pgtrigger
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
@@ -9,6 +8,7 @@ from apps.accounts.models import MAX_DISPLAY_NAME_LENGTH, User
 from apps.attachments.models import Attachment
 from apps.chats.models import Chat, Message
 from apps.common.models import OutboxEntry, UuidModel
+from apps.signing.triggers import AUDIT_EVENT_TRIGGERS, DOCUMENT_TRIGGERS, FIELD_TRIGGERS, REQUEST_TRIGGERS
 
 MAX_TITLE_LENGTH = 120
 MAX_NOTE_LENGTH = 1000
@@ -89,29 +89,7 @@ class SignatureDocument(UuidModel):
                 name="only_pending_document_has_current_order",
             ),
         ]
-        triggers = [
-            pgtrigger.FSM(
-                name="restrict_status_transitions",
-                field="status",
-                transitions=[
-                    ("draft", "pending"),
-                    ("pending", "completed"),
-                    ("pending", "declined"),
-                    ("pending", "cancelled"),
-                ],
-            ),
-            pgtrigger.Protect(
-                name="freeze_sent_document",
-                operation=pgtrigger.Update,
-                condition=pgtrigger.Condition(
-                    "OLD.status <> 'draft' AND (OLD.sha256, OLD.attachment_id, OLD.title, OLD.note, OLD.owner_id)"
-                    " <> (NEW.sha256, NEW.attachment_id, NEW.title, NEW.note, NEW.owner_id)"
-                ),
-            ),
-            pgtrigger.Protect(
-                name="keep_sent_document", operation=pgtrigger.Delete, condition=~pgtrigger.Q(old__status="draft")
-            ),
-        ]
+        triggers = DOCUMENT_TRIGGERS
 
     @property
     def completed_at(self) -> datetime | None:
@@ -167,11 +145,7 @@ class SignatureRequest(UuidModel):
                 name="response_has_time_and_signer",
             ),
         ]
-        triggers = [
-            pgtrigger.Protect(
-                name="freeze_response", operation=pgtrigger.Update, condition=~pgtrigger.Q(old__status="waiting")
-            ),
-        ]
+        triggers = REQUEST_TRIGGERS
 
     @property
     def signed_at(self) -> datetime | None:
@@ -201,23 +175,7 @@ class SignatureField(UuidModel):
 
     class Meta:
         ordering = ["page_number", "y", "x"]
-        triggers = [
-            pgtrigger.Trigger(
-                name="freeze_sent_fields",
-                when=pgtrigger.Before,
-                operation=pgtrigger.Insert | pgtrigger.Update | pgtrigger.Delete,
-                func="""
-                    IF EXISTS (
-                        SELECT FROM signing_signaturerequest request
-                        JOIN signing_signaturedocument document ON document.id = request.document_id
-                        WHERE request.id IN (OLD.request_id, NEW.request_id) AND document.status <> 'draft'
-                    ) THEN
-                        RAISE EXCEPTION 'The fields of a sent document are frozen.';
-                    END IF;
-                    RETURN COALESCE(NEW, OLD);
-                """,
-            ),
-        ]
+        triggers = FIELD_TRIGGERS
 
 
 class AuditAction(models.TextChoices):
@@ -269,21 +227,7 @@ class AuditEvent(UuidModel):
                 fields=["document", "actor"], condition=Q(action="viewed"), name="unique_viewed_event"
             ),
         ]
-        triggers = [
-            pgtrigger.Protect(name="forbid_event_update", operation=pgtrigger.Update),
-            pgtrigger.Trigger(
-                name="keep_sent_events",
-                when=pgtrigger.Before,
-                operation=pgtrigger.Delete,
-                func="""
-                    IF EXISTS (SELECT FROM signing_signaturedocument WHERE id = OLD.document_id AND status <> 'draft')
-                    THEN
-                        RAISE EXCEPTION 'The audit events of a sent document are append-only.';
-                    END IF;
-                    RETURN OLD;
-                """,
-            ),
-        ]
+        triggers = AUDIT_EVENT_TRIGGERS
 
 
 class SealJob(OutboxEntry):

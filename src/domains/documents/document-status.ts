@@ -1,6 +1,6 @@
 import type { StatusLabelProps } from '@/components/status-label/status-label';
 import type { DocumentSummary, SignerSummary } from '@/infrastructure/api/generated/schema';
-import { formatDate } from '@/infrastructure/i18n/formatters';
+import { formatDate, formatDay } from '@/infrastructure/i18n/formatters';
 import { i18n } from '@/infrastructure/i18n/i18n';
 
 import { getShortPartyName } from './party-names';
@@ -51,7 +51,7 @@ export function formatDocumentSubtitle(document: DocumentSummary): string {
     case 'pending':
       return document.expiresAt
         ? `${formatSender(document)} · ${i18n.t('documents.due', { date: formatDate(document.expiresAt) })}`
-        : `${formatSender(document)} · ${formatDate(document.sentAt)}`;
+        : `${formatSender(document)} · ${formatDay(document.sentAt)}`;
     case 'declined': {
       const reason = document.signers.find((signer) => signer.status === 'declined')?.declineReason;
       return i18n.t('documents.quotation', { text: reason });

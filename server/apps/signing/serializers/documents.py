@@ -1,6 +1,6 @@
 """Documents as one user may see them. That user is `context["viewer"]`."""
 
-from datetime import datetime
+from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
@@ -24,6 +24,7 @@ from apps.signing.models import (
     SignatureRequest,
 )
 from apps.signing.sealing.printable_text import is_name_printable
+from apps.signing.sealing.typesetting import get_signing_date
 from apps.signing.services.responses import get_code_state
 from apps.signing.services.sending import get_next_reminder_time
 
@@ -85,7 +86,10 @@ class SignerSerializer(SignerSummarySerializer):
     strokes = serializers.ListField(
         allow_null=True, child=serializers.ListField(child=serializers.ListField(child=serializers.IntegerField()))
     )
-    time_zone = serializers.CharField()
+    signed_on = serializers.SerializerMethodField(help_text="The signer's local date at signing.")
+
+    def get_signed_on(self, request: SignatureRequest) -> date | None:
+        return get_signing_date(request)
 
 
 class AuditEventSerializer(ViewerSerializer):

@@ -21,6 +21,7 @@ import { ConsentFooter } from '../components/consent-footer/consent-footer';
 import { DeclineSheet } from '../components/decline-sheet/decline-sheet';
 import { DocumentLoader } from '../components/document-loader/document-loader';
 import { SigningCodeSheet } from '../components/signing-code-sheet/signing-code-sheet';
+import { useFieldOverlays } from '../hooks/use-field-overlays.hook';
 import { useViewRecording } from '../hooks/use-view-recording.hook';
 import { useSendSigningCodeMutation } from '../services/signing.service';
 
@@ -35,6 +36,7 @@ function DocumentReview({ document }: { document: DocumentDetail }) {
   const [codeTurn, setCodeTurn] = useState<SigningTurn | null>(null);
   const { id: documentId, attachment, turn } = document;
   const isFileChanged = useViewRecording(document).isFileChanged || hasErrorCode(codeError, 'document_changed');
+  const overlays = useFieldOverlays(document);
   const closeSheet = () => setOpenSheet(undefined);
   const showDetails = () => navigation.popTo('DocumentDetail', { documentId });
 
@@ -58,6 +60,7 @@ function DocumentReview({ document }: { document: DocumentDetail }) {
   const footer = turn ? (
     <ConsentFooter
       document={document}
+      turn={turn}
       hasRendered={hasRendered}
       isRequestingCode={codeRequest.isRunning}
       onRequestCode={() => codeRequest.run(turn)}
@@ -90,6 +93,7 @@ function DocumentReview({ document }: { document: DocumentDetail }) {
         <PdfViewer
           attachmentId={attachment.id}
           title={document.title}
+          overlays={overlays}
           onRendered={() => setHasRendered(true)}
           onPageChange={setPageNumber}
         />
@@ -113,7 +117,6 @@ function DocumentReview({ document }: { document: DocumentDetail }) {
         <SigningCodeSheet
           documentId={documentId}
           turn={codeTurn}
-          signature={{}}
           isOpen={openSheet === 'code'}
           onClose={closeSheet}
           onSigned={() => navigation.replace('SigningConfirmation', { documentId })}

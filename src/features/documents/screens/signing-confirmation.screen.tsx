@@ -14,6 +14,7 @@ import { useTheme, useThemedStyles } from '@/styles/theme.context';
 
 import { createSigningConfirmationScreenStyles } from './signing-confirmation.screen.styles';
 import { AttachToDealRow } from '../components/attach-to-deal-row/attach-to-deal-row';
+import { DocumentFiles } from '../components/document-files/document-files';
 import { DocumentLoader } from '../components/document-loader/document-loader';
 import { SignerList } from '../components/signer-list/signer-list';
 
@@ -25,6 +26,7 @@ function SigningConfirmation({ document }: { document: DocumentDetail }) {
   const { chatId, title } = document;
   const stage = document.status === 'completed' ? 'completed' : 'signed';
 
+  const dealRow = <AttachToDealRow documentId={document.id} />;
   const doneButton = chatId ? (
     <Button
       label={t('documents.confirmation.backToChat')}
@@ -48,10 +50,14 @@ function SigningConfirmation({ document }: { document: DocumentDetail }) {
             {t(`documents.confirmation.${stage}Description`, { title })}
           </AppText>
         </View>
-        {stage === 'signed' && <SignerList document={document} />}
-        <RowGroup>
-          <AttachToDealRow documentId={document.id} />
-        </RowGroup>
+        {stage === 'completed' ? (
+          <DocumentFiles document={document}>{dealRow}</DocumentFiles>
+        ) : (
+          <>
+            <SignerList document={document} />
+            <RowGroup>{dealRow}</RowGroup>
+          </>
+        )}
       </ScreenScrollView>
     </Screen>
   );

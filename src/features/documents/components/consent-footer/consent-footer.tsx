@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,41 +8,48 @@ import { Checkbox } from '@/components/checkbox/checkbox';
 import { Notice } from '@/components/notice/notice';
 import { ScreenFooter } from '@/components/screen/screen';
 import { Touchable } from '@/components/touchable/touchable';
-import type { DocumentDetail } from '@/infrastructure/api/generated/schema';
+import type { DocumentDetail, SigningTurn } from '@/infrastructure/api/generated/schema';
+import { useCurrentUser } from '@/domains/users/use-current-user.hook';
+import { useAppDispatch, useAppSelector } from '@/infrastructure/store/store.hooks';
 import { useThemedStyles } from '@/styles/theme.context';
 
 import { createConsentFooterStyles } from './consent-footer.styles';
 import { useSigningObstacle } from '../../hooks/use-signing-obstacle.hook';
 import { ConsentSheet } from '../consent-sheet/consent-sheet';
+import { SignatureInput } from '../signature-input/signature-input';
+import { selectSavedSignature, signatureChanged } from '../../services/saved-signature.slice';
 
 interface ConsentFooterProps {
   document: DocumentDetail;
+  turn: SigningTurn;
   hasRendered: boolean;
   isRequestingCode: boolean;
   onRequestCode: () => void;
-  /** The signature, above the consent. */
-  children?: ReactNode;
 }
 
 export function ConsentFooter({
   document,
+  turn,
   hasRendered,
   isRequestingCode,
   onRequestCode,
-  children,
 }: ConsentFooterProps) {
   const styles = useThemedStyles(createConsentFooterStyles);
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const user = useCurrentUser();
+  const signature = useAppSelector(selectSavedSignature);
   const obstacle = useSigningObstacle(document);
   const [hasAgreed, setHasAgreed] = useState(false);
   const [isExplanationOpen, setIsExplanationOpen] = useState(false);
+  const lacksPrintedName = turn.needsPrintedName && !signature.printedName;
 
   return (
     <ScreenFooter
       primaryAction={
         <Button
-          label={t(document.turn?.codeSentAt ? 'documents.review.enterCode' : 'documents.review.sendCode')}
-          isDisabled={!hasAgreed || obstacle !== undefined}
+          label={t(turn.codeSentAt ? 'documents.review.enterCode' : 'documents.review.sendCode')}
+          isDisabled={!hasAgreed || lacksPrintedName || obstacle !== undefined}
           isLoading={isRequestingCode}
           onPress={onRequestCode}
         />
@@ -52,7 +59,7 @@ export function ConsentFooter({
         <Notice {...obstacle} />
       ) : (
         <View>
-          {children}
+          <SignatureInput name={user.displayName} needsPrintedName={turn.needsPrintedName} value={signature} onChange={(value) => dispatch(signatureChanged(value))} />
           <Checkbox
             label={t('documents.review.agree')}
             isChecked={hasAgreed}

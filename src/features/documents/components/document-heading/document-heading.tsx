@@ -26,8 +26,10 @@ export function DocumentHeading({ document, title }: { document: DocumentDetail;
   ];
 
   function openPages() {
-    if (document.status === 'pending') navigation.navigate('DocumentReview', { documentId: document.id });
-    else navigation.navigate('PdfViewer', { attachmentId: attachment.id, title: document.title });
+    if (document.status === 'pending') return navigation.navigate('DocumentReview', { documentId: document.id });
+    // A sealed file has the signatures on its pages, so it needs no overlays from the document.
+    const documentId = document.sealedFile ? undefined : document.id;
+    navigation.navigate('PdfViewer', { attachmentId: attachment.id, title: document.title, documentId });
   }
 
   return (

@@ -24,6 +24,7 @@ import { useDraftForm } from '../../hooks/use-draft-form.hook';
 import { useDeleteDraftMutation, useSendDocumentMutation } from '../../services/signing.service';
 import { DocumentHeading } from '../document-heading/document-heading';
 import { DraftSigners } from '../draft-signers/draft-signers';
+import { FieldPlacementRow } from '../field-placement-row/field-placement-row';
 
 export function DraftEditor({ draft }: { draft: DocumentDetail }) {
   const { t } = useTranslation();
@@ -98,6 +99,7 @@ export function DraftEditor({ draft }: { draft: DocumentDetail }) {
           <FormTextField control={form.control} name="title" label={t('documents.draft.titleField')} />
         </Card>
         <DraftSigners draft={draft} />
+        <FieldPlacementRow document={draft} />
         <Section title={t('documents.draft.optional')}>
           <Card>
             <FormTextField control={form.control} name="note" label={t('documents.draft.note')} multiline />

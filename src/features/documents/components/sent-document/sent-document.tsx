@@ -3,25 +3,23 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/components/action-sheet/action-sheet';
 import { AppText } from '@/components/app-text/app-text';
-import { Card, RowGroup } from '@/components/card/card';
+import { Card } from '@/components/card/card';
 import { ConfirmSheet } from '@/components/confirm-sheet/confirm-sheet';
 import { StackHeader } from '@/components/header/header';
 import { IconButton } from '@/components/icon-button/icon-button';
 import { Screen, ScreenScrollView } from '@/components/screen/screen';
 import { Section } from '@/components/section/section';
-import { useToast } from '@/components/toast/toast-provider';
-import { shareAttachment } from '@/domains/attachments/attachments.service';
 import type { DocumentDetail } from '@/infrastructure/api/generated/schema';
-import { useAsyncAction } from '@/infrastructure/hooks/use-async-action.hook';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
-import { useAppDispatch } from '@/infrastructure/store/store.hooks';
 
 import { OwnerFooter, SignerFooter } from './sent-document-footer';
 import { useOwnerActions } from '../../hooks/use-owner-actions.hook';
+import { useSharePdf } from '../../hooks/use-share-pdf.hook';
 import { useCancelDocumentMutation } from '../../services/signing.service';
 import { AttachToDealRow } from '../attach-to-deal-row/attach-to-deal-row';
 import { AuditTrail } from '../audit-trail/audit-trail';
 import { DeclineSheet } from '../decline-sheet/decline-sheet';
+import { DocumentFiles } from '../document-files/document-files';
 import { DocumentHeading } from '../document-heading/document-heading';
 import { DocumentNotices } from '../document-notices/document-notices';
 import { HashRow } from '../hash-row/hash-row';
@@ -29,18 +27,14 @@ import { SignerList } from '../signer-list/signer-list';
 
 export function SentDocument({ document }: { document: DocumentDetail }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { showError } = useToast();
   const [cancelDocument] = useCancelDocumentMutation();
   const [openSheet, setOpenSheet] = useState<'menu' | 'decline' | 'cancellation'>();
   const { id: documentId, chatId, isOwner, status } = document;
   const isPending = status === 'pending';
   const ownerActions = useOwnerActions(documentId);
-  const sharing = useAsyncAction(
-    () => dispatch(shareAttachment(document.sealedFile ?? document.attachment)),
-    showError,
-  );
+  const sharedFile = document.sealedFile ?? document.attachment;
+  const sharing = useSharePdf(sharedFile.id, sharedFile.fileName);
   const closeSheet = () => setOpenSheet(undefined);
 
   function renderFooter() {
@@ -71,9 +65,9 @@ export function SentDocument({ document }: { document: DocumentDetail }) {
         </Card>
         <DocumentNotices document={document} />
         {!isPending && (
-          <RowGroup>
+          <DocumentFiles document={document}>
             <AttachToDealRow documentId={documentId} />
-          </RowGroup>
+          </DocumentFiles>
         )}
         {document.note !== '' && (
           <Section

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/bottom-sheet/bottom-sheet';
 import { CodeForm } from '@/components/code-form/code-form';
-import type { SignDocumentRequest, SigningTurn } from '@/infrastructure/api/generated/schema';
+import type { SigningTurn } from '@/infrastructure/api/generated/schema';
 import { playSuccessHaptic } from '@/infrastructure/device/haptics';
+import { useAppSelector } from '@/infrastructure/store/store.hooks';
 
+import { selectSavedSignature } from '../../services/saved-signature.slice';
 import { useSendSigningCodeMutation, useSignDocumentMutation } from '../../services/signing.service';
 import { CONSENT_VERSION } from '../consent-sheet/consent-sheet';
 
@@ -13,17 +15,17 @@ interface SigningCodeSheetProps {
   documentId: string;
   /** The turn when the sheet opened. The document's own is null once the user has signed. */
   turn: SigningTurn;
-  signature: Omit<SignDocumentRequest, 'code' | 'consentVersion'>;
   isOpen: boolean;
   onClose: () => void;
   /** Runs once the sheet has closed. */
   onSigned: () => void;
 }
 
-export function SigningCodeSheet({ documentId, turn, signature, isOpen, onClose, onSigned }: SigningCodeSheetProps) {
+export function SigningCodeSheet({ documentId, turn, isOpen, onClose, onSigned }: SigningCodeSheetProps) {
   const { t } = useTranslation();
   const [sendSigningCode] = useSendSigningCodeMutation();
   const [signDocument] = useSignDocumentMutation();
+  const signature = useAppSelector(selectSavedSignature);
   const hasSignedRef = useRef(false);
   const request = { documentId, requestId: turn.requestId };
 

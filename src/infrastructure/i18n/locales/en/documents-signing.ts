@@ -29,7 +29,7 @@ export const consent = {
   },
   copy: {
     title: 'You keep a copy',
-    description: 'Once everyone has signed, you get the signed PDF and its certificate, here and by e-mail.',
+    description: 'Once everyone has signed, you get the signed copy and its certificate, here and by e-mail.',
   },
 };
 

@@ -31,7 +31,7 @@ export const consent: Translation<typeof en.consent> = {
   },
   copy: {
     title: 'Te quedas con una copia',
-    description: 'Cuando todos firmen, recibirás el PDF firmado y su certificado, aquí y por correo.',
+    description: 'Cuando todos firmen, recibirás la copia firmada y su certificado, aquí y por correo.',
   },
 };
 
