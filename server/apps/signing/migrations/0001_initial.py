@@ -183,7 +183,7 @@ class Migration(migrations.Migration):
         ),
         pgtrigger.migrations.AddTrigger(
             model_name='signaturefield',
-            trigger=pgtrigger.compiler.Trigger(name='freeze_sent_fields', sql=pgtrigger.compiler.UpsertTriggerSql(func="\n                    IF EXISTS (\n                        SELECT FROM signing_signaturerequest request\n                        JOIN signing_signaturedocument document ON document.id = request.document_id\n                        WHERE request.id IN (OLD.request_id, NEW.request_id) AND document.status <> 'draft'\n                    ) THEN\n                        RAISE EXCEPTION 'The fields of a sent document are frozen.';\n                    END IF;\n                    RETURN COALESCE(NEW, OLD);\n                ", hash='3b81dae0b5ec3863b33d61bdfd5e33a5b6e15d1f', operation='INSERT OR UPDATE OR DELETE', pgid='pgtrigger_freeze_sent_fields_dba74', table='signing_signaturefield', when='BEFORE')),
+            trigger=pgtrigger.compiler.Trigger(name='freeze_sent_fields', sql=pgtrigger.compiler.UpsertTriggerSql(func="\n            IF EXISTS (\n                SELECT FROM signing_signaturerequest request\n                JOIN signing_signaturedocument document ON document.id = request.document_id\n                WHERE request.id IN (OLD.request_id, NEW.request_id) AND document.status <> 'draft'\n            ) THEN\n                RAISE EXCEPTION 'The fields of a sent document are frozen.';\n            END IF;\n            RETURN COALESCE(NEW, OLD);\n        ", hash='85f2279d431bc25a9a162d9763b9006b531fb9b1', operation='INSERT OR UPDATE OR DELETE', pgid='pgtrigger_freeze_sent_fields_dba74', table='signing_signaturefield', when='BEFORE')),
         ),
         migrations.AddConstraint(
             model_name='auditevent',
@@ -199,6 +199,6 @@ class Migration(migrations.Migration):
         ),
         pgtrigger.migrations.AddTrigger(
             model_name='auditevent',
-            trigger=pgtrigger.compiler.Trigger(name='keep_sent_events', sql=pgtrigger.compiler.UpsertTriggerSql(func="\n                    IF EXISTS (SELECT FROM signing_signaturedocument WHERE id = OLD.document_id AND status <> 'draft')\n                    THEN\n                        RAISE EXCEPTION 'The audit events of a sent document are append-only.';\n                    END IF;\n                    RETURN OLD;\n                ", hash='864ac6b6d09867882bff2fad492c294bc3cb7772', operation='DELETE', pgid='pgtrigger_keep_sent_events_a858c', table='signing_auditevent', when='BEFORE')),
+            trigger=pgtrigger.compiler.Trigger(name='keep_sent_events', sql=pgtrigger.compiler.UpsertTriggerSql(func="\n            IF EXISTS (SELECT FROM signing_signaturedocument WHERE id = OLD.document_id AND status <> 'draft')\n            THEN\n                RAISE EXCEPTION 'The audit events of a sent document are append-only.';\n            END IF;\n            RETURN OLD;\n        ", hash='0ce4c33e3c3be25ea4d73da7477dde7f1c602d64', operation='DELETE', pgid='pgtrigger_keep_sent_events_a858c', table='signing_auditevent', when='BEFORE')),
         ),
     ]

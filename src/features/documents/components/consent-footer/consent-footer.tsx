@@ -8,16 +8,16 @@ import { Checkbox } from '@/components/checkbox/checkbox';
 import { Notice } from '@/components/notice/notice';
 import { ScreenFooter } from '@/components/screen/screen';
 import { Touchable } from '@/components/touchable/touchable';
-import type { DocumentDetail, SigningTurn } from '@/infrastructure/api/generated/schema';
 import { useCurrentUser } from '@/domains/users/use-current-user.hook';
+import type { DocumentDetail, SigningTurn } from '@/infrastructure/api/generated/schema';
 import { useAppDispatch, useAppSelector } from '@/infrastructure/store/store.hooks';
 import { useThemedStyles } from '@/styles/theme.context';
 
 import { createConsentFooterStyles } from './consent-footer.styles';
 import { useSigningObstacle } from '../../hooks/use-signing-obstacle.hook';
+import { selectSavedSignature, signatureChanged } from '../../services/saved-signature.slice';
 import { ConsentSheet } from '../consent-sheet/consent-sheet';
 import { SignatureInput } from '../signature-input/signature-input';
-import { selectSavedSignature, signatureChanged } from '../../services/saved-signature.slice';
 
 interface ConsentFooterProps {
   document: DocumentDetail;
@@ -27,13 +27,7 @@ interface ConsentFooterProps {
   onRequestCode: () => void;
 }
 
-export function ConsentFooter({
-  document,
-  turn,
-  hasRendered,
-  isRequestingCode,
-  onRequestCode,
-}: ConsentFooterProps) {
+export function ConsentFooter({ document, turn, hasRendered, isRequestingCode, onRequestCode }: ConsentFooterProps) {
   const styles = useThemedStyles(createConsentFooterStyles);
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -59,7 +53,12 @@ export function ConsentFooter({
         <Notice {...obstacle} />
       ) : (
         <View>
-          <SignatureInput name={user.displayName} needsPrintedName={turn.needsPrintedName} value={signature} onChange={(value) => dispatch(signatureChanged(value))} />
+          <SignatureInput
+            name={user.displayName}
+            needsPrintedName={turn.needsPrintedName}
+            value={signature}
+            onChange={(value) => dispatch(signatureChanged(value))}
+          />
           <Checkbox
             label={t('documents.review.agree')}
             isChecked={hasAgreed}

@@ -10,5 +10,10 @@ export const createDocumentListCardStyles = ({ colors, radius, spacing }: Theme)
     text: { flex: 1 },
     statusRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: spacing.xs },
     avatars: { flexDirection: 'row', alignItems: 'center' },
-    avatarRing: { marginLeft: -spacing.xs, padding: spacing.xxs, borderRadius: radius.full, backgroundColor: colors.surface },
+    avatarRing: {
+      marginLeft: -spacing.xs,
+      padding: spacing.xxs,
+      borderRadius: radius.full,
+      backgroundColor: colors.surface,
+    },
   });
