@@ -6,11 +6,9 @@ from pathlib import PurePosixPath
 from uuid import UUID
 
 from apps.accounts.models import User
-from apps.attachments.models import Attachment
-from apps.chats.models import Message
 from apps.chats.selectors import get_visible_chats
 from apps.search.criteria import SearchCriteria
-from apps.search.selectors.messages import build_match_query, search_messages
+from apps.search.selectors.messages import MatchedMessage, build_match_query, search_messages
 from apps.search.selectors.names import ChatLabel, get_chat_labels, search_chats
 from apps.search.snippets import Segment, build_snippet, highlight_text
 from apps.search.timeout import enforce_search_timeout
@@ -64,24 +62,29 @@ def build_chat_result(chat: ChatLabel, terms: list[str]) -> ChatResult:
     )
 
 
-def build_file_result(attachment: Attachment, terms: list[str]) -> FileResult:
-    extension = PurePosixPath(attachment.file_name).suffix.removeprefix(".")
+def build_file_result(file_name: str, terms: list[str]) -> FileResult:
+    extension = PurePosixPath(file_name).suffix.removeprefix(".")
     return FileResult(
         extension=extension if len(extension) <= MAX_EXTENSION_LENGTH else "",
-        name_segments=build_snippet(attachment.file_name, terms),
+        name_segments=build_snippet(file_name, terms),
     )
 
 
-def build_message_result(message: Message, chat: ChatLabel, terms: list[str]) -> MessageResult:
-    return MessageResult(
-        id=message.id,
-        sequence=message.sequence,
-        sent_at=message.sent_at,
-        chat=chat,
-        sender=message.sender,
-        text_segments=build_snippet(message.text, terms),
-        file=build_file_result(message.attachment, terms) if message.attachment else None,
-    )
+def build_message_results(*, user: User, messages: list[MatchedMessage], terms: list[str]) -> list[MessageResult]:
+    chats = get_chat_labels(user=user, chat_ids={message.chat_id for message in messages})
+    senders = User.objects.in_bulk({message.sender_id for message in messages})
+    return [
+        MessageResult(
+            id=message.id,
+            sequence=message.sequence,
+            sent_at=message.sent_at,
+            chat=chats[message.chat_id],
+            sender=senders[message.sender_id],
+            text_segments=build_snippet(message.text, terms),
+            file=build_file_result(message.file_name, terms) if message.file_name else None,
+        )
+        for message in messages
+    ]
 
 
 @enforce_search_timeout()
@@ -90,10 +93,9 @@ def get_search_results(*, user: User, criteria: SearchCriteria, cursor: str | No
     includes_chats = not cursor and not criteria.has_filters
     chats = search_chats(user=user, terms=criteria.terms, limit=MAX_CHAT_RESULT_COUNT) if includes_chats else []
     page = search_messages(user=user, criteria=criteria, cursor=cursor)
-    labels = get_chat_labels(user=user, chats=[message.chat for message in page.messages])
     return SearchResults(
         chats=[build_chat_result(chat, criteria.terms) for chat in chats],
-        results=[build_message_result(message, labels[message.chat_id], criteria.terms) for message in page.messages],
+        results=build_message_results(user=user, messages=page.messages, terms=criteria.terms),
         next_cursor=page.next_cursor,
     )
 

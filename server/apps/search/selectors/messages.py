@@ -1,9 +1,10 @@
 from dataclasses import dataclass
 from datetime import datetime, time
-from typing import Any
+from typing import Any, NamedTuple
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from django.db.models import QuerySet
+from django.db.models import F, QuerySet
 
 from apps.accounts.models import User
 from apps.chats.models import Message
@@ -12,13 +13,23 @@ from apps.common.search_text import filter_by_search_terms
 from apps.search.criteria import SearchCriteria
 
 ORDERING = ("-sent_at", "-id")
-RESULT_RELATIONS = ("chat", "sender", "attachment")
-RESULT_FIELDS = ("sequence", "sent_at", "text", "sender", "chat__type", "chat__title", "attachment__file_name")
+
+
+class MatchedMessage(NamedTuple):
+    """What a result shows of a message. Building model instances for a page costs more than the index scan."""
+
+    id: UUID
+    sequence: int
+    sent_at: datetime
+    chat_id: UUID
+    sender_id: UUID
+    text: str
+    file_name: str | None
 
 
 @dataclass(frozen=True)
 class MatchPage:
-    messages: list[Message]
+    messages: list[MatchedMessage]
     next_cursor: str | None
 
 
@@ -62,8 +73,9 @@ def load_match_page(match_query: QuerySet[Message, Any]) -> MatchPage:
 
     # A message can be deleted between the two queries.
     messages = Message.objects.filter(id__in=[sort_key.id for sort_key in sort_keys[:PAGE_SIZE]], deleted=False)
+    rows = messages.annotate(file_name=F("attachment__file_name")).values_list(*MatchedMessage._fields)
     return MatchPage(
-        messages=list(messages.select_related(*RESULT_RELATIONS).only(*RESULT_FIELDS).order_by(*ORDERING)),
+        messages=[MatchedMessage(*row) for row in rows.order_by(*ORDERING)],
         next_cursor=encode_cursor(sort_keys[PAGE_SIZE - 1], ORDERING) if len(sort_keys) > PAGE_SIZE else None,
     )
 

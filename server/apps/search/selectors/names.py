@@ -1,11 +1,11 @@
 """Finds chats and people by name. Names are few and have no normalized column, so Python compares them."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Collection, Iterable, Sequence
 from dataclasses import dataclass
 from itertools import islice
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, Q, Subquery
+from django.db.models import Exists, OuterRef, Q, QuerySet, Subquery
 
 from apps.accounts.models import User
 from apps.chats.models import Chat, ChatMember, ChatType
@@ -22,11 +22,15 @@ class ChatLabel:
     peer: User | None
 
 
-def get_chat_labels(*, user: User, chats: Sequence[Chat]) -> dict[UUID, ChatLabel]:
-    direct_chat_ids = {chat.id for chat in chats if chat.type == ChatType.DIRECT}
-    peer_members = ChatMember.objects.filter(chat_id__in=direct_chat_ids).exclude(user=user).select_related("user")
+def get_peer_members(*, user: User) -> QuerySet[ChatMember]:
+    return ChatMember.objects.filter(chat__type=ChatType.DIRECT).exclude(user=user)
+
+
+def get_chat_labels(*, user: User, chat_ids: Collection[UUID]) -> dict[UUID, ChatLabel]:
+    peer_members = get_peer_members(user=user).filter(chat_id__in=chat_ids).select_related("user")
     peers = {member.chat_id: member.user for member in peer_members}
-    return {chat.id: ChatLabel(id=chat.id, title=chat.title, peer=peers.get(chat.id)) for chat in chats}
+    titles = Chat.objects.filter(id__in=chat_ids).values_list("id", "title")
+    return {chat_id: ChatLabel(id=chat_id, title=title, peer=peers.get(chat_id)) for chat_id, title in titles}
 
 
 def select_matching_ids(rows: Iterable[tuple[UUID, *tuple[str, ...]]], terms: Sequence[str], limit: int) -> list[UUID]:
@@ -37,12 +41,12 @@ def select_matching_ids(rows: Iterable[tuple[UUID, *tuple[str, ...]]], terms: Se
 
 def search_chats(*, user: User, terms: Sequence[str], limit: int) -> list[ChatLabel]:
     """Match a group's title, or a direct chat's peer by name and company. The most recently active come first."""
-    peer_member = ChatMember.objects.filter(chat=OuterRef("id"), chat__type=ChatType.DIRECT).exclude(user=user)
+    peer_member = get_peer_members(user=user).filter(chat=OuterRef("id"))
     rows = get_listed_chats(user=user).values_list(
         "id", "title", Subquery(peer_member.values("user__display_name")), Subquery(peer_member.values("user__company"))
     )
     chat_ids = select_matching_ids(rows, terms, limit)
-    labels = get_chat_labels(user=user, chats=list(Chat.objects.filter(id__in=chat_ids)))
+    labels = get_chat_labels(user=user, chat_ids=chat_ids)
     return [labels[chat_id] for chat_id in chat_ids]
 
 

@@ -2,7 +2,9 @@ import re
 from datetime import date
 
 import pytest
+from django.db import connection
 from django.db.models import Func, TextField, Value
+from django.test.utils import CaptureQueriesContext
 
 from apps.accounts.tests.factories import UserFactory
 from apps.attachments.tests.factories import create_attachment
@@ -160,14 +162,22 @@ def test_a_statement_timeout_is_an_error_and_not_an_empty_result(api_client, cha
     assert (response.status_code, response.json()["code"]) == (503, "search_timeout")
 
 
-def test_the_query_count_does_not_grow_with_the_results(search, user, django_assert_max_num_queries):
-    for number in range(12):
-        peer = UserFactory(display_name=f"Invoice desk {number}")
-        attachment = create_attachment(peer, b"1", "invoice.txt")
-        create_message(create_direct_chat(user, peer), peer, "invoice", attachment_id=attachment.id)
+def create_matching_chat(user):
+    peer = UserFactory(display_name="Invoice desk")
+    attachment = create_attachment(peer, b"1", "invoice.txt")
+    create_message(create_direct_chat(user, peer), peer, "invoice", attachment_id=attachment.id)
 
-    with django_assert_max_num_queries(11):
-        assert len(search("invoice")["results"]) == 12
+
+def test_the_query_count_does_not_grow_with_the_results(search, user, django_assert_max_num_queries):
+    create_matching_chat(user)
+    with CaptureQueriesContext(connection) as queries:
+        search("invoice")
+    query_count = len(queries)
+    for _ in range(5):
+        create_matching_chat(user)
+
+    with django_assert_max_num_queries(query_count):
+        assert len(search("invoice")["results"]) == 6
 
 
 def test_the_covering_index_holds_every_column_that_a_filtered_search_reads(chat, user):
