@@ -27,7 +27,7 @@ export function ListingDetailScreen({ route, navigation }: ScreenProps<'ListingD
         <Button
           icon="create-outline"
           label={t('common.edit')}
-          onPress={() => navigation.push('ListingEditor', { listingId })}
+          onPress={() => navigation.navigate('ListingEditor', { listingId })}
         />
       }
     />

@@ -50,7 +50,7 @@ export function StorefrontScreen({ route, navigation }: ScreenProps<'Storefront'
         isOwn && (
           <ScreenFooter
             primaryAction={
-              <Button icon="add" label={t('market.newOffer')} onPress={() => navigation.push('ListingEditor')} />
+              <Button icon="add" label={t('market.newOffer')} onPress={() => navigation.navigate('ListingEditor')} />
             }
           />
         )

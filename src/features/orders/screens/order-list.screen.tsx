@@ -36,11 +36,6 @@ export function OrderListScreen({ navigation }: ScreenProps<'OrderList'>) {
   const query = useDebouncedValue(searchText.trim());
   const ordersQuery = useListOrdersInfiniteQuery({ role, status, query });
 
-  function createRoleOption(value: Order['role'], actionCount = 0) {
-    const label = t(`orders.tabs.${value}`);
-    return { value, label: actionCount > 0 ? `${label} · ${actionCount}` : label };
-  }
-
   function clearFilters() {
     setStatus(undefined);
     setSearchText('');
@@ -57,7 +52,10 @@ export function OrderListScreen({ navigation }: ScreenProps<'OrderList'>) {
     }
     const actions = {
       buyer: { label: t('orders.browseOffers'), onPress: () => navigation.popTo('Tabs', { screen: 'Market' }) },
-      seller: { label: t('market.myStorefront'), onPress: () => navigation.push('Storefront', { sellerId: user.id }) },
+      seller: {
+        label: t('market.myStorefront'),
+        onPress: () => navigation.navigate('Storefront', { sellerId: user.id }),
+      },
     };
     return {
       icon: 'receipt',
@@ -71,7 +69,10 @@ export function OrderListScreen({ navigation }: ScreenProps<'OrderList'>) {
     <Screen header={<StackHeader title={t('orders.title')} />}>
       <ScreenToolbar>
         <SegmentedControl
-          options={[createRoleOption('buyer', actionCounts?.bought), createRoleOption('seller', actionCounts?.sold)]}
+          options={[
+            { value: 'buyer', label: t('orders.tabs.buyer'), badgeCount: actionCounts?.bought },
+            { value: 'seller', label: t('orders.tabs.seller'), badgeCount: actionCounts?.sold },
+          ]}
           value={role}
           onChange={setRole}
         />

@@ -35,7 +35,7 @@ export function ListingReferenceCard({ reference }: { reference: MessageReferenc
         isCompact
         variant="secondary"
         label={t('market.viewOffer')}
-        onPress={() => navigation.push('ListingDetail', { listingId: reference.id })}
+        onPress={() => navigation.navigate('ListingDetail', { listingId: reference.id })}
       />
     </>
   );

@@ -26,7 +26,7 @@ export function OrderReferenceCard({ reference }: { reference: MessageReference 
         isCompact
         variant={needsAction ? 'primary' : 'secondary'}
         label={t('orders.viewOrder')}
-        onPress={() => navigation.push('OrderDetail', { orderId: reference.id })}
+        onPress={() => navigation.navigate('OrderDetail', { orderId: reference.id })}
       />
     </>
   );

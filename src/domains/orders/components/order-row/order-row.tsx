@@ -29,7 +29,7 @@ export function OrderRow({ order, hidesCounterparty }: OrderRowProps) {
   ];
 
   return (
-    <Touchable onPress={() => navigation.push('OrderDetail', { orderId: order.id })} style={styles.row}>
+    <Touchable onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })} style={styles.row}>
       <OrderSummary order={order} subtitle={subtitleParts.join(' · ')} />
     </Touchable>
   );

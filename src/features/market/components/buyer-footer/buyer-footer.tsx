@@ -41,7 +41,7 @@ export function BuyerFooter({ listing, reorderQuantity }: { listing: Listing; re
         initialQuantity={reorderQuantity ?? 1}
         isOpen={isOrderSheetOpen}
         onClose={() => setIsOrderSheetOpen(false)}
-        onOrderPlaced={(order) => navigation.push('OrderDetail', { orderId: order.id })}
+        onOrderPlaced={(order) => navigation.navigate('OrderDetail', { orderId: order.id })}
       />
     </>
   );

@@ -60,7 +60,7 @@ export function ListingDetails({ listing }: { listing: Listing }) {
           title={getSellerName(seller)}
           subtitle={describeStorefront(seller, storefront?.listingCount)}
           leading={<UserAvatar user={seller} />}
-          onPress={() => navigation.push('Storefront', { sellerId: seller.id })}
+          onPress={() => navigation.navigate('Storefront', { sellerId: seller.id })}
         />
       </RowGroup>
     </ScreenScrollView>

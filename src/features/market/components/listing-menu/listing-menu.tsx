@@ -44,7 +44,7 @@ export function ListingMenu({ listing, isOwn }: { listing: Listing; isOwn: boole
     {
       label: t('market.openStorefront'),
       icon: 'storefront-outline',
-      onPress: () => navigation.push('Storefront', { sellerId: listing.seller.id }),
+      onPress: () => navigation.navigate('Storefront', { sellerId: listing.seller.id }),
     },
     {
       label: t('market.reportOffer'),

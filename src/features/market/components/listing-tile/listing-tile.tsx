@@ -21,7 +21,7 @@ export function ListingTile({ listing, showsSeller }: { listing: ListingSummary;
   const isUnpublished = listing.isHidden || !listing.active;
 
   return (
-    <Touchable onPress={() => navigation.push('ListingDetail', { listingId: listing.id })} style={styles.tile}>
+    <Touchable onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })} style={styles.tile}>
       <ListingCover
         imageKey={listing.imageKeys[0]}
         category={listing.category}
@@ -53,7 +53,7 @@ export function ListingTile({ listing, showsSeller }: { listing: ListingSummary;
         <View style={styles.status}>
           <StatusLabel
             icon={listing.isHidden ? 'alert-circle' : 'eye-off'}
-            tone={listing.isHidden ? 'danger' : 'neutral'}
+            tone={listing.isHidden ? 'danger' : 'warning'}
             label={t(listing.isHidden ? 'market.hidden' : 'market.inactive')}
           />
         </View>

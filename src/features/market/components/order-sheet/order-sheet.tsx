@@ -9,6 +9,7 @@ import { InlineError } from '@/components/inline-error/inline-error';
 import { FormTextField } from '@/components/text-field/text-field';
 import { CoverRow } from '@/domains/listings/components/cover-row/cover-row';
 import { appendUnit } from '@/domains/listings/listing-text';
+import { useCurrenciesQuery } from '@/domains/money/currencies.service';
 import { useFormatMoney } from '@/domains/money/use-format-money.hook';
 import { OrderFootnote, OrderTotal } from '@/domains/orders/components/order-total/order-total';
 import { usePlaceOrderMutation } from '@/domains/orders/orders.service';
@@ -31,6 +32,7 @@ interface OrderSheetProps {
 export function OrderSheet({ listing, initialQuantity, isOpen, onClose, onOrderPlaced }: OrderSheetProps) {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
+  const { data: currencies } = useCurrenciesQuery();
   const [placeOrder, { data: placedOrder, reset: resetPlacement }] = usePlaceOrderMutation();
   // The key lasts until an order is confirmed, so a retry after a lost response orders nothing twice.
   const [clientKey, setClientKey] = useState(randomUUID);
@@ -86,7 +88,13 @@ export function OrderSheet({ listing, initialQuantity, isOpen, onClose, onOrderP
       <OrderFootnote icon="information-circle-outline" text={t('orders.paymentNotice')} />
       <OrderFootnote icon="person-circle-outline" text={t('orders.disclosureNotice')} />
       <InlineError message={form.errorMessage} />
-      <Button label={t('orders.placeOrder')} isLoading={form.isSubmitting} onPress={form.submitForm} />
+      {/* Without the currency table, the buyer would not see the total. */}
+      <Button
+        label={t('orders.placeOrder')}
+        isDisabled={!currencies}
+        isLoading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
     </BottomSheet>
   );
 }

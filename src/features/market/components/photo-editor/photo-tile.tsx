@@ -33,13 +33,15 @@ export function PhotoTile({ photo, label, isCover, size, onPress }: PhotoTilePro
       style={[styles.tile, { width: size, height: size }]}
     >
       <Touchable aria-label={label} onPress={() => onPress()} style={StyleSheet.absoluteFill}>
-        {photo.file && <Image source={{ uri: photo.file.uri }} alt="" style={imageStyle} />}
+        {photo.file && <Image source={{ uri: photo.file.uri }} accessibilityLabel="" style={imageStyle} />}
         {!photo.file && photo.status === 'uploaded' && (
           <AuthorizedImage path={getAttachmentThumbnailPath(photo.imageKey)} style={imageStyle} />
         )}
       </Touchable>
       <View style={styles.overlay}>
-        {photo.status === 'uploading' && <ProgressBar label={t('common.uploading')} progress={photo.progress} />}
+        {photo.status === 'uploading' && (
+          <ProgressBar label={t('common.uploading')} progress={photo.progress} trackColor="switchTrack" />
+        )}
         {photo.status === 'failed' && (
           <StatusLabel icon="alert-circle" tone="danger" label={t('market.editor.uploadFailed')} />
         )}

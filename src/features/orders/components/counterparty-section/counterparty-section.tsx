@@ -37,10 +37,13 @@ export function CounterpartySection({ order }: { order: Order }) {
 
   const profileLink =
     order.role === 'seller'
-      ? { subtitle: t('orders.openClient'), onPress: () => navigation.push('ClientDetail', { userId: order.buyer.id }) }
+      ? {
+          subtitle: t('orders.openClient'),
+          onPress: () => navigation.navigate('ClientDetail', { userId: order.buyer.id }),
+        }
       : {
           subtitle: t('market.openStorefront'),
-          onPress: () => navigation.push('Storefront', { sellerId: order.seller.id }),
+          onPress: () => navigation.navigate('Storefront', { sellerId: order.seller.id }),
         };
 
   return (

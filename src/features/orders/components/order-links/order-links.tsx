@@ -20,21 +20,28 @@ export function OrderLinks({ order }: { order: Order }) {
         <ListRow
           title={t('orders.startDeal')}
           leading={<IconTile icon="briefcase-outline" />}
-          onPress={() => navigation.push('DealEditor', { title, amountMinor: order.totalMinor, currency })}
+          onPress={() =>
+            navigation.navigate('DealEditor', {
+              userId: order.buyer.id,
+              title,
+              amountMinor: order.totalMinor,
+              currency,
+            })
+          }
         />
       )}
       {listingId !== null && order.role === 'buyer' && (
         <ListRow
           title={t('orders.orderAgain')}
           leading={<IconTile icon="repeat-outline" />}
-          onPress={() => navigation.push('ListingDetail', { listingId, reorderQuantity: order.quantity })}
+          onPress={() => navigation.navigate('ListingDetail', { listingId, reorderQuantity: order.quantity })}
         />
       )}
       {listingId !== null && (
         <ListRow
           title={t('market.viewOffer')}
           leading={<IconTile icon="pricetag-outline" />}
-          onPress={() => navigation.push('ListingDetail', { listingId })}
+          onPress={() => navigation.navigate('ListingDetail', { listingId })}
         />
       )}
     </RowGroup>

@@ -58,7 +58,7 @@ export const orders: Translation<typeof en.orders> = {
   buyerNote: 'Nota:',
   ownNote: 'Tu nota:',
   orderAgain: 'Pedir de nuevo',
-  startDeal: 'Crear una oportunidad',
+  startDeal: 'Crear un negocio',
   actions: {
     accept: {
       label: 'Aceptar',
