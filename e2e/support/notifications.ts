@@ -22,7 +22,7 @@ export async function setNotificationPermission(page: Page, permission: 'granted
 /** With `isColdStart`, the tap launches the app. */
 export async function tapNotification(page: Page, push: CapturedPush, { isColdStart = false } = {}) {
   await page.evaluate((path) => sessionStorage.setItem('tappedNotificationPath', path), push.data.path);
-  if (isColdStart) await page.reload();
+  if (isColdStart) await page.goto(new URL('/', page.url()).href);
   else await page.evaluate(() => window.dispatchEvent(new Event('notificationtap')));
 }
 

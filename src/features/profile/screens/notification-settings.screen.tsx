@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text/app-text';
 import { RowGroup } from '@/components/card/card';
 import { StackHeader } from '@/components/header/header';
+import { IconTile } from '@/components/icon-tile/icon-tile';
 import { Notice } from '@/components/notice/notice';
 import { QueryState } from '@/components/query-state/query-state';
 import { Screen, ScreenScrollView } from '@/components/screen/screen';
@@ -20,8 +21,17 @@ import { useAppSelector } from '@/infrastructure/store/store.hooks';
 import { NotificationPermissionCard } from '../components/notification-permission-card/notification-permission-card';
 import { NotificationPreview } from '../components/notification-preview/notification-preview';
 
+const SETTING_ICONS = {
+  messages: { icon: 'chatbubble', tone: 'primary' },
+  signing: { icon: 'document-text', tone: 'primary' },
+  orders: { icon: 'receipt', tone: 'success' },
+  tasks: { icon: 'alarm', tone: 'warning' },
+  hideMessageText: { icon: 'eye-off', tone: 'neutral' },
+  unreadEmail: { icon: 'mail-unread', tone: 'primary' },
+} as const;
+
 interface SettingRowProps {
-  name: Exclude<keyof NotificationSettings, 'hasPushGateway'>;
+  name: keyof typeof SETTING_ICONS;
   settings: NotificationSettings;
 }
 
@@ -33,6 +43,7 @@ function SettingRow({ name, settings }: SettingRowProps) {
 
   return (
     <SwitchRow
+      leading={<IconTile {...SETTING_ICONS[name]} />}
       title={t(`notifications.settings.${name}.title`)}
       subtitle={t(`notifications.settings.${name}.subtitle`)}
       value={settings[name]}

@@ -1,6 +1,6 @@
 export const notifications = {
   title: 'Notifications',
-  offline: 'You’re offline. Connect to change these settings.',
+  offline: 'You’re offline. Connect to change these.',
   noGateway: 'Alerts for messages, signing and orders aren’t available yet. Task reminders and e-mails still work.',
   footnote: 'These settings apply to all your phones. To silence one chat, mute it in its chat info.',
   sections: {

@@ -29,7 +29,7 @@ export const notifications: Translation<typeof en.notifications> = {
     hiddenText: 'Mensaje nuevo',
   },
   permission: {
-    title: 'Este teléfono tiene las notificaciones desactivadas',
+    title: 'Avisos desactivados en este teléfono',
     undetermined: {
       description: 'Actívalas para saber cuándo un cliente escribe, firma o hace un pedido.',
       action: 'Activar notificaciones',
