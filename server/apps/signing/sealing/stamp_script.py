@@ -8,6 +8,8 @@ import pypdfium2 as pdfium
 
 from apps.attachments.pdfium_setup import Annotation, iterate_annotations, open_document, run_requested_function
 
+HIDING_FLAGS = pdfium.raw.FPDF_ANNOT_FLAG_HIDDEN | pdfium.raw.FPDF_ANNOT_FLAG_NOVIEW
+
 
 class Placement(TypedDict):
     """The bottom left corner of a stamp, in points from the bottom left corner of the displayed page."""
@@ -17,13 +19,12 @@ class Placement(TypedDict):
     bottom: float
 
 
-def create_placement_matrix(page: pdfium.PdfPage, placement: Placement) -> pdfium.PdfMatrix:
-    """Map a stamp to the page's own coordinates, so that it is upright after the page's crop and rotation."""
+def create_display_matrix(page: pdfium.PdfPage) -> pdfium.PdfMatrix:
+    """Map coordinates of the displayed page, after its crop and rotation, to the page's own."""
     left, bottom, right, top = page.get_bbox()
     rotation = page.get_rotation()
     displayed_origin = {0: (left, bottom), 90: (right, bottom), 180: (right, top), 270: (left, top)}[rotation]
-    matrix = pdfium.PdfMatrix().translate(placement["left"], placement["bottom"])
-    return matrix.rotate(rotation, ccw=True).translate(*displayed_origin)
+    return pdfium.PdfMatrix().rotate(rotation, ccw=True).translate(*displayed_origin)
 
 
 def align_generated_appearance(annotation: Annotation) -> None:
@@ -48,7 +49,8 @@ def load_page(document: pdfium.PdfDocument, page_index: int) -> pdfium.PdfPage:
 
 
 def is_drawn_over(annotation: Annotation, bounds: tuple[float, float, float, float]) -> bool:
-    if pdfium.raw.FPDFAnnot_GetSubtype(annotation) == pdfium.raw.FPDF_ANNOT_LINK:
+    is_hidden = pdfium.raw.FPDFAnnot_GetFlags(annotation) & HIDING_FLAGS
+    if is_hidden or not pdfium.raw.FPDFAnnot_HasKey(annotation, b"AP"):
         return False
     rect = pdfium.raw.FS_RECTF()
     pdfium.raw.FPDFAnnot_GetRect(annotation, rect)
@@ -58,27 +60,40 @@ def is_drawn_over(annotation: Annotation, bounds: tuple[float, float, float, flo
     return bool(rect_left < right and left < rect_right and rect_bottom < top and bottom < rect_top)
 
 
-def flatten_page(document: pdfium.PdfDocument, page: pdfium.PdfPage, page_index: int) -> pdfium.PdfPage:
-    """Merge the page's annotations and form fields into its content, and return the reloaded page."""
-    # Flattening ignores boxes that the page inherits.
-    page.set_cropbox(*page.get_bbox())
-    page.flatten()
-    page.close()
-    return document[page_index]
+def place_page(source: pdfium.PdfDocument, source_index: int, page: pdfium.PdfPage, matrix: pdfium.PdfMatrix) -> None:
+    page_object = source.page_as_xobject(source_index, page.pdf).as_pageobject()
+    page_object.transform(matrix)
+    page.insert_obj(page_object)
+
+
+def flatten_annotations(page: pdfium.PdfPage, page_index: int, annotation_indexes: list[int]) -> None:
+    """Move annotations into the page's content.
+
+    Flattening the page itself would drop its links and its inherited resources, so an emptied copy is flattened.
+    """
+    layer = pdfium.PdfDocument.new()
+    layer.import_pages(page.pdf, [page_index])
+    layer_page = layer[0]
+    for page_object in list(layer_page.get_objects(max_depth=1)):
+        layer_page.remove_obj(page_object)
+    layer_page.gen_content()
+    for index in reversed(range(pdfium.raw.FPDFPage_GetAnnotCount(page))):
+        pdfium.raw.FPDFPage_RemoveAnnot(page if index in annotation_indexes else layer_page, index)
+    pdfium.raw.FPDFPage_Flatten(layer_page, pdfium.raw.FLAT_NORMALDISPLAY)
+    place_page(layer, 0, page, create_display_matrix(page))
 
 
 def add_stamp(document: pdfium.PdfDocument, stamps: pdfium.PdfDocument, stamp_index: int, placement: Placement) -> None:
     page_index = placement["page_number"] - 1
     page = load_page(document, page_index)
-    matrix = create_placement_matrix(page, placement)
+    matrix = pdfium.PdfMatrix().translate(placement["left"], placement["bottom"]).multiply(create_display_matrix(page))
     bounds = matrix.on_rect(0, 0, *stamps.get_page_size(stamp_index))
-    # Readers draw annotations above the content, so an opaque form field would hide the stamp.
-    if any(is_drawn_over(annotation, bounds) for annotation in iterate_annotations(page)):
-        page = flatten_page(document, page, page_index)
 
-    stamp = stamps.page_as_xobject(stamp_index, document).as_pageobject()
-    stamp.transform(matrix)
-    page.insert_obj(stamp)
+    # Readers draw annotations above the content, so an opaque form field would hide the stamp.
+    annotations = enumerate(iterate_annotations(page))
+    if covering_indexes := [index for index, annotation in annotations if is_drawn_over(annotation, bounds)]:
+        flatten_annotations(page, page_index, covering_indexes)
+    place_page(stamps, stamp_index, page, matrix)
     page.gen_content()
     page.close()
 

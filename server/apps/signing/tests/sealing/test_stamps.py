@@ -1,7 +1,9 @@
 from datetime import UTC, datetime
+from io import BytesIO
 
 import pytest
 from PIL import ImageChops
+from pyhanko.pdf_utils.reader import PdfFileReader
 
 from apps.accounts.tests.factories import UserFactory
 from apps.attachments.tests.pdf_samples import (
@@ -12,7 +14,7 @@ from apps.attachments.tests.pdf_samples import (
     format_stream,
     render_pages,
 )
-from apps.signing.sealing.tests.utilities import FIELD, STROKES, create_sealed_document, extract_text, read_content
+from apps.signing.tests.sealing.utilities import FIELD, STROKES, create_sealed_document, extract_text, read_content
 
 TEXT_CONTENT = "BT /F1 24 Tf 150 250 Td (Supply agreement) Tj ET"
 # A stroke along the top edge and down the left edge, which differs under every rotation and reflection.
@@ -100,19 +102,29 @@ def test_stamp_shows_over_opaque_form_field():
     assert difference.crop(get_field_bounds(difference, FIELD_OVER_FORM)).convert("L").getextrema()[1] > 100
 
 
-def test_flattened_page_keeps_inherited_resources():
+@pytest.mark.parametrize("rotation", [0, 90])
+def test_stamp_over_annotation_changes_nothing_else(rotation):
     content = assemble_pdf(
         "<< /Type /Catalog /Pages 2 0 R >>",
         "<< /Type /Pages /Kids [3 0 R] /Count 1 /MediaBox [0 0 600 800] /Resources << /Font << /F1 5 0 R >> >> >>",
-        "<< /Type /Page /Parent 2 0 R /Contents 4 0 R /Annots [6 0 R] >>",
+        f"<< /Type /Page /Parent 2 0 R /Contents 4 0 R /Annots [6 0 R] /CropBox [50 50 550 750] /Rotate {rotation} >>",
         format_stream(TEXT_CONTENT),
         HELVETICA.replace("Helvetica", "Courier-Bold"),
-        "<< /Type /Annot /Subtype /Square /F 4 /Rect [100 600 400 700] /IC [1 1 0.8] >>",
+        "<< /Type /Annot /Subtype /Square /F 4 /Rect [100 300 400 700] /IC [1 1 0.8] >>",
     )
 
     (difference,) = compute_differences(create_sealed_document(content=content, fields=[FIELD_OVER_FORM]))
 
     assert is_change_within_field(difference, FIELD_OVER_FORM)
+
+
+def test_highlight_without_appearance_covers_its_text_in_other_readers():
+    highlight = "/Subtype /Highlight /Rect [0 0 1 1] /QuadPoints [150 270 350 270 150 240 350 240] /C [1 1 0]"
+    content = create_sample_pdf(page_entries="/Annots [5 0 R]", objects=[f"<< /Type /Annot {highlight} >>"])
+
+    reader = PdfFileReader(BytesIO(read_content(create_sealed_document(content=content, fields=[{}]).sealed_file)))
+
+    assert reader.root["/Pages"]["/Kids"][0]["/Annots"][0]["/Rect"] == [150, 240, 350, 270]
 
 
 def test_signature_has_confirmed_address_beside_it(first_signer):

@@ -4,7 +4,7 @@ import pytest
 
 from apps.accounts.tests.factories import UserFactory
 from apps.signing.sealing.printable_text import convert_to_printable, is_name_printable
-from apps.signing.sealing.tests.utilities import (
+from apps.signing.tests.sealing.utilities import (
     create_sealed_document,
     extract_text,
     has_valid_seal,

@@ -21,7 +21,7 @@ from apps.common.tests.utilities import run_concurrently
 from apps.signing.models import SealJob
 from apps.signing.sealing import services
 from apps.signing.sealing.services import seal_document
-from apps.signing.sealing.tests.utilities import (
+from apps.signing.tests.sealing.utilities import (
     add_signature,
     create_foreign_signer,
     create_sealed_document,

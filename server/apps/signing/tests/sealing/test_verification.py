@@ -11,7 +11,7 @@ from pyhanko.pdf_utils.writer import PageObject
 from apps.attachments.tests.factories import create_pdf
 from apps.signing.sealing.keys import load_seal_signer
 from apps.signing.sealing.pades import apply_seal
-from apps.signing.sealing.tests.utilities import (
+from apps.signing.tests.sealing.utilities import (
     create_foreign_signer,
     create_sealed_document,
     has_valid_seal,
