@@ -122,8 +122,9 @@ def test_highlight_without_appearance_covers_its_text_in_other_readers():
     highlight = "/Subtype /Highlight /Rect [0 0 1 1] /QuadPoints [150 270 350 270 150 240 350 240] /C [1 1 0]"
     content = create_sample_pdf(page_entries="/Annots [5 0 R]", objects=[f"<< /Type /Annot {highlight} >>"])
 
-    reader = PdfFileReader(BytesIO(read_content(create_sealed_document(content=content, fields=[{}]).sealed_file)))
+    document = create_sealed_document(content=content, fields=[{"y": 0.1}])
 
+    reader = PdfFileReader(BytesIO(read_content(document.sealed_file)))
     assert reader.root["/Pages"]["/Kids"][0]["/Annots"][0]["/Rect"] == [150, 240, 350, 270]
 
 
