@@ -69,7 +69,11 @@ export type PdfFile = Awaited<ReturnType<typeof downloadAttachment>>;
 /** Presses a share button, and returns the file that the share sheet receives. */
 export async function shareFile(page: Page, buttonName: string): Promise<PdfFile> {
   const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, buttonName)]);
-  return { name: download.suggestedFilename(), mimeType: 'application/pdf', buffer: await readFile(await download.path()) };
+  return {
+    name: download.suggestedFilename(),
+    mimeType: 'application/pdf',
+    buffer: await readFile(await download.path()),
+  };
 }
 
 export function appendByte(file: PdfFile): PdfFile {

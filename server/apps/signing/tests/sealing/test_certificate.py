@@ -4,6 +4,9 @@ import pytest
 
 from apps.accounts.tests.factories import UserFactory
 from apps.signing.sealing.printable_text import convert_to_printable, is_name_printable
+from apps.signing.services.lifecycle import cancel_document
+from apps.signing.services.responses import record_view
+from apps.signing.tests.factories import create_actor, create_pending_document, decline_request, request_code
 from apps.signing.tests.sealing.utilities import (
     create_sealed_document,
     extract_text,
@@ -11,9 +14,6 @@ from apps.signing.tests.sealing.utilities import (
     process_seal_job,
     read_content,
 )
-from apps.signing.services.lifecycle import cancel_document
-from apps.signing.services.responses import record_view
-from apps.signing.tests.factories import create_actor, create_pending_document, decline_request, request_code
 from apps.signing.tests.utilities import post_signature
 
 HEBREW_NAME = "דוד לוי"

@@ -4,8 +4,8 @@ import pytest
 
 from apps.attachments.tests.factories import create_pdf
 from apps.signing.sealing.serializers import MAX_FIELD_COUNT, MAX_POINT_COUNT
-from apps.signing.tests.sealing.utilities import STROKES, add_signature, create_foreign_signer
 from apps.signing.tests.factories import create_draft, request_code, send_draft
+from apps.signing.tests.sealing.utilities import STROKES, add_signature, create_foreign_signer
 from apps.signing.tests.utilities import get_detail
 
 PLACEMENT = {"type": "signature", "pageNumber": 1, "x": 0.1, "y": 0.6, "width": 0.4, "height": 0.1}

@@ -21,6 +21,7 @@ from apps.common.tests.utilities import run_concurrently
 from apps.signing.models import SealJob
 from apps.signing.sealing import services
 from apps.signing.sealing.services import seal_document
+from apps.signing.tests.factories import create_completed_document, create_draft
 from apps.signing.tests.sealing.utilities import (
     add_signature,
     create_foreign_signer,
@@ -30,7 +31,6 @@ from apps.signing.tests.sealing.utilities import (
     read_content,
     validate_signatures,
 )
-from apps.signing.tests.factories import create_completed_document, create_draft
 from apps.signing.tests.utilities import alter_stored_file, get_actions
 
 

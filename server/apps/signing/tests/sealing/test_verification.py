@@ -11,6 +11,8 @@ from pyhanko.pdf_utils.writer import PageObject
 from apps.attachments.tests.factories import create_pdf
 from apps.signing.sealing.keys import load_seal_signer
 from apps.signing.sealing.pades import apply_seal
+from apps.signing.sealing.verification import VERIFICATIONS_PER_IP_ADDRESS
+from apps.signing.tests.factories import decline_request
 from apps.signing.tests.sealing.utilities import (
     create_foreign_signer,
     create_sealed_document,
@@ -18,8 +20,6 @@ from apps.signing.tests.sealing.utilities import (
     process_seal_job,
     read_content,
 )
-from apps.signing.sealing.verification import VERIFICATIONS_PER_IP_ADDRESS
-from apps.signing.tests.factories import decline_request
 from apps.signing.tests.utilities import alter_stored_file
 
 
