@@ -13,8 +13,8 @@ export function useFieldOverlays(document?: DocumentDetail): PageOverlay[] {
   const { t } = useTranslation();
 
   function describeContent(signer: Signer, { type }: SignatureField): OverlayContent {
-    if (signer.signedAt && type === 'date') return { variant: 'date', text: signer.signedAt.slice(0, 10) };
-    if (signer.signedAt) {
+    if (signer.signedOn && type === 'date') return { variant: 'date', text: signer.signedOn };
+    if (signer.signedOn) {
       const drawing = signer.strokes ? createDrawing(signer.strokes) : undefined;
       return { variant: 'signature', text: signer.printedName || signer.party.name, drawing };
     }
