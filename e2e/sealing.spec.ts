@@ -72,7 +72,7 @@ test.describe('fields', () => {
     await pressButton(page, /^Signature boxes/);
     await pressButton(page, 'Last page');
     await page.getByRole('tab', { name: TOM.email }).click();
-    await pressButton(page, 'Add signature');
+    await pressButton(page, 'Signature');
 
     const pageImage = page.getByRole('img', { name: 'Page 2' });
     await dragField(page, getButton(page, `Signature box for ${TOM.email}`), pageImage, { x: 0.3, y: 0.8 });

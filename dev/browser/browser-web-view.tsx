@@ -1,7 +1,11 @@
-import type { WebViewProps } from '@/infrastructure/device/web-view/web-view.types';
 import { useEffect, useImperativeHandle, useRef } from 'react';
 
-const BRIDGE_SCRIPT = `<script>window.ReactNativeWebView = { postMessage: (data) => parent.postMessage(data, '*') }</script>`;
+import type { WebViewProps } from '@/infrastructure/device/web-view/web-view.types';
+
+// The event goes to the frame element, because expo-linking takes any message to the window for a deep link.
+const BRIDGE_SCRIPT = `<script>window.ReactNativeWebView = {
+  postMessage: (data) => frameElement?.dispatchEvent(new MessageEvent('webviewmessage', { data })),
+}</script>`;
 
 export function BrowserWebView({ ref, html, title, onMessage }: WebViewProps) {
   const frameRef = useRef<HTMLIFrameElement>(null);
@@ -9,11 +13,10 @@ export function BrowserWebView({ ref, html, title, onMessage }: WebViewProps) {
   useImperativeHandle(ref, () => ({ postMessage: (data) => frameRef.current?.contentWindow?.postMessage(data, '*') }));
 
   useEffect(() => {
-    function handleMessage(event: MessageEvent<string>) {
-      if (event.source === frameRef.current?.contentWindow) onMessage(event.data);
-    }
-    window.addEventListener('message', handleMessage);
-    return () => window.removeEventListener('message', handleMessage);
+    const frame = frameRef.current;
+    const handleMessage = (event: Event) => onMessage((event as MessageEvent<string>).data);
+    frame?.addEventListener('webviewmessage', handleMessage);
+    return () => frame?.removeEventListener('webviewmessage', handleMessage);
   }, [onMessage]);
 
   const document = html.replace('<head>', `<head>${BRIDGE_SCRIPT}`);

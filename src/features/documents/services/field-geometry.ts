@@ -11,9 +11,8 @@ const DEFAULT_SIZES_POINTS: Record<FieldType, PageSize> = {
 const A4_WIDTH_POINTS = 595;
 const MIN_FRACTION = 0.012;
 const MAX_FRACTION = 0.9;
-const FIRST_FIELD_TOP = 0.4;
 const FIELD_SPACING = 0.08;
-const MAX_STACKED_FIELD_COUNT = 6;
+const MAX_STACKED_FIELD_COUNT = 3;
 
 function clamp(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
@@ -37,18 +36,17 @@ export function canScaleRect(rect: FieldRect, factor: number): boolean {
   return [rect.width * factor, rect.height * factor].every((side) => side >= MIN_FRACTION && side <= MAX_FRACTION);
 }
 
-/** Returns a rectangle in the middle of the page, below those of the `fieldCount` fields added before it. */
-export function createDefaultRect(type: FieldType, pageSize: PageSize, fieldCount: number): FieldRect {
+/** Returns a rectangle near `visibleCenterY`, apart from the last of the page's `fieldCount` fields. */
+export function createDefaultRect(
+  type: FieldType,
+  pageSize: PageSize,
+  fieldCount: number,
+  visibleCenterY: number,
+): FieldRect {
   const width = DEFAULT_SIZES_POINTS[type].width / pageSize.width;
   const height = DEFAULT_SIZES_POINTS[type].height / pageSize.height;
-  const centerY = FIRST_FIELD_TOP + (fieldCount % MAX_STACKED_FIELD_COUNT) * FIELD_SPACING;
+  const centerY = visibleCenterY + ((fieldCount % MAX_STACKED_FIELD_COUNT) - 1) * FIELD_SPACING;
   // Scanners often save pages several times larger than the paper.
   const pageScale = Math.max(1, Math.min(pageSize.width, pageSize.height) / A4_WIDTH_POINTS);
   return scaleRect({ x: 0.5 - width / 2, y: centerY - height / 2, width, height }, pageScale);
-}
-
-/** Returns the largest size with the page's shape that fits `area`. */
-export function fitPageSize(pageSize: PageSize, area: PageSize): PageSize {
-  const scale = Math.min(area.width / pageSize.width, area.height / pageSize.height);
-  return { width: pageSize.width * scale, height: pageSize.height * scale };
 }

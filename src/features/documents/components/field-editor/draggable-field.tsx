@@ -38,13 +38,14 @@ export function DraggableField(props: DraggableFieldProps) {
 
   const moveByTranslation = ({ translationX, translationY }: { translationX: number; translationY: number }) =>
     moveRect(field, translationX / page.width, translationY / page.height);
-  const dragGesture = Gesture.Pan()
-    .minDistance(2)
-    .runOnJS(true)
-    .onBegin(onSelect)
-    .onUpdate((event) => setDraggedRect(moveByTranslation(event)))
-    .onEnd((event) => onChange(moveByTranslation(event)))
-    .onFinalize(() => setDraggedRect(undefined));
+  const createDragGesture = () =>
+    Gesture.Pan()
+      .minDistance(2)
+      .runOnJS(true)
+      .onBegin(onSelect)
+      .onUpdate((event) => setDraggedRect(moveByTranslation(event)))
+      .onEnd((event) => onChange(moveByTranslation(event)))
+      .onFinalize(() => setDraggedRect(undefined));
 
   function moveByAction({ nativeEvent }: AccessibilityActionEvent) {
     const [directionX, directionY] = MOVE_DIRECTIONS[nativeEvent.actionName as MoveDirection];
@@ -54,7 +55,7 @@ export function DraggableField(props: DraggableFieldProps) {
   const rect = draggedRect ?? field;
   const [left, width] = [rect.x * page.width, rect.width * page.width];
   const [top, height] = [rect.y * page.height, rect.height * page.height];
-  // A field is often smaller than a thumb, so its touch target extends beyond it.
+  // A field is often smaller than a thumb, so a larger touch target lies below it and below its neighbours.
   const paddingX = Math.max(0, (sizes.touchTarget - width) / 2);
   const paddingY = Math.max(0, (sizes.touchTarget - height) / 2);
   const toolbarOffset = TOOLBAR_SIZE.height + spacing.md;
@@ -65,7 +66,16 @@ export function DraggableField(props: DraggableFieldProps) {
 
   return (
     <>
-      <GestureDetector gesture={dragGesture}>
+      <GestureDetector gesture={createDragGesture()}>
+        <View
+          aria-hidden
+          style={[
+            styles.fieldTarget,
+            { left: left - paddingX, top: top - paddingY, width: width + 2 * paddingX, height: height + 2 * paddingY },
+          ]}
+        />
+      </GestureDetector>
+      <GestureDetector gesture={createDragGesture()}>
         <View
           accessible
           role="button"
@@ -76,21 +86,16 @@ export function DraggableField(props: DraggableFieldProps) {
           }))}
           onAccessibilityAction={moveByAction}
           onAccessibilityTap={onSelect}
-          style={[
-            styles.fieldTarget,
-            { left: left - paddingX, top: top - paddingY, paddingHorizontal: paddingX, paddingVertical: paddingY },
-          ]}
+          style={[styles.field, isSelected && styles.selectedField, { left, top, width, height, borderColor: color }]}
         >
-          <View style={[styles.field, isSelected && styles.selectedField, { width, height, borderColor: color }]}>
-            <AppText
-              weight="semibold"
-              numberOfLines={1}
-              allowFontScaling={false}
-              style={{ color, fontSize: Math.min(height * 0.6, MAX_LABEL_FONT_SIZE), lineHeight: height }}
-            >
-              {field.type === 'date' ? t('pdf.fields.types.date') : signerName}
-            </AppText>
-          </View>
+          <AppText
+            weight="semibold"
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={{ color, fontSize: Math.min(height * 0.6, MAX_LABEL_FONT_SIZE), lineHeight: height }}
+          >
+            {field.type === 'date' ? t('pdf.fields.types.date') : signerName}
+          </AppText>
         </View>
       </GestureDetector>
       {isSelected && !draggedRect && (

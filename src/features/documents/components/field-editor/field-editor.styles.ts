@@ -7,11 +7,13 @@ export const TOOLBAR_SIZE = { width: 142, height: 46 };
 export const createFieldEditorStyles = ({ colors, radius, sizes, spacing }: Theme) =>
   StyleSheet.create({
     hint: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-    pageArea: { flex: 1, alignItems: 'center', justifyContent: 'center', marginHorizontal: spacing.lg },
-    page: { position: 'absolute', backgroundColor: colors.paper, boxShadow: `0 0 0 1px ${colors.paperLine}` },
+    pageArea: { flex: 1, marginHorizontal: spacing.lg },
+    page: { backgroundColor: colors.paper },
     pageImage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
     fieldTarget: { position: 'absolute' },
     field: {
+      position: 'absolute',
+      zIndex: 1,
       alignItems: 'center',
       justifyContent: 'center',
       overflow: 'hidden',
@@ -24,7 +26,7 @@ export const createFieldEditorStyles = ({ colors, radius, sizes, spacing }: Them
     toolbar: {
       ...TOOLBAR_SIZE,
       position: 'absolute',
-      zIndex: 1,
+      zIndex: 2,
       flexDirection: 'row',
       justifyContent: 'center',
       borderWidth: 1,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,8 +23,6 @@ import { createFieldEditorStyles } from './field-editor.styles';
 import { FieldPage } from './field-page';
 import { PageNavigator } from './page-navigator';
 
-const FIELD_ICONS = { signature: 'create-outline', date: 'calendar-outline' } as const;
-
 /** Edits the fields of a draft that has at least one signer. */
 export function FieldEditor({ document }: { document: DocumentDetail }) {
   const styles = useThemedStyles(createFieldEditorStyles);
@@ -38,6 +36,7 @@ export function FieldEditor({ document }: { document: DocumentDetail }) {
   const [pageNumber, setPageNumber] = useState(fields[0]?.pageNumber ?? 1);
   const [chosenRequestId, setChosenRequestId] = useState<string>();
   const requestId = (document.signers.find(({ id }) => id === chosenRequestId) ?? document.signers[0])?.id;
+  const visibleCenterYRef = useRef(0.5);
   const pageSize = previewQuery.currentData?.pageSizes[pageNumber - 1];
 
   const saving = useAsyncAction(async () => {
@@ -49,7 +48,8 @@ export function FieldEditor({ document }: { document: DocumentDetail }) {
     if (!pageSize || !requestId) return;
     if (fields.length >= MAX_FIELD_COUNT) return toast.showError(t('pdf.fields.tooMany', { count: MAX_FIELD_COUNT }));
     const fieldCountOnPage = fields.filter((field) => field.pageNumber === pageNumber).length;
-    placements.addField({ requestId, type, pageNumber, ...createDefaultRect(type, pageSize, fieldCountOnPage) });
+    const rect = createDefaultRect(type, pageSize, fieldCountOnPage, visibleCenterYRef.current);
+    placements.addField({ requestId, type, pageNumber, ...rect });
   }
 
   const footer = (
@@ -60,8 +60,8 @@ export function FieldEditor({ document }: { document: DocumentDetail }) {
             key={type}
             isCompact
             variant="secondary"
-            icon={FIELD_ICONS[type]}
-            label={t(`pdf.fields.add.${type}`)}
+            icon="add"
+            label={t(`pdf.fields.types.${type}`)}
             isDisabled={!pageSize}
             onPress={() => addField(type)}
             style={styles.addButton}
@@ -86,7 +86,13 @@ export function FieldEditor({ document }: { document: DocumentDetail }) {
       <PdfPreviewState query={previewQuery}>
         {(preview) => (
           <>
-            <FieldPage preview={preview} pageNumber={pageNumber} signers={document.signers} placements={placements} />
+            <FieldPage
+              preview={preview}
+              pageNumber={pageNumber}
+              signers={document.signers}
+              placements={placements}
+              onVisibleCenterChange={(centerY) => (visibleCenterYRef.current = centerY)}
+            />
             <PageNavigator
               pageNumber={pageNumber}
               pageCount={preview.pageSizes.length}

@@ -1,11 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { AppText } from '@/components/app-text/app-text';
 import { getPartyName } from '@/domains/documents/party-names';
 import type { FieldPlacements } from '@/features/documents/hooks/use-field-placements.hook';
-import { fitPageSize } from '@/features/documents/services/field-geometry';
 import type { PageSize, PdfPreview, Signer } from '@/infrastructure/api/generated/schema';
 import { avatarColors } from '@/styles/palette';
 import { useThemedStyles } from '@/styles/theme.context';
@@ -19,23 +18,40 @@ interface FieldPageProps {
   pageNumber: number;
   signers: Signer[];
   placements: FieldPlacements;
+  /** Receives the middle of the page's visible part, as a fraction of its height. */
+  onVisibleCenterChange: (centerY: number) => void;
 }
 
-/** One whole page at the largest size that fits, so that a drag never competes with scrolling. */
-export function FieldPage({ preview, pageNumber, signers, placements }: FieldPageProps) {
+/** One page at the screen's width, with its fields. */
+export function FieldPage({ preview, pageNumber, signers, placements, onVisibleCenterChange }: FieldPageProps) {
   const styles = useThemedStyles(createFieldEditorStyles);
   const { t } = useTranslation();
   const [areaSize, setAreaSize] = useState<PageSize>();
+  const [scrollOffset, setScrollOffset] = useState(0);
   const pageSize = preview.pageSizes[pageNumber - 1];
-  const displayedSize = pageSize && areaSize && fitPageSize(pageSize, areaSize);
+  const displayedSize = pageSize &&
+    areaSize && { width: areaSize.width, height: (areaSize.width * pageSize.height) / pageSize.width };
   const pageFields = placements.fields.filter((field) => field.pageNumber === pageNumber);
+
+  useEffect(() => {
+    if (displayedSize)
+      onVisibleCenterChange(
+        (scrollOffset + Math.min(areaSize.height, displayedSize.height) / 2) / displayedSize.height,
+      );
+  });
 
   return (
     <>
       <AppText variant="secondary" color="mutedText" align="center" numberOfLines={2} style={styles.hint}>
         {t('pdf.fields.hint')}
       </AppText>
-      <View onLayout={(event) => setAreaSize(event.nativeEvent.layout)} style={styles.pageArea}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        scrollEventThrottle={100}
+        onLayout={(event) => setAreaSize(event.nativeEvent.layout)}
+        onScroll={(event) => setScrollOffset(event.nativeEvent.contentOffset.y)}
+        style={styles.pageArea}
+      >
         {displayedSize && (
           <View style={[styles.page, displayedSize]}>
             <PageImage
@@ -63,7 +79,7 @@ export function FieldPage({ preview, pageNumber, signers, placements }: FieldPag
             )}
           </View>
         )}
-      </View>
+      </ScrollView>
     </>
   );
 }

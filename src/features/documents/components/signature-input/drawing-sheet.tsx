@@ -35,7 +35,6 @@ export function DrawingSheet({ isOpen, onClose, onSubmit }: DrawingSheetProps) {
   const [padWidth, setPadWidth] = useState(CANVAS_SIZE.width);
 
   const drawGesture = Gesture.Pan()
-    .withTestId('draw-signature')
     .minDistance(0)
     .maxPointers(1)
     .runOnJS(true)

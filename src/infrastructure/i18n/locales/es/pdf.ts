@@ -42,9 +42,8 @@ export const pdf: Translation<typeof en.pdf> = {
       untouched:
         'Un sello rompería la firma digital de este archivo o cambiaría sus páginas, así que queda intacto. El certificado da fe de él e indica quién firmó.',
     },
-    hint: 'Elige un firmante, añade una casilla y arrástrala.',
-    add: { signature: 'Añadir firma', date: 'Añadir fecha' },
-    types: { date: 'Fecha' },
+    hint: 'Añade una casilla y arrástrala a su sitio.',
+    types: { signature: 'Firma', date: 'Fecha' },
     labels: { signature: 'Casilla de firma de {{name}}', date: 'Casilla de fecha de {{name}}' },
     move: { up: 'Subir', down: 'Bajar', left: 'Mover a la izquierda', right: 'Mover a la derecha' },
     shrink: 'Hacer más pequeña',
