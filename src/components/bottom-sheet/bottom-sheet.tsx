@@ -50,7 +50,7 @@ export function BottomSheet({
   return (
     <Modal
       isVisible={isOpen}
-      aria-label={title}
+      aria-label={title ?? t('common.more')}
       onBackButtonPress={onClose}
       onModalWillShow={Keyboard.dismiss}
       onModalHide={() => onHidden?.()}
