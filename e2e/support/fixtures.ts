@@ -2,6 +2,7 @@ import { type BrowserContext, type BrowserContextOptions, expect, type Page, tes
 
 import { Account, type Person } from './account';
 import { Inbox } from './inbox';
+import { trackRequests } from './pending-requests';
 import { type ServerStack, startServerStack } from './server-stack';
 
 interface OpenAppOptions extends BrowserContextOptions {
@@ -58,6 +59,7 @@ export const test = baseTest.extend<TestFixtures, { server: ServerStack }>({
         ...(account && { sessionTokens: JSON.stringify({ ...account.tokens, receivedAt: Date.now() }) }),
       });
       const page = await context.newPage();
+      trackRequests(page);
       page.on('pageerror', (error) => uncaughtErrors.push(error));
       await page.goto(`${server.appUrl}/${path}`);
       return page;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -54,9 +54,6 @@ export function BottomSheet({
       onBackButtonPress={onClose}
       onModalWillShow={Keyboard.dismiss}
       onModalHide={() => onHidden?.()}
-      customBackdrop={
-        <Pressable role="button" aria-label={t('common.close')} onPress={onClose} style={styles.backdrop} />
-      }
       backdropColor={colors.backdrop}
       backdropOpacity={0.6}
       animationInTiming={durationMs}
@@ -71,6 +68,7 @@ export function BottomSheet({
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top }]}
       >
+        <Pressable role="button" aria-label={t('common.close')} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
           onAccessibilityEscape={onClose}
           style={[styles.sheet, !isScrollable && styles.tallSheet, { paddingBottom: insets.bottom }]}

@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/icon/icon';
-import { getUserName } from '@/domains/users/user-names';
+import { getShortUserName, getUserName } from '@/domains/users/user-names';
 import type { Attachment, Message, RepliedMessage } from '@/infrastructure/api/generated/schema';
 import { formatFileSize } from '@/infrastructure/i18n/formatters';
 import { i18n } from '@/infrastructure/i18n/i18n';
@@ -29,6 +29,11 @@ export function describeGroupEvent({ eventType, sender, eventUser, eventTitle }:
   if (sender.id === userId) return i18n.t(`chats.ownGroupEvents.${eventType}`, values);
   if (eventType === 'member_added' && eventUser?.id === userId) return i18n.t('chats.groupEvents.you_added', values);
   return i18n.t(`chats.groupEvents.${eventType}`, values);
+}
+
+export function describeOrderUpdate({ sender, reference }: Message, userId: string): string {
+  const values = { actor: getShortUserName(sender), title: reference?.title };
+  return i18n.t(sender.id === userId ? 'chats.message.ownOrderUpdate' : 'chats.message.orderUpdate', values);
 }
 
 /** "4 pages · 212 KB" */

@@ -11,7 +11,7 @@ interface RowBase {
 
 export type TimelineRow = RowBase &
   (
-    | { type: 'sent'; message: Message; startsRun: boolean; isFirstUnread: boolean }
+    | { type: 'sent'; message: Message; startsRun: boolean; isFirstUnread: boolean; isSuperseded: boolean }
     | { type: 'queued'; message: OutboxMessage }
   );
 
@@ -25,6 +25,8 @@ export function buildTimeline(
   outbox: OutboxMessage[],
   firstUnreadSequence: number | null,
 ): TimelineRow[] {
+  // Each change of an order posts a reference to it, and all of them would show the same live card.
+  const latestByReferenceId = new Map(messages.map((message) => [message.reference?.id, message]));
   const sentRows = messages.map((message, index): TimelineRow => {
     const previous = messages[index - 1];
     const startsDay = !isSameDay(previous?.sentAt, message.sentAt);
@@ -34,6 +36,7 @@ export function buildTimeline(
       message,
       dayStart: startsDay ? message.sentAt : undefined,
       startsRun: startsDay || previous?.sender.id !== message.sender.id || previous.eventType !== '',
+      isSuperseded: message.reference?.type === 'order' && latestByReferenceId.get(message.reference.id) !== message,
       isFirstUnread: message.sequence === firstUnreadSequence,
     };
   });

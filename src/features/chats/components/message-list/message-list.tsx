@@ -93,6 +93,7 @@ export function MessageList({
             userId={userId}
             isInGroup={chat.type === 'group'}
             startsRun={row.startsRun}
+            isSuperseded={row.isSuperseded}
             isRead={row.message.sender.id === userId && row.message.sequence <= (chat.peerReadSequence ?? 0)}
             isMarked={target.isMarked === true && row.message.sequence === target.sequence}
             onOpenMenu={onOpenMenu}

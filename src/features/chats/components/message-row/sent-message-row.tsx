@@ -6,7 +6,7 @@ import type { Message } from '@/infrastructure/api/generated/schema';
 
 import { MessageRowFrame } from './message-row-frame';
 import { TimelineLabel } from './timeline-label';
-import { describeGroupEvent } from '../../services/message-descriptions';
+import { describeGroupEvent, describeOrderUpdate } from '../../services/message-descriptions';
 import { isReadablePdf } from '../../services/message-rules';
 import { MessageAttachment, RequestSignatureButton } from '../message-attachment/message-attachment';
 import { DeletedMessageBubble, MessageBubble } from '../message-bubble/message-bubble';
@@ -17,6 +17,7 @@ interface SentMessageRowProps {
   userId: string;
   isInGroup: boolean;
   startsRun: boolean;
+  isSuperseded: boolean;
   isRead: boolean;
   isMarked: boolean;
   onOpenMenu: (message: Message) => void;
@@ -28,12 +29,14 @@ export const SentMessageRow = memo(function SentMessageRow({
   userId,
   isInGroup,
   startsRun,
+  isSuperseded,
   isRead,
   isMarked,
   onOpenMenu,
   onPressReply,
 }: SentMessageRowProps) {
   if (message.eventType !== '') return <TimelineLabel text={describeGroupEvent(message, userId)} />;
+  if (isSuperseded) return <TimelineLabel text={describeOrderUpdate(message, userId)} />;
 
   const { sender, attachment, reference } = message;
   const isOwn = sender.id === userId;

@@ -54,6 +54,8 @@ export const chats = {
     pageCount_other: '{{count}} pages',
     editedAt: 'edited {{time}}',
     forwarded: 'Forwarded',
+    orderUpdate: 'Order update from {{actor}} · {{title}}',
+    ownOrderUpdate: 'Your order update · {{title}}',
     downloading: 'Downloading…',
     requestSignature: 'Request signature',
     cannotOpenLink: 'No app on this phone can open that.',

@@ -57,6 +57,8 @@ export const chats: Translation<typeof en.chats> = {
     pageCount_other: '{{count}} páginas',
     editedAt: 'editado {{time}}',
     forwarded: 'Reenviado',
+    orderUpdate: '{{actor}} actualizó el pedido · {{title}}',
+    ownOrderUpdate: 'Actualizaste el pedido · {{title}}',
     downloading: 'Descargando…',
     requestSignature: 'Pedir firma',
     cannotOpenLink: 'Ninguna app de este teléfono puede abrirlo.',

@@ -1,0 +1,20 @@
+import type { Page, Request } from '@playwright/test';
+
+const POLL_INTERVAL_MS = 300;
+const MAX_WAIT_MS = 5000;
+
+const pendingRequests = new WeakMap<Page, Set<Request>>();
+
+export function trackRequests(page: Page) {
+  const requests = new Set<Request>();
+  pendingRequests.set(page, requests);
+  page.on('request', (request) => requests.add(request));
+  page.on('requestfinished', (request) => requests.delete(request));
+  page.on('requestfailed', (request) => requests.delete(request));
+}
+
+/** Waits for the page's data and images. It gives up on a request that a script holds to show a loading state. */
+export async function waitForRequests(page: Page) {
+  const deadline = Date.now() + MAX_WAIT_MS;
+  while (pendingRequests.get(page)?.size && Date.now() < deadline) await page.waitForTimeout(POLL_INTERVAL_MS);
+}
