@@ -1,9 +1,10 @@
 export const BOARD_MARGIN = 16;
-export const COLUMN_GAP = 12;
+// Equal to the margin, so that the previous column ends exactly at the screen's edge.
+export const COLUMN_GAP = BOARD_MARGIN;
 export const COLUMN_HEADER_HEIGHT = 40;
 
 const MAX_COLUMN_WIDTH = 320;
-const NEXT_COLUMN_VISIBLE_WIDTH = 56;
+const NEXT_COLUMN_VISIBLE_WIDTH = 52;
 const EDGE_WIDTH = 48;
 const MIN_EDGE_APPROACH_DISTANCE = 12;
 

@@ -19,6 +19,7 @@ MAX_ROW_COUNT = 10_000
 MAX_COLUMN_COUNT = 200
 # The header and the delimiter are searched for in this many leading rows.
 LEADING_ROW_COUNT = 20
+DELIMITER_SAMPLE_LENGTH = 128 * 1024
 SAMPLE_CELL_COUNT = 3
 DELIMITERS = ",;\t|"
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
@@ -34,6 +35,8 @@ class Row:
     number: int
     # Trimmed, without trailing empty cells.
     cells: list[str]
+    # Includes trailing empty cells.
+    column_count: int
 
 
 @dataclass(frozen=True)
@@ -64,11 +67,13 @@ def iterate_rows(text: str, delimiter: str) -> Iterator[Row]:
     records = csv.reader(StringIO(text, newline=None), delimiter=delimiter, skipinitialspace=True, strict=True)
     try:
         for row_number, record in enumerate(records, start=1):
+            if not any(record):
+                continue
             cells = [cell.strip() for cell in record]
             while cells and not cells[-1]:
                 cells.pop()
             if cells and not SEPARATOR_LINE_PATTERN.fullmatch("".join(cells)):
-                yield Row(row_number, cells)
+                yield Row(row_number, cells, min(len(record), MAX_COLUMN_COUNT))
     except csv.Error as error:
         raise errors.CsvMalformedError(f"Row {row_number + 1} is not CSV: {error}.", {"row": row_number + 1}) from error
 
@@ -100,7 +105,7 @@ def find_first_table_row(rows: Sequence[Row]) -> int:
 def read_table(content: bytes, *, has_header: bool | None) -> Table:
     """Parse `content`. With `has_header=None`, the first row is the header unless it holds contact details."""
     text = decode_text(content)
-    delimiter = max(DELIMITERS, key=lambda delimiter: rate_delimiter(text, delimiter))
+    delimiter = max(DELIMITERS, key=lambda delimiter: rate_delimiter(text[:DELIMITER_SAMPLE_LENGTH], delimiter))
     rows = list(islice(iterate_rows(text, delimiter), LEADING_ROW_COUNT + MAX_ROW_COUNT + 1))
     if not rows:
         raise errors.CsvEmptyError("The file has no rows.")
@@ -110,8 +115,13 @@ def read_table(content: bytes, *, has_header: bool | None) -> Table:
     rows = rows[find_first_table_row(rows) :]
     if has_header is None:
         has_header = not contains_contact_details(rows[0].cells)
-    headers = rows.pop(0).cells if has_header else [""] * max(len(row.cells) for row in rows)
+    column_count = rows[0].column_count if has_header else max(len(row.cells) for row in rows)
+    header_cells = rows.pop(0).cells if has_header else []
     if len(rows) > MAX_ROW_COUNT:
         raise errors.CsvTooManyRowsError(f"Expected at most {MAX_ROW_COUNT} rows.")
-    # Joined files and paged reports repeat the header.
-    return Table(has_header=has_header, headers=headers, rows=[row for row in rows if row.cells != headers])
+    return Table(
+        has_header=has_header,
+        headers=header_cells + [""] * (column_count - len(header_cells)),
+        # Joined files and paged reports repeat the header.
+        rows=[row for row in rows if row.cells != header_cells],
+    )

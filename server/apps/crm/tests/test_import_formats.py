@@ -55,6 +55,7 @@ EQUIVALENT_FILES = {
     "code fence": f"```csv\n{write_csv()}```",
     "NUL padding": write_csv().replace("Okafor", "Okafor\0\0"),
     "extra column": write_csv([(*HEADER, "Remarks"), *[(*row, "checked") for row in CLIENT_ROWS]]),
+    "unnamed last column": write_csv([(*HEADER, ""), *[(*row, "checked") for row in CLIENT_ROWS]]),
     "missing value markers": write_csv().replace("tom@becker.example,,", "tom@becker.example,N/A,"),
 }
 

@@ -81,7 +81,11 @@ export function FileStep({ onUploaded }: { onUploaded: (csv: UploadedCsv) => voi
         </ScreenFooter>
       }
     >
-      <EmptyState icon="grid" title={t('crm.import.introTitle')} description={t('crm.import.introDescription')} />
+      <EmptyState
+        icon="cloud-upload"
+        title={t('crm.import.introTitle')}
+        description={t('crm.import.introDescription')}
+      />
     </Screen>
   );
 }

@@ -93,7 +93,7 @@ export function PreviewSteps({ csv, onRemoveFile }: { csv: UploadedCsv; onRemove
           <ListRow
             title={fileName}
             subtitle={formatFileSize(sizeBytes)}
-            leading={<IconTile icon="grid" tone="success" />}
+            leading={<IconTile icon="document-text" tone="success" />}
             trailing={
               <IconButton icon="close" variant="muted" label={t('crm.import.removeFile')} onPress={onRemoveFile} />
             }

@@ -21,7 +21,7 @@ export function ClientListMenu({ canExport }: { canExport: boolean }) {
   return (
     <>
       <IconButton
-        icon="swap-vertical"
+        icon="ellipsis-horizontal"
         variant="tinted"
         label={t('crm.clients.importOrExport')}
         isDisabled={exportAction.isRunning}

@@ -39,8 +39,8 @@ export const createDealBoardStyles = ({ colors, radius, spacing }: Theme) =>
       borderRadius: radius.card,
     },
     addButton: { marginBottom: spacing.lg },
-    cardSlot: { marginBottom: 10 },
-    liftedPlaceholder: { opacity: 0.3 },
+    cardSlot: { marginBottom: 10, borderRadius: radius.card, backgroundColor: colors.controlBackground },
+    hidden: { opacity: 0 },
     liftedCard: {
       position: 'absolute',
       pointerEvents: 'none',

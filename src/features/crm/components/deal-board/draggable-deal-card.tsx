@@ -50,7 +50,7 @@ export function DraggableDealCard({ deal, drag, onOpenMenu }: DraggableDealCardP
   return (
     <GestureDetector gesture={gesture}>
       <View ref={setCardView} collapsable={false} style={styles.cardSlot}>
-        <View style={drag.lift?.deal.id === deal.id && styles.liftedPlaceholder}>
+        <View style={drag.lift?.deal.id === deal.id && styles.hidden}>
           <DealCard deal={deal} onOpenMenu={() => onOpenMenu(deal)} />
         </View>
       </View>

@@ -1,6 +1,6 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '@/components/chip/chip';
 import type { StageSummary } from '@/infrastructure/api/generated/schema';
@@ -9,8 +9,8 @@ import { useThemedStyles } from '@/styles/theme.context';
 
 import { createDealBoardStyles } from './deal-board.styles';
 
-// From this column on, the row shows its end, so that the selected chip stays in view.
-const FIRST_TRAILING_INDEX = 3;
+// Keeps the start of the next chip in view.
+const SCROLL_MARGIN = 40;
 
 interface StageChipsProps {
   summaries: StageSummary[];
@@ -22,12 +22,13 @@ export function StageChips({ summaries, selectedIndex, onSelect }: StageChipsPro
   const styles = useThemedStyles(createDealBoardStyles);
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
-  const showsEnd = selectedIndex >= FIRST_TRAILING_INDEX;
+  const { width: windowWidth } = useWindowDimensions();
+  const [chipEnds, setChipEnds] = useState<Record<number, number>>({});
+  const scrollOffset = Math.max(0, (chipEnds[selectedIndex] ?? 0) + SCROLL_MARGIN - windowWidth);
 
   useEffect(() => {
-    if (showsEnd) scrollViewRef.current?.scrollToEnd();
-    else scrollViewRef.current?.scrollTo({ x: 0 });
-  }, [showsEnd]);
+    scrollViewRef.current?.scrollTo({ x: scrollOffset });
+  }, [scrollOffset]);
 
   return (
     <View>
@@ -39,13 +40,19 @@ export function StageChips({ summaries, selectedIndex, onSelect }: StageChipsPro
         contentContainerStyle={styles.chips}
       >
         {summaries.map(({ stage, dealCount }, index) => (
-          <Chip
+          <View
             key={stage}
-            role="tab"
-            label={`${t(`crm.stages.${stage}`)} ${formatNumber(dealCount)}`}
-            isSelected={index === selectedIndex}
-            onPress={() => onSelect(index)}
-          />
+            onLayout={({ nativeEvent: { layout } }) =>
+              setChipEnds((ends) => ({ ...ends, [index]: layout.x + layout.width }))
+            }
+          >
+            <Chip
+              role="tab"
+              label={`${t(`crm.stages.${stage}`)} ${formatNumber(dealCount)}`}
+              isSelected={index === selectedIndex}
+              onPress={() => onSelect(index)}
+            />
+          </View>
         ))}
       </ScrollView>
     </View>

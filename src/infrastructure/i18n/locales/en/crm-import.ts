@@ -2,7 +2,7 @@ export const crmImport = {
   title: 'Import clients',
   introTitle: 'Bring your client list',
   introDescription:
-    'Choose a CSV file from Excel, Google or Outlook, with up to 10,000 rows and 10 MB. You’ll check it before anything is added.',
+    'Choose a CSV file of up to 10,000 rows and 10 MB, from Excel, Google or Outlook. You’ll see a preview first.',
   chooseFile: 'Choose a file',
   removeFile: 'Choose another file',
   mappingTitle: 'Match the columns',

@@ -61,7 +61,7 @@ export const crm: Translation<typeof en.crm> = {
     chat: 'Chat',
     call: 'Llamar',
     email: 'Correo',
-    getSigned: 'Pedir firma',
+    getSigned: 'Firma',
     orders: 'Pedidos',
     missing: {
       emailTitle: 'Aún no tiene correo',
