@@ -11,7 +11,7 @@ export const identifiers = {
   addEmail: 'Add e-mail',
   addPhone: 'Add phone',
   visibilityNote:
-    'In chats, people see only your name, company and photo. When you send or sign a document, its other parties also see the address you use.',
+    'In chats, people see only your name, company and photo. When you send or sign a document, its other parties see the address you use. When you order, the seller sees your primary address.',
   makePrimary: 'Make primary',
   makePrimaryHint: 'Sign in with this address from now on',
   makePrimaryTitle: 'Sign in with this address?',

@@ -14,7 +14,7 @@ export const identifiers: Translation<typeof en.identifiers> = {
   addEmail: 'Añadir correo',
   addPhone: 'Añadir teléfono',
   visibilityNote:
-    'En los chats solo se ven tu nombre, tu empresa y tu foto. Si envías o firmas un documento, las demás partes también ven el correo que usas.',
+    'En los chats solo se ven tu nombre, tu empresa y tu foto. Si envías o firmas un documento, las demás partes ven el correo que usas. Si haces un pedido, el vendedor ve tu correo principal.',
   makePrimary: 'Hacer principal',
   makePrimaryHint: 'Inicia sesión con este correo a partir de ahora',
   makePrimaryTitle: '¿Iniciar sesión con este correo?',
