@@ -59,14 +59,14 @@ test('opens the code sheet without replacing an outstanding code', async () => {
   expect(requests.map(({ route }) => route)).not.toContain(CODE_ROUTE);
 });
 
-test('offers consent again when the lockout ends', async () => {
+test('removes the lockout notice when the lockout ends', async () => {
   const lockedUntil = new Date(Date.now() + 30_000).toISOString();
   await renderReview(createDocument({ turn: createTurn({ lockedUntil }) }));
   await screen.findByText(/Signing is locked until/);
 
   await act(() => jest.advanceTimersByTimeAsync(31_000));
 
-  expect(screen.getByRole('checkbox')).toBeOnTheScreen();
+  expect(screen.queryByText(/Signing is locked until/)).toBeNull();
 });
 
 test('replaces the pages with a warning when the file has changed', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/bottom-sheet/bottom-sheet';
 import { CodeForm } from '@/components/code-form/code-form';
+import { hasErrorCode } from '@/infrastructure/api/api-error';
 import type { SigningTurn } from '@/infrastructure/api/generated/schema';
 import { playSuccessHaptic } from '@/infrastructure/device/haptics';
 import { useAppSelector } from '@/infrastructure/store/store.hooks';
@@ -30,7 +31,10 @@ export function SigningCodeSheet({ documentId, turn, isOpen, onClose, onSigned }
   const request = { documentId, requestId: turn.requestId };
 
   async function submitCode(code: string) {
-    await signDocument({ ...request, ...signature, code, consentVersion: CONSENT_VERSION }).unwrap();
+    const { error } = await signDocument({ ...request, ...signature, code, consentVersion: CONSENT_VERSION });
+    // No code works during a lockout, and the screen behind the sheet says when it ends.
+    if (hasErrorCode(error, 'code_locked')) return onClose();
+    if (error) throw error;
     playSuccessHaptic();
     hasSignedRef.current = true;
     onClose();
