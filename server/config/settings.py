@@ -147,7 +147,7 @@ TIMESTAMP_AUTHORITY_URL: str = env.str("TIMESTAMP_AUTHORITY_URL", default="")
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["apps.accounts.authentication.DeviceSessionAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["apps.common.parsers.DepthLimitedJsonParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "apps.common.negotiation.AcceptAnyContentNegotiation",
     "DEFAULT_PAGINATION_CLASS": "apps.common.pagination.KeysetPagination",

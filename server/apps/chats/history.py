@@ -57,6 +57,7 @@ def get_message_changes(*, user: User, chat_id: UUID, after: int) -> MessageChan
     chat = get_visible_chats(user=user).get(id=chat_id)
     changed_messages = get_visible_messages(user=user).filter(chat=chat, change_sequence__gt=after)
     messages = list(changed_messages.order_by("change_sequence")[: MAX_CHANGE_COUNT + 1])
-    if len(messages) > MAX_CHANGE_COUNT or after < chat.reset_sequence:
+    # A device is ahead of the chat after the database was restored from a backup.
+    if len(messages) > MAX_CHANGE_COUNT or not chat.reset_sequence <= after <= chat.change_sequence:
         return MessageChanges(results=[], requires_reload=True, change_sequence=after)
     return MessageChanges(results=messages, requires_reload=False, change_sequence=chat.change_sequence)

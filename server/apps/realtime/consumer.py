@@ -48,12 +48,14 @@ class DeviceConsumer(AsyncWebsocketConsumer):
         header_value = dict(self.scope["headers"]).get(b"authorization", b"").decode("latin-1")
         try:
             self.session = await self.open_session(header_value)
+            await self.channel_layer.group_add(get_user_group_name(self.session.user_id), self.channel_name)
+            # A revocation that committed before group_add sent its close_session message to no socket.
+            await database_sync_to_async(get_active_session)(session_id=self.session.id)
         except NotAuthenticatedError:
             # A refused handshake has no close code, so the app could not tell it from a network failure.
             await self.accept()
             await self.close(code=NOT_AUTHENTICATED_CLOSE_CODE)
             return
-        await self.channel_layer.group_add(get_user_group_name(self.session.user_id), self.channel_name)
         await self.accept()
         redis_monitor.add_listener(self.close_for_lost_events)
 
@@ -80,7 +82,7 @@ class DeviceConsumer(AsyncWebsocketConsumer):
             error = convert_exception(exception)
             if error is None:
                 raise
-            client_key = frame.payload.get("clientKey") if frame else None
+            client_key = frame.client_key if frame else None
             await self.send(FRAME_REJECTED.encode_frame({"client_key": client_key, "error": error}))
 
     async def handle_frame(self, session: DeviceSession, frame: Frame) -> str:

@@ -17,6 +17,12 @@ class Frame:
     type: str
     payload: dict[str, Any]
 
+    @property
+    def client_key(self) -> str | None:
+        """The unvalidated key for a rejection to echo. It must be ASCII, because UTF-8 has no lone surrogates."""
+        value = self.payload.get("clientKey")
+        return value if isinstance(value, str) and value.isascii() else None
+
 
 def parse_frame(text: str | None) -> Frame:
     if text is None or len(text) > MAX_FRAME_LENGTH:

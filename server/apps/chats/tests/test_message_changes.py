@@ -77,3 +77,11 @@ def test_departure_of_sender_makes_devices_reload_conversation(api_client, chat,
     remove_user_from_chats(user=peer, erases_messages=False)
 
     assert api_client.get(f"/chats/{chat.id}/changes", {"after": message.change_sequence}).json()["requiresReload"]
+
+
+def test_device_ahead_of_restored_database_must_reload(api_client, chat, peer):
+    message = create_message(chat, peer)
+
+    changes = api_client.get(f"/chats/{chat.id}/changes", {"after": message.change_sequence + 1}).json()
+
+    assert changes["requiresReload"]

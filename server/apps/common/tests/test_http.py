@@ -9,7 +9,7 @@ def test_request_without_token_has_coded_error(anonymous_client):
     assert anonymous_client.get("/me").json()["code"] == "not_authenticated"
 
 
-@pytest.mark.parametrize("body", ["{", "[]", "null"])
+@pytest.mark.parametrize("body", ["{", "[]", "null", pytest.param("[" * 100_000, id="deep_nesting")])
 def test_malformed_body_has_coded_error(anonymous_client, body):
     response = anonymous_client.post("/auth/code", body, content_type="application/json")
 

@@ -1,4 +1,5 @@
 from dataclasses import replace
+from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
@@ -100,6 +101,14 @@ async def test_malformed_frame_is_rejected(open_socket, sender, frame):
     assert (await receive_event(socket, "frame.rejected"))["error"]["code"] == "malformed_frame"
 
 
+async def test_client_key_with_lone_surrogate_is_rejected(open_socket, chat, sender):
+    socket = await open_socket(sender)
+
+    await send_text(socket, chat, client_key="\ud800")
+
+    assert (await receive_event(socket, "frame.rejected"))["error"]["code"] == "invalid_input"
+
+
 async def test_invalid_token_closes_socket(open_socket, tokens):
     socket = await open_socket(tokens=replace(tokens, access_token="invalid"))
 
@@ -110,6 +119,16 @@ async def test_sign_out_closes_socket(open_socket, tokens):
     socket = await open_socket(tokens=tokens)
 
     await database_sync_to_async(sign_out)(refresh_token=tokens.refresh_token)
+
+    assert (await socket.receive_output(RECEIVE_TIMEOUT_SECONDS))["code"] == 4401
+
+
+async def test_sign_out_during_handshake_closes_socket(open_socket, tokens):
+    def revoke_session(user_id):
+        sign_out(refresh_token=tokens.refresh_token)
+
+    with patch("apps.realtime.consumer.record_app_opening", revoke_session):
+        socket = await open_socket(tokens=tokens)
 
     assert (await socket.receive_output(RECEIVE_TIMEOUT_SECONDS))["code"] == 4401
 
