@@ -23,6 +23,7 @@ div:has(> input[role='switch']) {
     width: 24px !important;
     height: 24px !important;
     margin-left: 2px !important;
+    top: 2px;
     background: white !important;
   }
 
