@@ -2,6 +2,8 @@ export interface LocalFile {
   uri: string;
   name: string;
   sizeBytes: number;
+  /** The file name of a copy that `retain` made. It outlasts `uri`, because iOS moves the app's directories on update. */
+  retainedName?: string;
 }
 
 export interface UploadRequest {

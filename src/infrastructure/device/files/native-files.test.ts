@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { nativeFiles } from './native-files';
@@ -20,8 +20,20 @@ jest.mock('expo-file-system', () => {
 
 const FILE = { uri: 'file:///cache/picked.pdf', name: 'picked.pdf', sizeBytes: 200 };
 
+afterEach(() => jest.restoreAllMocks());
+
 test('retains a file in the document directory, which the system never purges', async () => {
   expect((await nativeFiles.retain(FILE)).uri).toMatch(/^file:\/\/\/documents\//);
+});
+
+test('uploads a retained file after an update has moved the document directory', async () => {
+  const file = await nativeFiles.retain(FILE);
+  jest.replaceProperty(Paths, 'document', 'file:///moved');
+  const upload = jest.spyOn(File.prototype, 'upload');
+
+  await nativeFiles.upload({ file, url: 'https://api.test/upload', headers: {} });
+
+  expect(upload.mock.contexts[0].uri).toBe(file.uri.replace('documents', 'moved'));
 });
 
 test('uploads by PUT with the given headers', async () => {
@@ -58,4 +70,10 @@ test('shares a download under its own file name', async () => {
     expect.stringMatching(/\/Lease\.pdf$/),
     expect.objectContaining({ mimeType: 'application/pdf' }),
   );
+});
+
+test('replaces the characters of a file name that Android refuses in a URI', async () => {
+  await nativeFiles.downloadAndShare({ url: 'https://api.test/file', headers: {}, fileName: 'Lease [v2|^].pdf' });
+
+  expect(shareAsync.mock.lastCall[0]).toMatch(/\/Lease _v2___\.pdf$/);
 });

@@ -4,26 +4,33 @@ import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-import type { FileAdapter } from './files.types';
+import type { FileAdapter, LocalFile } from './files.types';
 
 const DOWNLOAD_DIRECTORY_NAME = 'downloads';
+// expo-file-system leaves these characters unescaped in a file URI, which Android then refuses to parse.
+const UNESCAPED_URI_CHARACTER_PATTERN = /[[\]|^]/g;
+
+function openFile({ uri, retainedName }: LocalFile): File {
+  return retainedName ? new File(Paths.document, retainedName) : new File(uri);
+}
 
 export const nativeFiles: FileAdapter = {
   async retain(file) {
-    const copy = new File(Paths.document, randomUUID());
-    await new File(file.uri).copy(copy);
-    return { ...file, uri: copy.uri };
+    const retainedName = randomUUID();
+    const copy = new File(Paths.document, retainedName);
+    await openFile(file).copy(copy);
+    return { ...file, uri: copy.uri, retainedName };
   },
 
   async release(file) {
-    const copy = new File(file.uri);
+    const copy = openFile(file);
     if (copy.exists) copy.delete();
   },
 
-  readBytes: (file) => new File(file.uri).bytes(),
+  readBytes: (file) => openFile(file).bytes(),
 
   upload: ({ file, url, headers, signal, onProgress }) =>
-    new File(file.uri).upload(url, {
+    openFile(file).upload(url, {
       httpMethod: 'PUT',
       headers,
       signal,
@@ -33,7 +40,8 @@ export const nativeFiles: FileAdapter = {
   async downloadAndShare({ url, headers, fileName, mimeType }) {
     const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME, randomUUID());
     directory.create({ intermediates: true });
-    const file = await File.downloadFileAsync(url, new File(directory, fileName), { headers });
+    const destination = new File(directory, fileName.replace(UNESCAPED_URI_CHARACTER_PATTERN, '_'));
+    const file = await File.downloadFileAsync(url, destination, { headers });
     await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
   },
 
