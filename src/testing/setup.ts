@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./fake-modal'));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -53,7 +53,9 @@ export function BottomSheet({
       aria-label={title ?? t('common.more')}
       onBackButtonPress={onClose}
       onModalWillShow={Keyboard.dismiss}
-      onModalHide={() => onHidden?.()}
+      // `onModalHide` precedes the native dismissal, which only iOS reports and which it must finish first.
+      onModalHide={() => Platform.OS !== 'ios' && onHidden?.()}
+      onDismiss={() => Platform.OS === 'ios' && onHidden?.()}
       backdropColor={colors.backdrop}
       backdropOpacity={0.6}
       animationInTiming={durationMs}
