@@ -40,6 +40,11 @@ export const outboxSlice = createSlice({
       const refusedMessage = state.find((message) => message.clientKey === payload.clientKey);
       if (refusedMessage) refusedMessage.error = payload.error;
     },
+    repliedMessageDeleted(state, { payload: deletedMessage }: PayloadAction<RepliedMessage>) {
+      for (const message of state) {
+        if (message.replyTo?.id === deletedMessage.id) message.replyTo = deletedMessage;
+      }
+    },
     messageRetried(state, { payload: clientKey }: PayloadAction<string>) {
       const retriedMessage = state.find((message) => message.clientKey === clientKey);
       delete retriedMessage?.error;
@@ -50,6 +55,6 @@ export const outboxSlice = createSlice({
   selectors: { selectOutbox: (state) => state },
 });
 
-export const { messageQueued, messageDequeued, attachmentUploaded, messageRefused, messageRetried } =
+export const { messageQueued, messageDequeued, attachmentUploaded, messageRefused, repliedMessageDeleted, messageRetried } =
   outboxSlice.actions;
 export const { selectOutbox } = outboxSlice.selectors;

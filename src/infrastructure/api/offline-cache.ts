@@ -1,4 +1,5 @@
 import { api } from './api';
+import { hasErrorCode } from './api-error';
 import type { AppThunk, RootState } from '../store/store.types';
 
 interface OfflinePolicy {
@@ -23,7 +24,8 @@ export function persistEndpoint(endpoint: { name: string }, policy: OfflinePolic
 
 export function selectOfflineEntries(state: RootState): CacheEntry[] {
   const newestFirst = Object.values(state.api.queries)
-    .filter((query) => query?.data !== undefined)
+    // RTK Query keeps the earlier data of a record that the user has since lost access to.
+    .filter((query) => query?.data !== undefined && !hasErrorCode(query.error, 'not_found'))
     .sort((first, second) => (second?.fulfilledTimeStamp ?? 0) - (first?.fulfilledTimeStamp ?? 0));
 
   return [...offlinePolicies].flatMap(([endpointName, { maxEntryCount, trimData }]) =>

@@ -22,7 +22,7 @@ export function ChatFilesScreen({ route }: ScreenProps<'ChatFiles'>) {
           title: t('chats.info.noFilesTitle'),
           description: t('chats.info.noFilesDescription'),
         }}
-        renderItem={({ item }) => <SharedFileRow message={item} />}
+        renderItem={({ item }) => <SharedFileRow key={item.id} message={item} />}
       />
     </Screen>
   );

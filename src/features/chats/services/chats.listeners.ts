@@ -7,8 +7,7 @@ import { matchServerEvent, socketConnected } from '@/infrastructure/realtime/rea
 import type { AppThunk, StartListening } from '@/infrastructure/store/store.types';
 
 import { conversationApi } from './conversation.service';
-import { catchUpConversation, receiveMessage, selectConversationKeys } from './conversation.thunks';
-import { draftChanged } from './drafts.slice';
+import { catchUpConversation, eraseConversation, receiveMessage, selectConversationKeys } from './conversation.thunks';
 import { registerOutboxListeners } from './outbox.listeners';
 
 const { getConversation, editMessage, deleteMessage } = conversationApi.endpoints;
@@ -67,7 +66,7 @@ export function registerChatListeners(startListening: StartListening): void {
     matcher: isChatRemovalOrReset,
     effect: async ({ payload: event }, { dispatch }) => {
       const { chatId } = event.payload;
-      if (event.type === 'chat.removed') dispatch(draftChanged({ chatId, text: '' }));
+      if (event.type === 'chat.removed') dispatch(eraseConversation(chatId));
       dispatch(invalidateChat(chatId, { affectsSearch: true }));
       await dispatch(catchUpConversations(chatId));
     },

@@ -1,9 +1,11 @@
+import { messageDequeued, repliedMessageDeleted, selectOutbox } from '@/domains/chats/outbox.slice';
 import { hasErrorCode } from '@/infrastructure/api/api-error';
 import type { Message, MessagePage } from '@/infrastructure/api/generated/schema';
 import type { AppThunk, RootState } from '@/infrastructure/store/store.types';
 
 import { applyChanges, applyMessage, applyPage, getBoundarySequence, type PageDirection } from './conversation-window';
 import { conversationApi, type ConversationKey } from './conversation.service';
+import { draftChanged } from './drafts.slice';
 
 const { getConversation, fetchMessagePage, fetchMessageChanges } = conversationApi.endpoints;
 const UNTRACKED = { track: false };
@@ -30,13 +32,19 @@ function updateWindow(key: ConversationKey, update: (window: MessagePage) => Mes
   };
 }
 
-export function reloadConversation(key: ConversationKey): AppThunk {
+function reloadConversation(key: ConversationKey): AppThunk {
   return (dispatch) => void dispatch(getConversation.initiate(key, { subscribe: false, forceRefetch: true }));
 }
 
-/** Erases the messages of a chat that the user has lost access to. */
-export function eraseConversation(key: ConversationKey): AppThunk {
-  return updateWindow(key, () => EMPTY_WINDOW);
+/** Erases the messages of a chat that the user has lost access to, and its unsent ones, which no screen can show. */
+export function eraseConversation(chatId: string): AppThunk {
+  return (dispatch, getState) => {
+    for (const key of selectConversationKeys(getState(), chatId)) dispatch(updateWindow(key, () => EMPTY_WINDOW));
+    for (const message of selectOutbox(getState())) {
+      if (message.chatId === chatId) dispatch(messageDequeued(message.clientKey));
+    }
+    dispatch(draftChanged({ chatId, text: '' }));
+  };
 }
 
 /** Applies what the window has missed. After a failure, the next event, reconnect or visit tries again. */
@@ -48,7 +56,7 @@ export function catchUpConversation(key: ConversationKey): AppThunk<Promise<void
     const { data: changes, error } = await dispatch(
       fetchMessageChanges.initiate({ chatId: key.chatId, after }, UNTRACKED),
     );
-    if (hasErrorCode(error, 'not_found')) dispatch(eraseConversation(key));
+    if (hasErrorCode(error, 'not_found')) dispatch(eraseConversation(key.chatId));
     else if (changes?.requiresReload) dispatch(reloadConversation(key));
     else if (changes) dispatch(updateWindow(key, (window) => applyChanges(window, changes, after)));
   };
@@ -56,6 +64,7 @@ export function catchUpConversation(key: ConversationKey): AppThunk<Promise<void
 
 export function receiveMessage(message: Message): AppThunk {
   return (dispatch, getState) => {
+    if (message.deleted) dispatch(repliedMessageDeleted(message));
     for (const key of selectConversationKeys(getState(), message.chatId)) {
       dispatch(updateWindow(key, (window) => applyMessage(window, message)));
       const hasGap = (selectWindow(getState(), key)?.changeSequence ?? Infinity) < message.changeSequence;

@@ -50,7 +50,7 @@ export function BlockedUsersScreen() {
       <PagedList
         query={query}
         skeleton="rows"
-        renderItem={({ item }) => <BlockedUserRow block={item} />}
+        renderItem={({ item }) => <BlockedUserRow key={item.id} block={item} />}
         emptyState={{
           icon: 'shield-checkmark',
           title: t('moderation.blockedPeople.emptyTitle'),

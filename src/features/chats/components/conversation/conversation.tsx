@@ -15,6 +15,7 @@ import { useThemedStyles } from '@/styles/theme.context';
 import { createConversationStyles } from './conversation.styles';
 import type { ComposerSubject } from '../../hooks/use-composer.hook';
 import { useConversation } from '../../hooks/use-conversation.hook';
+import { useFirstUnreadSequence } from '../../hooks/use-first-unread-sequence.hook';
 import { Composer } from '../composer/composer';
 import { ConversationHeader } from '../conversation-header/conversation-header';
 import { MessageList } from '../message-list/message-list';
@@ -30,9 +31,9 @@ export function Conversation({ chat, markedSequence }: ConversationProps) {
   const { t } = useTranslation();
   const { notifications } = useAppServices().device;
   const { query, target, loadPage, jumpToMessage, jumpToLatest, clearMark } = useConversation(chat, markedSequence);
-  // The divider stays where it was on opening, while the messages below it are marked read.
-  const [firstUnreadSequence] = useState(chat.firstUnreadSequence);
+  const firstUnreadSequence = useFirstUnreadSequence(chat);
   const [subject, setSubject] = useState<ComposerSubject>();
+  const isSubjectDeleted = query.currentData?.results.some(({ id, deleted }) => deleted && id === subject?.message.id);
   const [menu, setMenu] = useState<{ message: Message | OutboxMessage; isOpen: boolean }>();
   const openMenu = useCallback((message: Message | OutboxMessage) => setMenu({ message, isOpen: true }), []);
   const { isBlocked, unblock } = useBlock(chat.peer);
@@ -56,7 +57,7 @@ export function Conversation({ chat, markedSequence }: ConversationProps) {
     return (
       <Composer
         chatId={chat.id}
-        subject={subject}
+        subject={isSubjectDeleted ? undefined : subject}
         onClearSubject={() => setSubject(undefined)}
         onQueued={() => query.currentData?.hasNewer && jumpToLatest()}
       />

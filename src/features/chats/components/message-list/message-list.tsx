@@ -69,6 +69,10 @@ export function MessageList({
     if (lastQueuedKey) listRef.current?.scrollToEnd();
   }, [lastQueuedKey]);
 
+  // FlashList compares visible indexes only, so it reports nothing when other messages take the same ones.
+  const lastSequence = window.results.at(-1)?.sequence;
+  useEffect(() => listRef.current?.recomputeViewableItems(), [lastSequence]);
+
   function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
     const distanceFromEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
     setIsFarFromEnd(distanceFromEnd > layoutMeasurement.height * FOLLOW_THRESHOLD);

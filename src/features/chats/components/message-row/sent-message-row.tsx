@@ -60,7 +60,8 @@ export const SentMessageRow = memo(function SentMessageRow({
           attachment &&
           isReadablePdf(attachment) && <RequestSignatureButton attachmentId={attachment.id} chatId={message.chatId} />
         }
-        attachment={attachment && <MessageAttachment attachment={attachment} isOnFill={isOwn} />}
+        // The key keeps a recycled row from inheriting another file's download.
+        attachment={attachment && <MessageAttachment key={attachment.id} attachment={attachment} isOnFill={isOwn} />}
       />
     );
   }

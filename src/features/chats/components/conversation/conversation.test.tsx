@@ -1,0 +1,69 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { chatsApi } from '@/domains/chats/chats.service';
+import { CHAT_ID, createChat, createMessage } from '@/testing/chat-factories';
+import { installFakeApi } from '@/testing/fake-api';
+import { createSignedInApp, renderScreen } from '@/testing/render-app';
+
+import { ConversationScreen } from '../../screens/conversation.screen';
+
+function createPage(message) {
+  return { results: [message], hasOlder: false, hasNewer: false, changeSequence: message.changeSequence };
+}
+
+/** Opens a chat whose cached copy has no unread message. */
+async function openConversation(overriddenRoutes = {}) {
+  const routes = {
+    [`GET /chats/${CHAT_ID}`]: createChat(),
+    [`GET /chats/${CHAT_ID}/messages`]: createPage(createMessage(1)),
+    ...overriddenRoutes,
+  };
+  const requests = installFakeApi(routes);
+  const app = await createSignedInApp();
+  await app.store.dispatch(chatsApi.util.upsertQueryData('getChat', CHAT_ID, createChat()));
+  const [socket] = app.device.sockets;
+  socket.open();
+  await jest.advanceTimersByTimeAsync(100);
+  renderScreen(ConversationScreen, app, { chatId: CHAT_ID });
+  await waitUntilIdle();
+  return { routes, requests, socket };
+}
+
+/** React renders after each `act`, and a render can start the next timer. */
+async function waitUntilIdle() {
+  for (let count = 0; count < 4; count += 1) await act(() => jest.advanceTimersByTimeAsync(500));
+}
+
+test('shows the unread divider although the cached chat predates the message', async () => {
+  await openConversation({ [`GET /chats/${CHAT_ID}`]: createChat({ firstUnreadSequence: 1, unreadCount: 1 }) });
+
+  expect(screen.getByText('Unread messages')).toBeOnTheScreen();
+});
+
+test('removes a deleted message from the composer’s quote', async () => {
+  const { socket } = await openConversation();
+  fireEvent.press(screen.getByLabelText('Message options'));
+  fireEvent.press(screen.getByText('Reply'));
+  await waitUntilIdle();
+  expect(screen.getByLabelText('Cancel')).toBeOnTheScreen();
+
+  act(() => socket.receive('message.deleted', createMessage(1, { text: '', deleted: true, changeSequence: 2 })));
+  await waitUntilIdle();
+
+  expect(screen.queryByText('Line 1')).toBeNull();
+});
+
+test('marks the messages of a reloaded window as read', async () => {
+  const { routes, requests, socket } = await openConversation();
+  routes[`GET /chats/${CHAT_ID}/messages`] = createPage(createMessage(300));
+  routes[`GET /chats/${CHAT_ID}/changes`] = ({ query }) => ({
+    results: [],
+    requiresReload: query.after === '1',
+    changeSequence: 300,
+  });
+
+  act(() => socket.receive('chat.reset', { chatId: CHAT_ID }));
+  await waitUntilIdle();
+
+  expect(requests.findLast(({ route }) => route.endsWith('/read')).body).toEqual({ sequence: 300 });
+});
