@@ -1,4 +1,4 @@
-import { createUser } from './render-app';
+import { createUser } from './signed-in-app';
 
 export const CHAT_ID = 'chat';
 

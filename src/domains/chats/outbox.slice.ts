@@ -55,6 +55,12 @@ export const outboxSlice = createSlice({
   selectors: { selectOutbox: (state) => state },
 });
 
-export const { messageQueued, messageDequeued, attachmentUploaded, messageRefused, repliedMessageDeleted, messageRetried } =
-  outboxSlice.actions;
+export const {
+  messageQueued,
+  messageDequeued,
+  attachmentUploaded,
+  messageRefused,
+  repliedMessageDeleted,
+  messageRetried,
+} = outboxSlice.actions;
 export const { selectOutbox } = outboxSlice.selectors;

@@ -3,7 +3,7 @@ import { signOut } from '@/infrastructure/session/session.thunks';
 import { installFakeApi } from '@/testing/fake-api';
 import { createFakeDevice } from '@/testing/fake-device';
 import { createFakeNotifications } from '@/testing/fake-notifications';
-import { createSignedInApp, createUser, CURRENT_USER } from '@/testing/render-app';
+import { createSignedInApp, createUser, CURRENT_USER } from '@/testing/signed-in-app';
 
 const advanceTimers = () => jest.advanceTimersByTimeAsync(1000);
 

@@ -2,7 +2,7 @@ import { messageQueued, selectOutbox } from '@/domains/chats/outbox.slice';
 import { usersApi } from '@/domains/users/users.service';
 import { createAppStore } from '@/store';
 import { API_URL, createErrorResponse, installFakeApi } from '@/testing/fake-api';
-import { createSignedInApp, createUser, CURRENT_USER } from '@/testing/render-app';
+import { createSignedInApp, createUser, CURRENT_USER } from '@/testing/signed-in-app';
 
 import { selectCurrentUserId } from './session.slice';
 import { closeAccount, restoreSession, signOut } from './session.thunks';

@@ -3,7 +3,7 @@ import { messageQueued, selectOutbox } from '@/domains/chats/outbox.slice';
 import { selectOfflineEntries } from '@/infrastructure/api/offline-cache';
 import { CHAT_ID, createChat, createMessage } from '@/testing/chat-factories';
 import { createErrorResponse, installFakeApi } from '@/testing/fake-api';
-import { createSignedInApp } from '@/testing/render-app';
+import { createSignedInApp } from '@/testing/signed-in-app';
 
 import { conversationApi } from './conversation.service';
 import { selectWindow } from './conversation.thunks';

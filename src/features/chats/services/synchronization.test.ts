@@ -4,7 +4,7 @@ import { messageQueued, selectOutbox } from '@/domains/chats/outbox.slice';
 import { CHAT_ID } from '@/testing/chat-factories';
 import { installFakeApi } from '@/testing/fake-api';
 import { FakeChatServer } from '@/testing/fake-chat-server';
-import { createSignedInApp } from '@/testing/render-app';
+import { createSignedInApp } from '@/testing/signed-in-app';
 
 import { conversationApi } from './conversation.service';
 import { loadMessagePage, selectWindow } from './conversation.thunks';

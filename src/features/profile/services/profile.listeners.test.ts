@@ -1,7 +1,7 @@
 import { serverEventReceived } from '@/infrastructure/realtime/realtime.actions';
 import { selectCurrentUserId } from '@/infrastructure/session/session.slice';
 import { installFakeApi } from '@/testing/fake-api';
-import { createSignedInApp } from '@/testing/render-app';
+import { createSignedInApp } from '@/testing/signed-in-app';
 
 test('a deletion on another device erases what this phone stores for the account', async () => {
   installFakeApi({});

@@ -1,0 +1,26 @@
+// Apart from `render-app`, so that a test of the store does not load and transform the UI libraries.
+import { usersApi } from '@/domains/users/users.service';
+import { startSession } from '@/infrastructure/session/session.thunks';
+import { createAppStore } from '@/store';
+
+import { API_URL } from './fake-api';
+import { createFakeDevice } from './fake-device';
+
+export function createUser(overrides = {}) {
+  return { id: 'maya', displayName: 'Maya Okafor', company: '', avatarUrl: null, isDeleted: false, ...overrides };
+}
+
+export const CURRENT_USER = createUser({
+  id: 'ana',
+  displayName: 'Ana Solís',
+  email: 'ana@example.com',
+  language: 'en',
+  timeZone: 'UTC',
+});
+
+export async function createSignedInApp({ device = createFakeDevice(), user = CURRENT_USER } = {}) {
+  const { store, services } = createAppStore({ apiUrl: API_URL, device });
+  await store.dispatch(startSession({ userId: user.id, accessToken: 'access', refreshToken: 'refresh' }));
+  await store.dispatch(usersApi.util.upsertQueryData('getCurrentUser', undefined, user));
+  return { store, services, device };
+}
