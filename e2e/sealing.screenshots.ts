@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { ANA, MAYA, TOM } from './support/account';
 import { createDraft, sendDocument, signDocument } from './support/documents';
 import { test } from './support/fixtures';
@@ -15,6 +17,12 @@ import {
 } from './support/sealing';
 
 const SMALL_SPANISH_PHONE = { viewport: { width: 320, height: 568 }, locale: 'es-ES' };
+
+async function prepareViewer(page: Page) {
+  await waitForPageImage(page);
+  // axe posts messages between frames, and on each one expo-linking opens the page's address as a deep link.
+  await page.evaluate(() => history.replaceState(null, '', '/'));
+}
 
 test('placing fields', async ({ createAccount, openApp }) => {
   const [maya, ana] = [await createAccount(MAYA), await createAccount(ANA)];
@@ -42,7 +50,7 @@ test('drawing a signature', async ({ createAccount, openApp, inbox }) => {
   await signDocument(maya, id, inbox);
   const page = await openApp(ana, { path: `documents/${id}` });
   await pressButton(page, /Read the document/);
-  await waitForPageImage(page);
+  await prepareViewer(page);
   await captureScreen(page, 'sealing-review-fields');
 
   await pressButton(page, 'Draw instead');
@@ -60,7 +68,7 @@ test('spelling a name', async ({ createAccount, openApp }) => {
   const { id } = await sendDocument(await createAccount(MAYA), { signers: [david], pageCount: 1 });
   const page = await openApp(david, { path: `documents/${id}` });
   await pressButton(page, /Read the document/);
-  await waitForPageImage(page);
+  await prepareViewer(page);
   await captureScreen(page, 'sealing-unprintable-name');
 
   await pressButton(page, 'Spell it');
@@ -80,7 +88,7 @@ test('sealed files and verification', async ({ createAccount, openApp, inbox, se
   await getButton(page, /^Signature certificate/).waitFor();
   await captureScreen(page, 'sealing-files');
   await pressButton(page, /^Signature certificate/);
-  await waitForPageImage(page);
+  await prepareViewer(page);
   await captureScreen(page, 'sealing-viewer-certificate');
 
   await page.goto(`${server.appUrl}/verify`);

@@ -25,7 +25,7 @@ main { display: grid; gap: 12px; padding: 12px 12px 68px; }
 }
 .page[data-status='failed'] button { display: block; }
 .overlay { position: absolute; display: flex; align-items: center; container-type: size; white-space: nowrap; }
-.overlay span { font-size: min(45cqh, 160cqw / var(--text-length)); }
+.overlay span { font-size: min(50cqh, 130cqw / var(--text-length)); }
 .overlay svg { height: 100%; max-width: 100%; overflow: visible; fill: none; stroke: ${ink}; }
 .overlay path { stroke-width: 5; stroke-linecap: round; stroke-linejoin: round; }
 .own, .pending { justify-content: center; border: 1px dashed; border-radius: 5px; font-weight: 600; }

@@ -15,7 +15,7 @@ export const pdf = {
     change: 'Change',
     drawnLabel: 'Your drawn signature',
     drawTitle: 'Draw your signature',
-    drawDescription: 'Use your finger. We keep it on this phone for next time.',
+    drawDescription: 'We keep it on this phone for next time.',
     padLabel: 'Signature pad',
     undo: 'Undo',
     useDrawing: 'Use this signature',

@@ -18,7 +18,7 @@ export const pdf: Translation<typeof en.pdf> = {
     change: 'Cambiar',
     drawnLabel: 'Tu firma dibujada',
     drawTitle: 'Dibuja tu firma',
-    drawDescription: 'Usa el dedo. La guardamos en este teléfono para la próxima vez.',
+    drawDescription: 'La guardamos en este teléfono para la próxima vez.',
     padLabel: 'Zona de firma',
     undo: 'Deshacer',
     useDrawing: 'Usar esta firma',
