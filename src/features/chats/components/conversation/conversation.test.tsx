@@ -20,10 +20,11 @@ async function openConversation(overriddenRoutes = {}) {
   };
   const requests = installFakeApi(routes);
   const app = await createSignedInApp();
-  await app.store.dispatch(chatsApi.util.upsertQueryData('getChat', CHAT_ID, createChat()));
   const [socket] = app.device.sockets;
   socket.open();
+  // The refetch that follows a connect must not replace the cached copy.
   await jest.advanceTimersByTimeAsync(100);
+  await app.store.dispatch(chatsApi.util.upsertQueryData('getChat', CHAT_ID, createChat()));
   renderScreen(ConversationScreen, app, { chatId: CHAT_ID });
   await waitUntilIdle();
   return { routes, requests, socket };
