@@ -14,8 +14,9 @@ def get_client_for_update(*, owner: User, client_id: UUID) -> Client:
 
 
 def create_client(*, owner: User, client_key: UUID, **fields: Any) -> Client:
-    client, _is_created = owner.clients.get_or_create(client_key=client_key, defaults=fields)
-    return client
+    """A repeated `client_key` updates the first client, because the user can edit the form before a retry."""
+    client, is_created = owner.clients.get_or_create(client_key=client_key, defaults=fields)
+    return client if is_created else update_client(owner=owner, client_id=client.id, **fields)
 
 
 @transaction.atomic

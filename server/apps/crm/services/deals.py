@@ -17,9 +17,10 @@ def get_deal_for_update(*, owner: User, deal_id: UUID) -> Deal:
 
 @transaction.atomic
 def create_deal(*, owner: User, client_key: UUID, client_id: UUID, **fields: Any) -> Deal:
+    """A repeated `client_key` updates the first deal, because the user can edit the form before a retry."""
     client = get_client_for_update(owner=owner, client_id=client_id)
-    deal, _is_created = owner.deals.get_or_create(client_key=client_key, defaults={"client": client, **fields})
-    return deal
+    deal, is_created = owner.deals.get_or_create(client_key=client_key, defaults={"client": client, **fields})
+    return deal if is_created else update_deal(owner=owner, deal_id=deal.id, client_id=client_id, **fields)
 
 
 @transaction.atomic

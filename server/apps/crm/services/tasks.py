@@ -24,10 +24,13 @@ def resolve_link(*, owner: User, client_id: UUID | None, deal_id: UUID | None) -
 def create_task(
     *, owner: User, client_key: UUID, title: str, due_at: datetime, client_id: UUID | None, deal_id: UUID | None
 ) -> Task:
+    """A repeated `client_key` updates the first task, because the user can edit the form before a retry."""
     link = resolve_link(owner=owner, client_id=client_id, deal_id=deal_id)
     fields = {"title": title, "due_at": due_at, "is_reminder_pending": due_at > timezone.now(), **link}
-    task, _is_created = owner.tasks.get_or_create(client_key=client_key, defaults=fields)
-    return task
+    task, is_created = owner.tasks.get_or_create(client_key=client_key, defaults=fields)
+    if is_created:
+        return task
+    return update_task(owner=owner, task_id=task.id, title=title, due_at=due_at, client_id=client_id, deal_id=deal_id)
 
 
 @transaction.atomic

@@ -22,6 +22,7 @@ LEADING_ROW_COUNT = 20
 DELIMITER_SAMPLE_LENGTH = 128 * 1024
 SAMPLE_CELL_COUNT = 3
 DELIMITERS = ",;\t|"
+# In order of preference. Most UTF-8 is also valid Windows-1252, which the library sometimes ranks higher.
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 # The ZIP container of .xlsx, .ods and .numbers, and the OLE container of .xls.
 WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
@@ -54,7 +55,8 @@ class Table:
 def decode_text(content: bytes) -> str:
     if content.startswith(WORKBOOK_SIGNATURES):
         raise errors.CsvIsWorkbookError("Expected CSV text, got a workbook.")
-    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS).best()
+    matches = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS)
+    match = min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=None)
     if match is None:
         raise errors.CsvNotTextError(f"Expected CSV text in one of the encodings {ENCODINGS}.")
     # Fixed-width exports pad values with NUL, which PostgreSQL cannot store.

@@ -16,6 +16,15 @@ def test_repeated_create_returns_first_client(api_client, owner):
     assert owner.clients.count() == 1
 
 
+def test_repeated_create_saves_edited_fields(api_client, owner):
+    client_key = uuid4()
+
+    for name in ["Mya", "Maya"]:
+        post_json(api_client, "/clients", clientKey=client_key, name=name)
+
+    assert owner.clients.get().name == "Maya"
+
+
 @pytest.mark.parametrize(
     ("field_name", "value"), [("name", " "), ("email", "maya@"), ("phone", "call me"), ("notes", "x" * 4001)]
 )

@@ -28,6 +28,15 @@ def test_repeated_create_adds_one_deal(api_client, owner):
     assert owner.deals.count() == 1
 
 
+def test_repeated_create_saves_edited_fields(api_client, owner):
+    client, client_key = ClientFactory(owner=owner), uuid4()
+
+    for amount_minor in [100, 1000]:
+        create_deal(api_client, client, clientKey=client_key, amountMinor=amount_minor)
+
+    assert owner.deals.get().amount_minor == 1000
+
+
 @pytest.mark.parametrize(
     ("field_name", "value"),
     [

@@ -87,3 +87,22 @@ def test_second_phone_number_goes_into_notes(import_rows):
 
 def test_company_is_name_of_row_without_one(import_rows):
     assert import_rows("Name,Company\n,Northwind")[0][0] == "Northwind"
+
+
+def test_utf8_file_is_not_read_as_windows_1252(import_rows):
+    rows = import_rows("Name,E-mail,Phone\r\nÉric Ó hÉinne,a0@b.example,+34 600 000 000\r\n")
+
+    assert rows[0][0] == "Éric Ó hÉinne"
+
+
+def test_two_equal_surnames_are_both_kept(import_rows):
+    assert import_rows("Nombre;Primer apellido;Segundo apellido\nAna;García;García")[0][0] == "Ana García García"
+
+
+def test_second_company_goes_into_notes(owner):
+    attachment_id = upload_csv(owner, "Name,Company,Group\nMaya,Northwind Hotels,Northwind Holdings")
+    column_fields = ["name", "company", "company"]
+
+    import_clients(owner=owner, attachment_id=attachment_id, has_header=True, column_fields=column_fields)
+
+    assert get_client_rows(owner) == [("Maya", "Northwind Hotels", "", "", "Northwind Holdings")]

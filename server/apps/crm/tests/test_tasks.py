@@ -20,6 +20,15 @@ def test_repeated_create_adds_one_task(api_client, owner):
     assert owner.tasks.count() == 1
 
 
+def test_repeated_create_saves_edited_fields(api_client, owner):
+    client_key, edited_due_at = uuid4(), get_time(hours_from_now=2)
+
+    for due_at in [get_time(hours_from_now=1), edited_due_at]:
+        post_json(api_client, "/tasks", clientKey=client_key, title="Call", dueAt=due_at)
+
+    assert owner.tasks.get().due_at == edited_due_at
+
+
 def test_list_has_open_tasks_by_due_time_then_latest_completed(api_client, owner):
     TaskFactory(owner=owner, title="completed earlier", completed_at=get_time(hours_from_now=-5))
     TaskFactory(owner=owner, title="upcoming", due_at=get_time(hours_from_now=48))

@@ -93,7 +93,6 @@ export function useDealDrag({ boardRef, layout, columnIndex, onScrollToColumn, o
     };
 
     onDrop(deal, stage);
-    onScrollToColumn(DEAL_STAGES.indexOf(stage));
     translation.set(withTiming(destination, { duration: motionDurationMs }));
     setTimeout(() => setLift((currentLift) => (currentLift === lift ? undefined : currentLift)), motionDurationMs);
   }

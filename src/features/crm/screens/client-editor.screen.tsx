@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { EMAIL_INPUT_PROPS, FormTextField } from '@/components/text-field/text-field';
 import type { Client } from '@/infrastructure/api/generated/schema';
 import { useApiForm } from '@/infrastructure/forms/use-api-form.hook';
+import { useLatestDefaultValues } from '@/infrastructure/forms/use-latest-default-values.hook';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
 import type { ScreenProps } from '@/navigation/route-params';
 
@@ -25,9 +26,10 @@ function ClientForm({ title, client }: { title: string; client?: Client }) {
   const [clientKey] = useState(randomUUID);
   const { name, company, email, phone, notes } = client ?? EMPTY_FIELDS;
 
+  const defaultValues = { name, company, email, phone, notes };
   const form = useApiForm({
     schema: clientSchema,
-    defaultValues: { name, company, email, phone, notes },
+    defaultValues,
     async onSubmit(values) {
       if (client) {
         await updateClient({ clientId: client.id, ...values }).unwrap();
@@ -38,6 +40,7 @@ function ClientForm({ title, client }: { title: string; client?: Client }) {
       }
     },
   });
+  useLatestDefaultValues(form, defaultValues);
   const { control } = form;
   const [typedEmail, typedPhone] = useWatch({ control, name: ['email', 'phone'] });
 

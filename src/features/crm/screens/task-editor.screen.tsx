@@ -16,15 +16,7 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
   const title = t('crm.tasks.one');
   return (
     <EditorLoader title={title} query={query}>
-      {(task) => (
-        // A cached task may be out of date. The key starts the form again if the fetched one differs.
-        <TaskForm
-          key={JSON.stringify(task)}
-          screenTitle={title}
-          task={task}
-          initialLink={{ client: task.client, deal: task.deal }}
-        />
-      )}
+      {(task) => <TaskForm screenTitle={title} task={task} initialLink={{ client: task.client, deal: task.deal }} />}
     </EditorLoader>
   );
 }

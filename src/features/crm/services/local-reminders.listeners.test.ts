@@ -1,4 +1,5 @@
 import { notificationsApi } from '@/domains/notifications/notifications.service';
+import { requestNotificationPermission } from '@/domains/notifications/notifications.thunks';
 import { socketConnected } from '@/infrastructure/realtime/realtime.actions';
 import { createTask } from '@/testing/crm-factories';
 import { installFakeApi } from '@/testing/fake-api';
@@ -83,6 +84,15 @@ test('cancels every reminder when the user turns task notifications off', async 
 
 test('keeps scheduled reminders while the server is unreachable', async () => {
   const { schedule } = await connectApp({ isOffline: true, scheduledIds: ['task:call'] });
+
+  expect([...schedule.keys()]).toEqual(['task:call']);
+});
+
+test('schedules the reminders again once permission is granted', async () => {
+  const { store, schedule } = await connectApp();
+  schedule.clear();
+
+  await dispatchAndSettle(store, requestNotificationPermission());
 
   expect([...schedule.keys()]).toEqual(['task:call']);
 });

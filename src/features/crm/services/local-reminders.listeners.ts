@@ -11,8 +11,9 @@ import { getTaskLinkName } from '../task-schedule';
 const REMINDER_ID_PREFIX = 'task:';
 const NO_TASKS: Task[] = [];
 
-const { getNotificationSettings } = notificationsApi.endpoints;
+const { getNotificationPermission, getNotificationSettings } = notificationsApi.endpoints;
 const { getUpcomingTasks } = tasksApi.endpoints;
+const selectPermission = getNotificationPermission.select();
 const selectSettings = getNotificationSettings.select();
 const selectUpcomingTasks = getUpcomingTasks.select();
 
@@ -57,8 +58,11 @@ export function registerLocalReminderListeners(startListening: StartListening): 
     },
   });
 
+  // The first task is saved before the permission prompt is answered, and iOS can refuse its reminder until then.
   startListening({
-    predicate: (_action, state, previousState) => selectTasksToSchedule(state) !== selectTasksToSchedule(previousState),
+    predicate: (_action, state, previousState) =>
+      selectTasksToSchedule(state) !== selectTasksToSchedule(previousState) ||
+      selectPermission(state).data !== selectPermission(previousState).data,
     effect: async (_action, { getState, cancelActiveListeners, pause, extra: { device } }) => {
       cancelActiveListeners();
       const reminders = selectTasksToSchedule(getState())?.map(createReminder);

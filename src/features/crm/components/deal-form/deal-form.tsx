@@ -10,6 +10,7 @@ import { FormMoneyField } from '@/domains/money/components/money-field/money-fie
 import { createMoneyInput } from '@/domains/money/money-schema';
 import type { Currency, Deal } from '@/infrastructure/api/generated/schema';
 import { useApiForm } from '@/infrastructure/forms/use-api-form.hook';
+import { useLatestDefaultValues } from '@/infrastructure/forms/use-latest-default-values.hook';
 
 import { DEAL_STAGES } from '../../deal-stages';
 import { parseCalendarDate } from '../../due-dates';
@@ -33,20 +34,22 @@ export function DealForm({ screenTitle, deal, currencies, onSaved }: DealFormPro
   const [clientKey] = useState(randomUUID);
   const { id: dealId, client, amountMinor, currency } = deal;
 
+  const defaultValues = {
+    title: deal.title ?? '',
+    client: client ? { id: client.id, name: client.name } : null,
+    amount: createMoneyInput(currencies, currency ? { amountMinor: amountMinor ?? 0, currency } : undefined),
+    stage: deal.stage ?? 'new',
+    dueDate: deal.dueDate ? parseCalendarDate(deal.dueDate) : null,
+    notes: deal.notes ?? '',
+  };
   const form = useApiForm({
     schema: createDealSchema(currencies),
-    defaultValues: {
-      title: deal.title ?? '',
-      client: client ? { id: client.id, name: client.name } : null,
-      amount: createMoneyInput(currencies, currency ? { amountMinor: amountMinor ?? 0, currency } : undefined),
-      stage: deal.stage ?? 'new',
-      dueDate: deal.dueDate ? parseCalendarDate(deal.dueDate) : null,
-      notes: deal.notes ?? '',
-    },
+    defaultValues,
     async onSubmit(values) {
       onSaved(await (dealId ? updateDeal({ dealId, ...values }) : createDeal({ clientKey, ...values })).unwrap());
     },
   });
+  useLatestDefaultValues(form, defaultValues);
   const { control } = form;
 
   return (

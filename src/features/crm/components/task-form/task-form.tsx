@@ -13,6 +13,7 @@ import { FormTextField } from '@/components/text-field/text-field';
 import { requestNotificationPermission } from '@/domains/notifications/notifications.thunks';
 import type { Task } from '@/infrastructure/api/generated/schema';
 import { useApiForm } from '@/infrastructure/forms/use-api-form.hook';
+import { useLatestDefaultValues } from '@/infrastructure/forms/use-latest-default-values.hook';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
 import { useAppDispatch } from '@/infrastructure/store/store.hooks';
 
@@ -67,13 +68,14 @@ export function TaskForm({ screenTitle, task, initialLink }: TaskFormProps) {
   // "Mark as done" submits the form too, so that it loses no edit.
   const doneRef = useRef<boolean>(undefined);
 
+  const defaultValues = {
+    title: task?.title ?? '',
+    dueAt: task ? new Date(task.dueAt) : getDefaultDueTime(dayjs()),
+    link: initialLink,
+  };
   const form = useApiForm({
     schema: taskSchema,
-    defaultValues: {
-      title: task?.title ?? '',
-      dueAt: task ? new Date(task.dueAt) : getDefaultDueTime(dayjs()),
-      link: initialLink,
-    },
+    defaultValues,
     async onSubmit(values) {
       if (task) {
         await updateTask({ taskId: task.id, ...values, done: doneRef.current }).unwrap();
@@ -84,6 +86,7 @@ export function TaskForm({ screenTitle, task, initialLink }: TaskFormProps) {
       navigation.goBack();
     },
   });
+  useLatestDefaultValues(form, defaultValues);
   const { control } = form;
 
   function submitTask(done?: boolean) {
