@@ -6,7 +6,13 @@ from rest_framework import serializers
 from apps.accounts.models import MAX_COMPANY_LENGTH, MAX_DISPLAY_NAME_LENGTH, DevicePlatform, User
 from apps.accounts.selectors import get_primary_email
 from apps.accounts.services.verification import CODE_LENGTH
-from apps.common.serializers import CamelCaseSerializer, EmailAddressField, SingleLineField, TimeZoneField
+from apps.common.serializers import (
+    TIME_ZONE_NAMES,
+    CamelCaseSerializer,
+    EmailAddressField,
+    SingleLineField,
+    TimeZoneField,
+)
 
 
 class VerificationCodeField(serializers.RegexField):
@@ -66,10 +72,14 @@ class SignInSerializer(CamelCaseSerializer):
     code = VerificationCodeField()
     device = DeviceDescriptionSerializer()
     language = serializers.ChoiceField(settings.LANGUAGES)
-    time_zone = TimeZoneField()
+    time_zone = serializers.CharField(help_text="Replaced by UTC unless it is an IANA time zone name.")
     starts_new_account = serializers.BooleanField(
         default=False, help_text="Takes a secondary address from the account that has it."
     )
+
+    def validate_time_zone(self, name: str) -> str:
+        # A phone can report an offset such as GMT+05:30, or a zone that is newer than the server's tzdata.
+        return name if name in TIME_ZONE_NAMES else "UTC"
 
 
 class SessionTokensSerializer(CamelCaseSerializer):

@@ -12,7 +12,7 @@ def lock_user(user: User) -> None:
 
 
 def lock_value(value: str) -> None:
-    """Lock every account's row for `value`, verified or not, so that rival claims run one after another."""
+    """Lock every account's row for `value`, verified or not, so that concurrent verifications are serialized."""
     list(Identifier.objects.filter(value=value).order_by("id").select_for_update())
 
 

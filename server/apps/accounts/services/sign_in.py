@@ -77,11 +77,14 @@ def sign_in(
     ip_address: str,
     starts_new_account: bool = False,
 ) -> SessionTokens:
-    # The counter's row lock also serializes concurrent first sign-ins of one address.
-    CODE_ATTEMPTS_PER_ADDRESS.consume(email)
+    scope = get_sign_in_scope(email=email, challenge_id=challenge_id)
+    # An unknown challenge_id tests no code. Counting it would let any caller lock the address out.
+    if scope.get_challenges().exists():
+        # The counter's row lock also serializes concurrent first sign-ins of one address.
+        CODE_ATTEMPTS_PER_ADDRESS.consume(email)
     CODE_ATTEMPTS_PER_IP_ADDRESS.consume(ip_address)
     try:
-        consume_code(scope=get_sign_in_scope(email=email, challenge_id=challenge_id), code=code)
+        consume_code(scope=scope, code=code)
     except CodeLockedError as error:
         # A new sign-in code has a new scope, so the user need not wait for the lockout to end.
         raise SignInCodeVoidedError(error.detail) from error

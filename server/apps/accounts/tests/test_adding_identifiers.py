@@ -137,9 +137,9 @@ def test_codes_are_limited_per_value(ana):
 
 
 def test_one_account_cannot_use_up_the_codes_of_a_value(ana, tom, time_machine, create_identifier_client):
-    rival_identifier = IdentifierFactory(user=tom.user, value=EMAIL, verified_at=None)
+    other_identifier = IdentifierFactory(user=tom.user, value=EMAIL, verified_at=None)
     for _ in range(CODES_PER_VALUE.max_count):
-        tom.post(f"{rival_identifier.id}/code")
+        tom.post(f"{other_identifier.id}/code")
         time_machine.shift(timedelta(seconds=60))
     identifier = IdentifierFactory(user=ana.user, value=EMAIL, verified_at=None)
 

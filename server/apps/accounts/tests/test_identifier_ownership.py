@@ -52,14 +52,14 @@ def test_primary_address_never_moves(ana, tom):
     assert (response.json()["code"], get_holders("tom@example.com")) == ("primary_of_another_account", [tom.user])
 
 
-def test_taken_and_free_addresses_get_the_same_answers_until_the_right_code(ana, tom):
-    def record_answers(email):
+def test_taken_and_free_addresses_get_the_same_responses_until_the_right_code(ana, tom):
+    def record_responses(email):
         added = ana.add_email(email)
         identifier = Identifier.objects.get(id=added.json()["id"])
         refusal = ana.submit_code(identifier, create_wrong_code(ana.request_code(identifier))).json()
         return added.status_code, added.json() | {"id": None, "value": None}, refusal["code"], refusal["params"]
 
-    assert record_answers("tom@example.com") == record_answers("nobody@example.com")
+    assert record_responses("tom@example.com") == record_responses("nobody@example.com")
 
 
 @pytest.mark.usefixtures("transactional_db")

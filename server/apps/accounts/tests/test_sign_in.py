@@ -1,9 +1,10 @@
 from datetime import UTC, datetime, timedelta
+from uuid import uuid4
 
 import pytest
 
 from apps.accounts.models import User, VerificationChallenge
-from apps.accounts.services.sign_in import CODE_REQUESTS_PER_IP_ADDRESS
+from apps.accounts.services.sign_in import CODE_ATTEMPTS_PER_ADDRESS, CODE_REQUESTS_PER_IP_ADDRESS
 from apps.accounts.tests.factories import UserFactory
 from apps.accounts.tests.sign_in_requests import EMAIL, post_code, post_code_request, request_code
 from apps.common.tests.utilities import create_wrong_code, run_concurrently
@@ -15,6 +16,12 @@ def test_first_sign_in_keeps_phone_language_and_time_zone():
     assert User.objects.values_list("language", "time_zone").get() == ("es", "America/Lima")
 
 
+def test_unknown_time_zone_is_stored_as_utc():
+    post_code(*request_code(), timeZone="GMT+05:30")
+
+    assert User.objects.get().time_zone == "UTC"
+
+
 def test_address_is_trimmed_and_compared_without_case():
     user = UserFactory(email__value=EMAIL)
 
@@ -23,7 +30,7 @@ def test_address_is_trimmed_and_compared_without_case():
     assert response.json()["userId"] == str(user.id)
 
 
-def test_known_and_unknown_addresses_get_the_same_answer():
+def test_known_and_unknown_addresses_get_the_same_response():
     UserFactory(email__value=EMAIL)
 
     known, unknown = post_code_request(), post_code_request("nobody@example.com")
@@ -107,6 +114,15 @@ def test_request_by_another_caller_keeps_outstanding_code_valid():
     challenge_id, code = request_code()
 
     post_code_request()
+
+    assert post_code(challenge_id, code).status_code == 200
+
+
+def test_attempts_with_unknown_challenges_keep_outstanding_code_valid():
+    challenge_id, code = request_code()
+
+    for _ in range(CODE_ATTEMPTS_PER_ADDRESS.max_count):
+        post_code(uuid4(), code)
 
     assert post_code(challenge_id, code).status_code == 200
 

@@ -117,7 +117,7 @@ def test_oversized_request_is_refused_before_its_items_are_validated(api_client)
     assert list(response.json()["fieldErrors"]) == ["hashes"]
 
 
-def test_request_that_fills_the_quota_is_answered(user, api_client):
+def test_request_that_fills_the_quota_is_accepted(user, api_client):
     use_quota(user, remaining_count=2)
 
     assert post_values(api_client, "a", "b").status_code == 200
