@@ -3,8 +3,10 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ContactMatch, Identifier, User } from '@/infrastructure/api/generated/schema';
 
 const BATCH_LIFETIME_MS = 24 * 60 * 60 * 1000;
+/** 20,000 whole hashes would approach the 2 MB that Android's storage allows for one value. */
+const HASH_PREFIX_LENGTH = 16;
 
-/** One request to the server, and its answer. */
+/** One request to the server, and its response. */
 export interface MatchBatch {
   checkedAt: number;
   hashPrefixes: string[];
@@ -25,18 +27,30 @@ interface ContactMatchesState {
 
 const initialState: ContactMatchesState = { batches: [], contacts: [] };
 
+export function getHashPrefix(hash: string): string {
+  return hash.slice(0, HASH_PREFIX_LENGTH);
+}
+
 export function isBatchFresh(batch: MatchBatch, now: number): boolean {
   return Math.abs(now - batch.checkedAt) < BATCH_LIFETIME_MS;
+}
+
+/** Reduces an expired batch to the matches that `newBatch` did not check again, and drops it when none remain. */
+function pruneBatch(batch: MatchBatch, newBatch: MatchBatch): MatchBatch[] {
+  if (isBatchFresh(batch, newBatch.checkedAt)) return [batch];
+  const checkedPrefixes = new Set(newBatch.hashPrefixes);
+  const matches = batch.matches.filter(({ hash }) => !checkedPrefixes.has(getHashPrefix(hash)));
+  return matches.length > 0 ? [{ ...batch, hashPrefixes: [], matches }] : [];
 }
 
 export const contactMatchesSlice = createSlice({
   name: 'contactMatches',
   initialState,
   reducers: {
-    // Expired batches stay until the server answers again, so that matches are readable offline.
+    // An expired match stays until its hash is checked again, so that a failed request hides no contact.
     batchMatched: (state, { payload: newBatch }: PayloadAction<MatchBatch>) => ({
       ...state,
-      batches: [...state.batches.filter((batch) => isBatchFresh(batch, newBatch.checkedAt)), newBatch],
+      batches: [...state.batches.flatMap((batch) => pruneBatch(batch, newBatch)), newBatch],
     }),
     contactsMatched: (state, { payload: contacts }: PayloadAction<MatchedContact[]>) => ({ ...state, contacts }),
     contactMatchesCleared: () => initialState,

@@ -23,13 +23,13 @@ function createContacts(count) {
   }));
 }
 
-function answerWithMaya({ body }) {
+function respondWithMaya({ body }) {
   const mayaHashes = [hashValue('maya@example.com'), hashValue('+12025550143')];
   return { matches: body.hashes.filter((hash) => mayaHashes.includes(hash)).map((hash) => ({ hash, user: MAYA })) };
 }
 
-async function createPhone(contacts, answerRequest = answerWithMaya) {
-  const requests = installFakeApi({ 'POST /contacts/match': answerRequest });
+async function createPhone(contacts, handleRequest = respondWithMaya) {
+  const requests = installFakeApi({ 'POST /contacts/match': handleRequest });
   const device = createFakeDevice({ addressBook: { readContacts: async () => contacts } });
   const { store } = await createSignedInApp({ device });
   return {
@@ -84,7 +84,7 @@ test('only new hashes are sent within 24 hours', async () => {
 test('a contact who joins appears after 24 hours', async () => {
   const phone = await createPhone(
     [MAYA_CONTACT],
-    jest.fn(answerWithMaya).mockImplementationOnce(() => ({ matches: [] })),
+    jest.fn(respondWithMaya).mockImplementationOnce(() => ({ matches: [] })),
   );
   await phone.runMatching();
   advanceClock(24 * HOUR_MS);
@@ -97,7 +97,7 @@ test('a contact who joins appears after 24 hours', async () => {
 test('a contact who stops being discoverable disappears after 24 hours', async () => {
   const phone = await createPhone(
     [MAYA_CONTACT],
-    jest.fn(() => ({ matches: [] })).mockImplementationOnce(answerWithMaya),
+    jest.fn(() => ({ matches: [] })).mockImplementationOnce(respondWithMaya),
   );
   await phone.runMatching();
   advanceClock(24 * HOUR_MS);
@@ -129,12 +129,28 @@ test('expired matches stay readable offline', async () => {
   expect(phone.getContacts()).toHaveLength(1);
 });
 
-test('a run that the quota stopped continues with the remaining hashes', async () => {
-  const answerRequest = jest
-    .fn(answerWithMaya)
-    .mockImplementationOnce(answerWithMaya)
+test('expired matches stay when a later request of their renewal fails', async () => {
+  const handleRequest = jest.fn(({ body }) => ({
+    matches: body.hashes.map((hash) => ({ hash, user: createUser({ id: hash }) })),
+  }));
+  const phone = await createPhone(createContacts(1200), handleRequest);
+  await phone.runMatching();
+  advanceClock(25 * HOUR_MS);
+  handleRequest
+    .mockImplementationOnce(handleRequest.getMockImplementation())
     .mockImplementationOnce(() => createErrorResponse(429, 'rate_limited'));
-  const phone = await createPhone(createContacts(1200), answerRequest);
+
+  await expect(phone.runMatching()).rejects.toMatchObject({ code: 'rate_limited' });
+
+  expect(phone.getContacts()).toHaveLength(1200);
+});
+
+test('a run that the quota stopped continues with the remaining hashes', async () => {
+  const handleRequest = jest
+    .fn(respondWithMaya)
+    .mockImplementationOnce(respondWithMaya)
+    .mockImplementationOnce(() => createErrorResponse(429, 'rate_limited'));
+  const phone = await createPhone(createContacts(1200), handleRequest);
   await expect(phone.runMatching()).rejects.toMatchObject({ code: 'rate_limited' });
 
   await phone.runMatching();

@@ -5,6 +5,7 @@ import { hashContact, type HashedIdentifier } from './contact-hashes';
 import {
   batchMatched,
   contactsMatched,
+  getHashPrefix,
   isBatchFresh,
   type MatchBatch,
   type MatchedContact,
@@ -15,8 +16,6 @@ import { getDeviceRegion } from './phone-numbers';
 
 const CONTACTS_PER_BATCH = 50;
 const HASHES_PER_REQUEST = 1000;
-/** 20,000 whole hashes would approach the 2 MB that Android's storage allows for one value. */
-const HASH_PREFIX_LENGTH = 16;
 /** The share of the progress bar that hashing takes. Requests take the rest. */
 const HASHING_SHARE = 0.7;
 
@@ -29,10 +28,6 @@ interface MatchingOptions {
 function splitIntoBatches<Item>(items: Item[], batchSize: number): Item[][] {
   const batchCount = Math.ceil(items.length / batchSize);
   return Array.from({ length: batchCount }, (_value, index) => items.slice(index * batchSize, (index + 1) * batchSize));
-}
-
-function getHashPrefix(hash: string): string {
-  return hash.slice(0, HASH_PREFIX_LENGTH);
 }
 
 async function hashContacts(
@@ -74,7 +69,7 @@ function joinMatches(identifiers: HashedIdentifier[], batches: MatchBatch[]): Ma
   );
 }
 
-/** Sends the hashes that were not checked in the last 24 hours. If a request fails, the earlier answers are kept. */
+/** Sends the hashes that were not checked in the last 24 hours. If a request fails, the earlier responses are kept. */
 export function matchAddressBook({ signal, onProgress }: MatchingOptions): AppThunk<Promise<void>> {
   return async (dispatch, getState, { device }) => {
     const identifiers = await hashContacts(await device.addressBook.readContacts(), { signal, onProgress });

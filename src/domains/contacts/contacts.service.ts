@@ -14,4 +14,4 @@ export const contactsApi = api.injectEndpoints({
   }),
 });
 
-export const { useFindUserByEmailQuery, useLazyFindUserByEmailQuery } = contactsApi;
+export const { useFindUserByEmailQuery } = contactsApi;

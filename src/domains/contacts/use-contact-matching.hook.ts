@@ -9,7 +9,7 @@ import { contactMatchesCleared, type MatchedContact, selectMatchedContacts } fro
 import { matchAddressBook } from './contact-matching.thunks';
 
 interface MatchingStatus {
-  /** Undefined until the system has answered. */
+  /** Undefined until `getPermission` resolves. */
   permission?: AddressBookPermission;
   /** A fraction from 0 to 1 while matching runs. */
   progress?: number;

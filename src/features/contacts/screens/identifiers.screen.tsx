@@ -31,16 +31,16 @@ export function IdentifiersScreen({ navigation }: ScreenProps<'Identifiers'>) {
     return <IdentifierCard key={identifier.id} identifier={identifier} onOpenOptions={openOptions} />;
   }
 
-  function renderAddButton(route: 'AddEmail' | 'AddPhone', label: string, obstacle: string | false) {
-    if (obstacle) return <Notice tone="neutral" message={obstacle} />;
+  function renderAddButton(route: 'AddEmail' | 'AddPhone', label: string, refusalMessage: string | false) {
+    if (refusalMessage) return <Notice tone="neutral" message={refusalMessage} />;
     return <Button variant="secondary" icon="add" label={label} onPress={() => navigation.navigate(route)} />;
   }
 
   function renderIdentifiers({ identifiers, maxEmailCount, maxPhoneNumberCount, isSmsConfigured }: IdentifierList) {
     const emails = identifiers.filter(({ type }) => type === 'email');
     const phoneNumbers = identifiers.filter(({ type }) => type === 'phone');
-    const emailObstacle = emails.length >= maxEmailCount && t('errors.too_many_emails', { limit: maxEmailCount });
-    const phoneObstacle = isSmsConfigured
+    const emailRefusalMessage = emails.length >= maxEmailCount && t('errors.too_many_emails', { limit: maxEmailCount });
+    const phoneRefusalMessage = isSmsConfigured
       ? phoneNumbers.length >= maxPhoneNumberCount && t('errors.too_many_phone_numbers', { limit: maxPhoneNumberCount })
       : t('errors.sms_not_configured');
 
@@ -51,11 +51,11 @@ export function IdentifiersScreen({ navigation }: ScreenProps<'Identifiers'>) {
         </AppText>
         <Section title={t('identifiers.emails')}>
           {emails.map(renderCard)}
-          {renderAddButton('AddEmail', t('identifiers.addEmail'), emailObstacle)}
+          {renderAddButton('AddEmail', t('identifiers.addEmail'), emailRefusalMessage)}
         </Section>
         <Section title={t('identifiers.phoneNumbers')}>
           {phoneNumbers.map(renderCard)}
-          {renderAddButton('AddPhone', t('identifiers.addPhone'), phoneObstacle)}
+          {renderAddButton('AddPhone', t('identifiers.addPhone'), phoneRefusalMessage)}
         </Section>
         <AppText variant="secondary" color="mutedText">
           {t('identifiers.visibilityNote')}

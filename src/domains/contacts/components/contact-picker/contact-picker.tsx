@@ -15,6 +15,8 @@ import { emailSchema } from '@/infrastructure/forms/field-schemas';
 import { useDebouncedValue } from '@/infrastructure/hooks/use-debounced-value.hook';
 
 const MAX_SEARCH_LENGTH = 254;
+/** A new array on each render would rebuild the list's items at every step of the progress bar. */
+const NO_USER_IDS: string[] = [];
 
 interface ContactPickerProps {
   /** In multiple selection, a press on a selected user calls it too, and the caller removes that user. */
@@ -33,7 +35,7 @@ export function ContactPicker({
   onPickUser,
   onPickEmail,
   selectedUsers,
-  excludedUserIds = [],
+  excludedUserIds = NO_USER_IDS,
   header,
 }: ContactPickerProps) {
   const { t } = useTranslation();
