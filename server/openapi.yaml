@@ -6635,6 +6635,7 @@ components:
         timeZone:
           type: string
           minLength: 1
+          description: Replaced by UTC unless it is an IANA time zone name.
         startsNewAccount:
           type: boolean
           default: false

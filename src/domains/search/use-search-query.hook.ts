@@ -1,3 +1,4 @@
+import { countCharacters } from '@/infrastructure/forms/field-schemas';
 import { useDebouncedValue } from '@/infrastructure/hooks/use-debounced-value.hook';
 
 export const QUERY_LIMITS = { minLength: 2, maxLength: 200 };
@@ -5,11 +6,10 @@ export const QUERY_LIMITS = { minLength: 2, maxLength: 200 };
 export type QueryStatus = 'empty' | 'tooShort' | 'tooLong' | 'valid';
 
 export function getQueryStatus(text: string): QueryStatus {
-  // The server counts code points, where `length` would count an emoji twice.
-  const codePointCount = [...text.trim()].length;
-  if (codePointCount === 0) return 'empty';
-  if (codePointCount < QUERY_LIMITS.minLength) return 'tooShort';
-  return codePointCount > QUERY_LIMITS.maxLength ? 'tooLong' : 'valid';
+  const characterCount = countCharacters(text.trim());
+  if (characterCount === 0) return 'empty';
+  if (characterCount < QUERY_LIMITS.minLength) return 'tooShort';
+  return characterCount > QUERY_LIMITS.maxLength ? 'tooLong' : 'valid';
 }
 
 /** Returns the status of `text`, and the query to send: null until a valid text has outlasted the debounce delay. */

@@ -56,14 +56,14 @@ test('sends one request for a word that is typed quickly', async () => {
   expect(getQueries()).toEqual(['invoice']);
 });
 
-test('keeps the newer results when an earlier answer arrives late', async () => {
-  let resolveLateAnswer;
-  const lateAnswer = new Promise((resolve) => (resolveLateAnswer = resolve));
-  await renderSearch(({ query }) => (query.query === 'in' ? lateAnswer : createPage('invoice')));
+test('keeps the newer results when an earlier response arrives late', async () => {
+  let resolveLateResponse;
+  const lateResponse = new Promise((resolve) => (resolveLateResponse = resolve));
+  await renderSearch(({ query }) => (query.query === 'in' ? lateResponse : createPage('invoice')));
   await enterQuery('in');
   await enterQuery('invoice');
 
-  resolveLateAnswer(createPage('interest'));
+  resolveLateResponse(createPage('interest'));
   await advanceTime();
 
   expect(screen.getByTestId('search-highlight')).toHaveTextContent('invoice');

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { api } from '@/infrastructure/api/api';
 import { createErrorResponse, installFakeApi } from '@/testing/fake-api';
@@ -28,17 +29,18 @@ async function pressButton(name) {
 async function searchConversation(handler) {
   installFakeApi({ 'GET /search/chats/chat/matches': handler });
   const selectedSequences = [];
+  const onClose = jest.fn();
   const app = await createSignedInApp();
   const TestScreen = () => (
     <ConversationSearchBar
       chatId="chat"
       onSelectMatch={(sequence) => selectedSequences.push(sequence)}
-      onClose={jest.fn()}
+      onClose={onClose}
     />
   );
   renderScreen(TestScreen, app);
   await enterQuery('inv');
-  return { store: app.store, selectedSequences };
+  return { store: app.store, selectedSequences, onClose };
 }
 
 test('selects the newest match of each new query', async () => {
@@ -87,4 +89,15 @@ test('offers Retry after a timeout', async () => {
   await pressButton('Retry');
 
   expect(selectedSequences).toEqual([9]);
+});
+
+test("closes on Android's back button", async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const { onClose } = await searchConversation(createPage([9]));
+
+  // Android calls the listeners from the newest to the oldest, until one returns true.
+  const isHandled = addEventListener.mock.calls.toReversed().some(([, listener]) => listener());
+
+  expect(isHandled).toBe(true);
+  expect(onClose).toHaveBeenCalledTimes(1);
 });

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { BackHandler, View } from 'react-native';
 
 import { AppText } from '@/components/app-text/app-text';
 import { Button } from '@/components/button/button';
@@ -31,6 +32,16 @@ export function ConversationSearchBar({ chatId, onSelectMatch, onClose }: Conver
   const { request, ...matches } = useConversationMatches({ chatId, query, onSelectMatch });
   const isAwaitingConnection = useIsAwaitingConnection(request);
   const hasFailed = request.isError && !isAwaitingConnection;
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onClose]),
+  );
 
   function getStatusText(): string {
     if (status !== 'valid') return t(status === 'tooLong' ? 'search.tooLong' : 'search.tooShort', QUERY_LIMITS);
