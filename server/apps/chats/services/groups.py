@@ -9,7 +9,7 @@ from apps.accounts.selectors import get_reachable_users
 from apps.chats.errors import ChatWithSelfError, GroupFullError
 from apps.chats.events import CHAT_REMOVED
 from apps.chats.models import MAX_GROUP_MEMBER_COUNT, Chat, ChatMember, ChatType, GroupEventType, Message
-from apps.chats.services.messages import append_message, get_chat_for_update
+from apps.chats.services.messages import append_message, get_chat_for_update, store_message
 from apps.common.errors import PermissionDeniedError
 from apps.common.events import publish_event
 from apps.common.rate_limits import RateLimit
@@ -17,11 +17,8 @@ from apps.common.rate_limits import RateLimit
 GROUPS_PER_USER = RateLimit("groups_per_user", max_count=100, window=timedelta(days=1))
 
 
-def record_group_event(
-    *, chat: Chat, actor: User, event_type: GroupEventType, user: User | None = None, title: str = ""
-) -> None:
-    message = Message(sender=actor, client_key=uuid4(), event_type=event_type, event_user=user, event_title=title)
-    append_message(chat=chat, message=message)
+def build_group_event(*, actor: User, event_type: GroupEventType, user: User | None = None, title: str = "") -> Message:
+    return Message(sender=actor, client_key=uuid4(), event_type=event_type, event_user=user, event_title=title)
 
 
 def get_administered_group_for_update(*, user: User, chat_id: UUID) -> Chat:
@@ -59,7 +56,7 @@ def create_group(*, user: User, client_key: UUID, title: str, user_ids: list[UUI
     chat.member_ids = [user.id]
     if not insert_members(chat=chat, actor=user, user_ids=user_ids):
         raise ChatWithSelfError("A group needs a second member, but userIds names only the caller.")
-    record_group_event(chat=chat, actor=user, event_type=GroupEventType.CREATED, title=title)
+    append_message(chat=chat, message=build_group_event(actor=user, event_type=GroupEventType.CREATED, title=title))
     return chat
 
 
@@ -69,14 +66,23 @@ def rename_group(*, user: User, chat_id: UUID, title: str) -> None:
     if chat.title != title:
         chat.title = title
         chat.save(update_fields=["title"])
-        record_group_event(chat=chat, actor=user, event_type=GroupEventType.RENAMED, title=title)
+        append_message(chat=chat, message=build_group_event(actor=user, event_type=GroupEventType.RENAMED, title=title))
 
 
 @transaction.atomic
 def add_group_members(*, user: User, chat_id: UUID, user_ids: list[UUID]) -> None:
     chat = get_administered_group_for_update(user=user, chat_id=chat_id)
-    for new_user in insert_members(chat=chat, actor=user, user_ids=user_ids):
-        record_group_event(chat=chat, actor=user, event_type=GroupEventType.MEMBER_ADDED, user=new_user)
+    new_users = insert_members(chat=chat, actor=user, user_ids=user_ids)
+    if not new_users:
+        return
+
+    *earlier_events, last_event = [
+        build_group_event(actor=user, event_type=GroupEventType.MEMBER_ADDED, user=new_user) for new_user in new_users
+    ]
+    # Publishing each event to each member is quadratic. The gap in change_sequence makes the app fetch the others.
+    for event in earlier_events:
+        store_message(chat=chat, message=event)
+    append_message(chat=chat, message=last_event)
 
 
 @transaction.atomic
@@ -95,5 +101,5 @@ def remove_group_member(*, user: User, chat_id: UUID, member_user_id: UUID) -> N
         chat.save(update_fields=["administrator"])
 
     event_type = GroupEventType.MEMBER_LEFT if is_leaving else GroupEventType.MEMBER_REMOVED
-    record_group_event(chat=chat, actor=user, event_type=event_type, user=member.user)
+    append_message(chat=chat, message=build_group_event(actor=user, event_type=event_type, user=member.user))
     publish_event(event_type=CHAT_REMOVED, payload={"chat_id": chat.id}, user_ids=[member_user_id])

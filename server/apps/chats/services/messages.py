@@ -35,8 +35,8 @@ def ensure_peer_is_reachable(*, chat: Chat, sender: User) -> None:
         ensure_user_is_reachable(user=sender, recipient=User.objects.get(id=peer_id))
 
 
-def append_message(*, chat: Chat, message: Message) -> Message:
-    """Store `message` as the latest of `chat`, which comes from `get_chat_for_update`, and publish it."""
+def store_message(*, chat: Chat, message: Message) -> None:
+    """Store `message` as the latest of `chat`, which comes from `get_chat_for_update`."""
     chat.change_sequence += 1
     message.chat = chat
     message.sequence = message.change_sequence = chat.change_sequence
@@ -46,6 +46,11 @@ def append_message(*, chat: Chat, message: Message) -> Message:
     chat.last_message = message
     chat.last_message_at = message.sent_at
     chat.save(update_fields=["change_sequence", "last_message", "last_message_at"])
+
+
+def append_message(*, chat: Chat, message: Message) -> Message:
+    """Store `message`, publish it, and queue its push."""
+    store_message(chat=chat, message=message)
     publish_event(event_type=MESSAGE_NEW, payload=message, user_ids=chat.member_ids)
     if not message.event_type:
         queue_message_push(message=message, member_ids=chat.member_ids)

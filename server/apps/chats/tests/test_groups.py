@@ -1,3 +1,4 @@
+from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
@@ -85,6 +86,26 @@ def test_each_change_adds_line_to_conversation(api_client, peer_client, group, p
     event_types = [line["eventType"] for line in api_client.get(f"/chats/{group.id}/messages").json()["results"]]
 
     assert event_types == ["created", "renamed", "member_added", "member_removed", "member_left"]
+
+
+def test_each_added_member_gets_a_line(api_client, group):
+    new_users = create_users(3)
+
+    post_members(api_client, group, *new_users)
+
+    lines = api_client.get(f"/chats/{group.id}/changes", {"after": group.change_sequence}).json()["results"]
+    assert [line["eventUser"]["id"] for line in lines] == [str(new_user.id) for new_user in new_users]
+
+
+def test_adding_several_members_publishes_one_event(api_client, group):
+    with patch("apps.common.events.notify_consumers") as notify_consumers:
+        post_members(api_client, group, *create_users(3))
+
+    assert notify_consumers.call_count == 1
+
+
+def test_repeated_addition_succeeds(api_client, group, peer):
+    assert post_members(api_client, group, peer).status_code == 204
 
 
 def test_member_cannot_rename(peer_client, group):

@@ -12,7 +12,7 @@ from apps.notifications.services import update_notification_settings
 from apps.notifications.tests.factories import PushTokenFactory
 from apps.orders.services.placement import place_order
 from apps.orders.tests.factories import OrderFactory
-from apps.signing.sealing.tests.utilities import create_sealed_document
+from apps.signing.tests.sealing.utilities import create_sealed_document
 from apps.signing.tests.factories import create_draft, create_pending_document
 
 SECONDARY_EMAIL = "sales@zq-trading.example"
