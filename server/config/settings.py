@@ -110,9 +110,9 @@ CELERY_WORKER_ENABLE_REMOTE_CONTROL = False
 S3_BUCKET_NAME: str = env.str("S3_BUCKET_NAME", default="")
 STORAGES: dict[str, dict[str, Any]] = {
     "default": (
-        {"BACKEND": "storages.backends.s3.S3Storage", "OPTIONS": {"bucket_name": S3_BUCKET_NAME}}
+        {"BACKEND": "apps.attachments.storage_backends.s3.BucketStorage", "OPTIONS": {"bucket_name": S3_BUCKET_NAME}}
         if S3_BUCKET_NAME
-        else {"BACKEND": "django.core.files.storage.FileSystemStorage"}
+        else {"BACKEND": "apps.attachments.storage_backends.disk.DiskStorage"}
     ),
     "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
 }

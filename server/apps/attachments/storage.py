@@ -9,8 +9,9 @@ from typing import IO, cast
 from django.core.files import File
 from django.core.files.storage import default_storage
 
-from apps.attachments.errors import FileChangedError, StorageUnavailableError
+from apps.attachments.errors import FileChangedError
 from apps.attachments.models import Attachment
+from apps.attachments.storage_backends.base import convert_storage_errors
 
 
 def compute_sha256(file: IO[bytes]) -> str:
@@ -22,10 +23,7 @@ def compute_sha256(file: IO[bytes]) -> str:
 
 
 def save_file(*, storage_key: str, file: IO[bytes]) -> None:
-    try:
-        default_storage.save(storage_key, File(file))
-    except OSError as error:
-        raise StorageUnavailableError(f"Writing storage_key={storage_key} failed: {error.strerror}.") from error
+    default_storage.save(storage_key, File(file))
 
 
 def delete_directory(storage_directory: str) -> None:
@@ -37,15 +35,17 @@ def delete_directory(storage_directory: str) -> None:
 @contextmanager
 def copy_to_temporary_file(source: IO[bytes]) -> Iterator[IO[bytes]]:
     with NamedTemporaryFile() as temporary_file:
-        shutil.copyfileobj(source, temporary_file)
-        temporary_file.seek(0)
+        # A second handle does the writing, because a full disk can fail the flush in `close` too.
+        with convert_storage_errors(), open(temporary_file.name, "wb") as output_file:
+            shutil.copyfileobj(source, output_file)
         yield temporary_file
 
 
 def open_stored_file(attachment: Attachment) -> IO[bytes]:
-    if not default_storage.exists(attachment.storage_key):
-        raise FileChangedError(f"The stored file of attachment_id={attachment.id} is missing.")
-    return default_storage.open(attachment.storage_key)
+    try:
+        return default_storage.open(attachment.storage_key)
+    except FileNotFoundError as error:
+        raise FileChangedError(f"The stored file of attachment_id={attachment.id} is missing.") from error
 
 
 def ensure_hash_matches(*, attachment: Attachment, file: IO[bytes]) -> None:

@@ -15,7 +15,7 @@ from apps.privacy.archive.contents import write_archive
 from apps.privacy.events import EXPORT_UPDATED
 from apps.privacy.models import EXPORT_LIFETIME, DataExport, ExportJob, ExportStatus
 from apps.privacy.selectors import get_visible_exports
-from apps.privacy.services.directories import delete_directory_if_present, queue_directory_deletions
+from apps.privacy.services.directories import queue_directory_deletions
 
 EXPORTS_PER_USER = RateLimit("exports_per_user", max_count=3, window=timedelta(days=1))
 MAX_ATTEMPT_COUNT = 5
@@ -67,12 +67,11 @@ def finish_export(*, data_export: DataExport, status: ExportStatus, size_bytes: 
 
 
 def process_export_job(job: ExportJob) -> None:
-    # An earlier attempt may have left part of a file.
-    delete_directory_if_present(DataExport(id=job.export_id).storage_directory)
     data_export = DataExport.objects.filter(id=job.export_id).first()
     if data_export is None:
-        return
-    if job.attempt_count >= MAX_ATTEMPT_COUNT:
+        # An earlier attempt may have stored the archive after the export's deletion.
+        queue_directory_deletions([DataExport(id=job.export_id).storage_directory])
+    elif job.attempt_count >= MAX_ATTEMPT_COUNT:
         finish_export(data_export=data_export, status=ExportStatus.FAILED)
     else:
         finish_export(data_export=data_export, status=ExportStatus.READY, size_bytes=store_archive(data_export))

@@ -12,8 +12,8 @@ from apps.notifications.services import update_notification_settings
 from apps.notifications.tests.factories import PushTokenFactory
 from apps.orders.services.placement import place_order
 from apps.orders.tests.factories import OrderFactory
-from apps.signing.tests.sealing.utilities import create_sealed_document
 from apps.signing.tests.factories import create_draft, create_pending_document
+from apps.signing.tests.sealing.utilities import create_sealed_document
 
 SECONDARY_EMAIL = "sales@zq-trading.example"
 PHONE_NUMBER = "+12025550178"

@@ -22,8 +22,8 @@ from apps.privacy.tasks import build_exports
 from apps.privacy.tests.factories import use_every_feature
 from apps.privacy.tests.utilities import list_stored_files, run_deletion, sign_in
 from apps.signing.models import SignatureDocument
-from apps.signing.tests.sealing.utilities import create_sealed_document, has_valid_seal, read_content
 from apps.signing.tests.factories import create_draft, create_pending_document, sign_request
+from apps.signing.tests.sealing.utilities import create_sealed_document, has_valid_seal, read_content
 
 
 @pytest.fixture

@@ -17,8 +17,8 @@ from apps.privacy.services.exports import EXPORTS_PER_USER, MAX_ATTEMPT_COUNT
 from apps.privacy.tasks import build_exports, delete_expired_exports, delete_queued_directories
 from apps.privacy.tests.factories import PHONE_NUMBER, SECONDARY_EMAIL, use_every_feature
 from apps.privacy.tests.utilities import list_stored_files, run_deletion
-from apps.signing.sealing.tests.utilities import create_sealed_document
 from apps.signing.tests.factories import create_pending_document
+from apps.signing.tests.sealing.utilities import create_sealed_document
 
 
 def create_export(client):
@@ -170,7 +170,7 @@ def test_user_is_emailed_when_the_export_is_ready(api_client):
 def test_export_fails_after_its_last_attempt(api_client, time_machine):
     api_client.post("/me/export")
 
-    with patch("django.core.files.storage.FileSystemStorage.save", side_effect=OSError):
+    with patch("django.core.files.storage.FileSystemStorage.path", side_effect=OSError):
         for _attempt in range(MAX_ATTEMPT_COUNT + 1):
             build_exports()
             time_machine.shift(60)
