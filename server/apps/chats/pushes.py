@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from apps.chats.models import ChatMember, Message
+from apps.chats.models import ChatMember, Message, ReferenceType
 from apps.notifications.models import NotificationCategory
 from apps.notifications.push_builders import PushContent, PushRequest, register_push_builder
 from apps.notifications.selectors import get_notification_settings
@@ -11,7 +11,15 @@ from apps.notifications.services import queue_push
 ACKNOWLEDGEMENT_TIMEOUT = timedelta(seconds=3)
 
 
+def announces_order_status(message: Message) -> bool:
+    is_order = message.reference is not None and message.reference["type"] == ReferenceType.ORDER
+    return is_order and not message.is_forwarded
+
+
 def queue_message_push(*, message: Message, member_ids: list[UUID]) -> None:
+    """Queue the push, except for a group event and for an order's status change, which has a push of its own."""
+    if message.event_type or announces_order_status(message):
+        return
     queue_push(
         user_ids=member_ids,
         category=NotificationCategory.MESSAGES,

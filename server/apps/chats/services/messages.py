@@ -52,8 +52,7 @@ def append_message(*, chat: Chat, message: Message) -> Message:
     """Store `message`, publish it, and queue its push."""
     store_message(chat=chat, message=message)
     publish_event(event_type=MESSAGE_NEW, payload=message, user_ids=chat.member_ids)
-    if not message.event_type:
-        queue_message_push(message=message, member_ids=chat.member_ids)
+    queue_message_push(message=message, member_ids=chat.member_ids)
     return message
 
 

@@ -10,8 +10,8 @@ from apps.chats.models import ReferenceType
 from apps.chats.pushes import ACKNOWLEDGEMENT_TIMEOUT
 from apps.chats.services.chats import mark_chat_read
 from apps.chats.services.message_changes import delete_message
-from apps.chats.services.messages import post_message_reference
-from apps.chats.tests.factories import create_group_chat, create_message
+from apps.chats.services.messages import forward_message, post_message_reference
+from apps.chats.tests.factories import create_direct_chat, create_group_chat, create_message
 from apps.notifications.acknowledgements import record_acknowledgements
 from apps.notifications.models import QueuedPush
 from apps.notifications.services import update_notification_settings
@@ -183,6 +183,17 @@ def test_reference_shows_its_title(chat, peer, collect_pushes):
     )
 
     assert collect_pushes()[0].body == "House blend"
+
+
+def test_forwarded_order_is_pushed(chat, peer, collect_pushes):
+    order_chat = create_direct_chat(peer)
+    message = post_message_reference(
+        sender=peer, chat_id=order_chat.id, reference_type=ReferenceType.ORDER, reference_id=uuid4(), title="Beans"
+    )
+
+    forward_message(sender=peer, message_id=message.id, chat_ids=[chat.id], client_key=uuid4())
+
+    assert [push.body for push in collect_pushes()] == ["Beans"]
 
 
 def test_text_stays_literal(chat, peer, collect_pushes):
