@@ -37,11 +37,12 @@ def replace_photos(*, listing: Listing, image_keys: Sequence[UUID]) -> None:
 
 @transaction.atomic
 def create_listing(*, seller: User, client_key: UUID, image_keys: Sequence[UUID], **fields: Any) -> Listing:
-    """Create a listing. A repeated `client_key` returns the first listing."""
+    """Create a listing. A repeated `client_key` updates it, because the user can edit the form before a retry."""
     listing, is_created = Listing.objects.get_or_create(seller=seller, client_key=client_key, defaults=fields)
-    if is_created:
-        NEW_LISTINGS_PER_SELLER.consume(seller.id)
-        replace_photos(listing=listing, image_keys=image_keys)
+    if not is_created:
+        return update_listing(seller=seller, listing_id=listing.id, image_keys=image_keys, **fields)
+    NEW_LISTINGS_PER_SELLER.consume(seller.id)
+    replace_photos(listing=listing, image_keys=image_keys)
     return listing
 
 

@@ -83,6 +83,15 @@ def test_concurrent_repeats_create_one_listing(transactional_db, create_api_clie
     assert [response.json()["id"] for response in responses] == [str(Listing.objects.get().id)] * 2
 
 
+def test_repeated_create_saves_edited_fields(seller_client):
+    client_key = str(uuid4())
+
+    for price_minor in [185, 1850]:
+        create_listing(seller_client, clientKey=client_key, priceMinor=price_minor)
+
+    assert Listing.objects.get().price_minor == 1850
+
+
 def test_listing_past_the_daily_limit_is_refused(seller, seller_client):
     NEW_LISTINGS_PER_SELLER.consume(seller.id, NEW_LISTINGS_PER_SELLER.max_count)
 

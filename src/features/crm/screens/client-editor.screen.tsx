@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { EditorLoader } from '@/components/editor-loader/editor-loader';
 import { EMAIL_INPUT_PROPS, FormTextField } from '@/components/text-field/text-field';
 import type { Client } from '@/infrastructure/api/generated/schema';
 import { useApiForm } from '@/infrastructure/forms/use-api-form.hook';
@@ -12,7 +13,7 @@ import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation
 import type { ScreenProps } from '@/navigation/route-params';
 
 import { DuplicateNotice } from '../components/duplicate-notice/duplicate-notice';
-import { EditorLoader, EditorScreen } from '../components/editor-screen/editor-screen';
+import { EditorScreen } from '../components/editor-screen/editor-screen';
 import { clientSchema } from '../form-schemas';
 import { useCreateClientMutation, useGetClientQuery, useUpdateClientMutation } from '../services/clients.service';
 

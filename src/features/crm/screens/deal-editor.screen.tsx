@@ -1,13 +1,13 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 
+import { EditorLoader } from '@/components/editor-loader/editor-loader';
 import { useToast } from '@/components/toast/toast-provider';
 import { useCurrenciesQuery } from '@/domains/money/currencies.service';
 import type { Deal } from '@/infrastructure/api/generated/schema';
 import type { ScreenProps } from '@/navigation/route-params';
 
 import { DealForm } from '../components/deal-form/deal-form';
-import { EditorLoader } from '../components/editor-screen/editor-screen';
 import { useClient } from '../hooks/use-client.hook';
 import { useGetDealQuery } from '../services/deals.service';
 

@@ -1,9 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 
+import { EditorLoader } from '@/components/editor-loader/editor-loader';
 import type { ScreenProps } from '@/navigation/route-params';
 
-import { EditorLoader } from '../components/editor-screen/editor-screen';
 import { TaskForm } from '../components/task-form/task-form';
 import { useGetTaskQuery } from '../services/tasks.service';
 

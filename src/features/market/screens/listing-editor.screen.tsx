@@ -1,11 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 
-import { StackHeader } from '@/components/header/header';
-import { QueryState } from '@/components/query-state/query-state';
-import { Screen } from '@/components/screen/screen';
+import { EditorLoader } from '@/components/editor-loader/editor-loader';
 import { useGetListingQuery } from '@/domains/listings/listings.service';
 import { useCurrenciesQuery } from '@/domains/money/currencies.service';
+import type { Listing } from '@/infrastructure/api/generated/schema';
 import type { ScreenProps } from '@/navigation/route-params';
 
 import { ListingForm } from '../components/listing-form/listing-form';
@@ -15,18 +14,20 @@ export function ListingEditorScreen({ route }: ScreenProps<'ListingEditor'>) {
   const { t } = useTranslation();
   const currenciesQuery = useCurrenciesQuery();
   const listingQuery = useGetListingQuery(listingId ?? skipToken);
-  const { currentData: currencies } = currenciesQuery;
-  const { currentData: listing } = listingQuery;
   const title = t(listingId ? 'market.editOffer' : 'market.newOffer');
 
-  if (currencies && (listing || !listingId)) {
-    return <ListingForm title={title} currencies={currencies} listing={listing} />;
+  function renderForm(listing?: Listing) {
+    return (
+      <EditorLoader title={title} query={currenciesQuery} background="plain">
+        {(currencies) => <ListingForm title={title} currencies={currencies} listing={listing} />}
+      </EditorLoader>
+    );
   }
+
+  if (!listingId) return renderForm();
   return (
-    <Screen header={<StackHeader title={title} />}>
-      <QueryState<unknown> query={currencies ? listingQuery : currenciesQuery} skeleton="cards">
-        {() => null}
-      </QueryState>
-    </Screen>
+    <EditorLoader title={title} query={listingQuery} background="plain">
+      {renderForm}
+    </EditorLoader>
   );
 }

@@ -5,9 +5,7 @@ import { Button } from '@/components/button/button';
 import { DiscardGuard } from '@/components/discard-guard/discard-guard';
 import { StackHeader } from '@/components/header/header';
 import { InlineError } from '@/components/inline-error/inline-error';
-import { type QueryResult, QueryState } from '@/components/query-state/query-state';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/screen/screen';
-import { hasErrorCode } from '@/infrastructure/api/api-error';
 
 interface EditorScreenProps {
   title: string;
@@ -37,25 +35,6 @@ export function EditorScreen({ title, form, headerActions, secondaryAction, chil
     >
       <ScreenScrollView>{children}</ScreenScrollView>
       <DiscardGuard hasUnsavedChanges={form.isDirty && !form.isSubmitting} />
-    </Screen>
-  );
-}
-
-interface EditorLoaderProps<Data> {
-  title: string;
-  query: QueryResult<Data>;
-  children: (data: Data) => ReactNode;
-}
-
-/** Renders the editor once its initial values have loaded, and until then the state of their query. */
-export function EditorLoader<Data>({ title, query, children }: EditorLoaderProps<Data>) {
-  if (query.currentData !== undefined && !hasErrorCode(query.error, 'not_found')) return children(query.currentData);
-
-  return (
-    <Screen background="grouped" header={<StackHeader title={title} />}>
-      <QueryState query={query} skeleton="cards">
-        {() => null}
-      </QueryState>
     </Screen>
   );
 }

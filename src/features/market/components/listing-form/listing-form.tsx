@@ -18,6 +18,7 @@ import { useCreateListingMutation, useUpdateListingMutation } from '@/domains/li
 import { FormMoneyField } from '@/domains/money/components/money-field/money-field';
 import type { Currency, Listing } from '@/infrastructure/api/generated/schema';
 import { useApiForm } from '@/infrastructure/forms/use-api-form.hook';
+import { useLatestDefaultValues } from '@/infrastructure/forms/use-latest-default-values.hook';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
 
 import { useListingPhotos } from '../../hooks/use-listing-photos.hook';
@@ -41,12 +42,15 @@ export function ListingForm({ title, currencies, listing }: ListingFormProps) {
   const listingPhotos = useListingPhotos(listing?.imageKeys ?? []);
   const { imageKeys, isUploading, hasFailedUpload } = listingPhotos;
 
+  const defaultValues = createListingInput(currencies, listing);
   const form = useApiForm({
     schema: createListingSchema(currencies),
-    defaultValues: createListingInput(currencies, listing),
+    defaultValues,
     onSubmit: async (values) => {
       if (listing) {
-        await updateListing({ ...values, imageKeys, listingId: listing.id }).unwrap();
+        // Unchanged photos are omitted, because an outdated list would delete those added on another phone.
+        const photoChanges = listingPhotos.isDirty && { imageKeys };
+        await updateListing({ ...values, ...photoChanges, listingId: listing.id }).unwrap();
         navigation.goBack();
       } else {
         const newListing = await createListing({ ...values, imageKeys, clientKey }).unwrap();
@@ -55,6 +59,7 @@ export function ListingForm({ title, currencies, listing }: ListingFormProps) {
       toast.showSuccess(t(!listing && values.active ? 'market.editor.published' : 'common.saved'));
     },
   });
+  useLatestDefaultValues(form, defaultValues);
   const { control } = form;
   const category = useController({ control, name: 'category' });
   const { field: activeField } = useController({ control, name: 'active' });
