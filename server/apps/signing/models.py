@@ -1,4 +1,5 @@
 from datetime import datetime
+from zoneinfo import ZoneInfo
 
 from django.db import models
 from django.db.models import Q
@@ -94,6 +95,11 @@ class SignatureDocument(UuidModel):
     @property
     def completed_at(self) -> datetime | None:
         return self.ended_at if self.status == DocumentStatus.COMPLETED else None
+
+    @property
+    def local_expires_at(self) -> datetime | None:
+        """`expires_at` in the owner's current time zone. It is naive, because templates convert aware times to UTC."""
+        return self.expires_at and timezone.make_naive(self.expires_at, ZoneInfo(self.owner.time_zone))
 
 
 class RequestStatus(models.TextChoices):

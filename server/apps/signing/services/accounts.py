@@ -59,12 +59,13 @@ def close_account_documents(*, user: User) -> None:
     """Delete the user's drafts and cancel their open documents. Call it after `deleted_at` and the name are saved."""
     for draft in user.signature_documents.filter(status=DocumentStatus.DRAFT):
         delete_draft(owner=user, document_id=draft.id)
+    # This lock waits for a draft that is being sent to the user, so that the next query finds it pending.
+    documents = lock_documents_showing_profile(user=user)
     for document in lock_documents(get_documents_cancelled_by_deletion(user=user)):
         request = get_waiting_requests(user=user).filter(document=document).first()
         if request or document.owner_id == user.id:
             cancel_locked_document(document=document, reason=CancellationReason.ACCOUNT_DELETED, request=request)
 
-    documents = lock_documents_showing_profile(user=user)
     picked_requests = get_waiting_requests(user=user).filter(is_picked_account=True)
     picked_requests.filter(document__status=DocumentStatus.DRAFT).delete()
     picked_requests.update(email="")

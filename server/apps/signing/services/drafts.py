@@ -9,11 +9,13 @@ from django.db import transaction
 from apps.accounts.base_views import Actor
 from apps.accounts.models import User
 from apps.accounts.selectors import get_reachable_users
+from apps.attachments.errors import FileChangedError
 from apps.attachments.models import Attachment
 from apps.attachments.selectors import get_visible_attachment
 from apps.attachments.services import copy_attachment, delete_unreferenced_attachments
 from apps.chats.models import Chat, ChatType
 from apps.chats.selectors import get_visible_chats
+from apps.common.errors import NotFoundError
 from apps.common.rate_limits import RateLimit
 from apps.signing.audit import record_audit_event
 from apps.signing.errors import DocumentAlreadySentError, UnsignableFileError
@@ -40,6 +42,7 @@ def get_draft_for_update(*, owner: User, document_id: UUID) -> SignatureDocument
     return document
 
 
+@transaction.atomic
 def find_repeated_draft(*, owner: User, client_key: UUID) -> SignatureDocument | None:
     """Return the result of an earlier request with `client_key`. The lock makes a concurrent repeat wait for it."""
     User.objects.select_for_update(no_key=True).get(id=owner.id)
@@ -59,7 +62,6 @@ def propose_signers(*, owner: User, chat: Chat | None) -> list[SignerEntry]:
 
 def store_draft(*, actor: Actor, draft: SignatureDocument, source: Attachment, signers: Sequence[SignerEntry]) -> None:
     # These refusals precede the copy, because a rollback would not remove its file.
-    DRAFTS_PER_USER.consume(actor.user.id)
     ensure_signers_are_distinct(owner=actor.user, entries=signers)
     ensure_signers_are_reachable(owner=actor.user, user_ids=get_picked_user_ids(signers))
 
@@ -70,7 +72,16 @@ def store_draft(*, actor: Actor, draft: SignatureDocument, source: Attachment, s
     save_document(draft)
 
 
-@transaction.atomic
+def get_signable_attachment(*, user: User, attachment_id: UUID) -> Attachment:
+    attachment = get_visible_attachment(user=user, attachment_id=attachment_id)
+    if attachment.pdf_problem:
+        raise UnsignableFileError(
+            f"attachment_id={attachment.id} has pdf_problem={attachment.pdf_problem}.",
+            {"context": attachment.pdf_problem},
+        )
+    return attachment
+
+
 def create_draft(
     *,
     actor: Actor,
@@ -81,20 +92,27 @@ def create_draft(
 ) -> SignatureDocument:
     """Make a draft with its own copy of the file. Without `signers`, a direct chat proposes its other member."""
     owner = actor.user
-    if first_draft := find_repeated_draft(owner=owner, client_key=client_key):
-        return first_draft
-    source = get_visible_attachment(user=owner, attachment_id=attachment_id)
-    if source.pdf_problem:
-        raise UnsignableFileError(
-            f"attachment_id={source.id} has pdf_problem={source.pdf_problem}.", {"context": source.pdf_problem}
-        )
-    chat = get_visible_chats(user=owner).get(id=chat_id) if chat_id else None
+    # The trial seal precedes the transaction, so that a file that hangs it holds no lock and no pooled connection.
+    try:
+        source = get_signable_attachment(user=owner, attachment_id=attachment_id)
+        DRAFTS_PER_USER.consume(owner.id)
+        seal_mode = determine_seal_mode(source)
+    except (NotFoundError, FileChangedError):
+        # The first request with `client_key` deletes the upload that it has copied.
+        if first_draft := find_repeated_draft(owner=owner, client_key=client_key):
+            return first_draft
+        raise
 
-    draft = SignatureDocument(owner=owner, client_key=client_key, title=get_default_title(source.file_name), chat=chat)
-    draft.seal_mode = determine_seal_mode(source)
-    store_draft(actor=actor, draft=draft, source=source, signers=signers or propose_signers(owner=owner, chat=chat))
-    delete_unreferenced_attachments(attachments=owner.attachments.filter(id=source.id))
-    return draft
+    with transaction.atomic():
+        if first_draft := find_repeated_draft(owner=owner, client_key=client_key):
+            return first_draft
+        chat = get_visible_chats(user=owner).get(id=chat_id) if chat_id else None
+        title = get_default_title(source.file_name)
+        draft = SignatureDocument(owner=owner, client_key=client_key, title=title, chat=chat, seal_mode=seal_mode)
+        signers = signers or propose_signers(owner=owner, chat=chat)
+        store_draft(actor=actor, draft=draft, source=source, signers=signers)
+        delete_unreferenced_attachments(attachments=owner.attachments.filter(id=source.id))
+        return draft
 
 
 @transaction.atomic
@@ -104,6 +122,7 @@ def copy_document(*, actor: Actor, document_id: UUID, client_key: UUID) -> Signa
     if first_draft := find_repeated_draft(owner=owner, client_key=client_key):
         return first_draft
     original = owner.signature_documents.get(id=document_id)
+    DRAFTS_PER_USER.consume(owner.id)
     unreachable_requests = original.requests.filter(is_picked_account=True).exclude(
         signer__in=get_reachable_users(user=owner)
     )

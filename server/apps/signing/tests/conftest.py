@@ -7,7 +7,7 @@ from apps.signing.tests.factories import create_draft, create_pending_document
 
 @pytest.fixture(autouse=True)
 def _skip_trial_seal(monkeypatch):
-    """The trial costs each draft a subprocess, and `sealing/tests` covers it."""
+    """The trial costs each draft a subprocess, and `tests/sealing` covers it."""
     monkeypatch.setattr("apps.signing.services.drafts.determine_seal_mode", lambda attachment: SealMode.STAMP)
 
 

@@ -32,7 +32,7 @@ def chat_document(owner, first_signer, second_signer):
 @pytest.mark.parametrize(
     "path", ["/documents/{0.id}", "/documents/{0.id}/card", "/attachments/{0.attachment_id}/content"]
 )
-def test_stranger_finds_nothing(create_api_client, document, path):
+def test_unrelated_user_gets_not_found(create_api_client, document, path):
     assert create_api_client(UserFactory()).get(path.format(document)).status_code == 404
 
 

@@ -1,14 +1,18 @@
 from collections import Counter
 from functools import partial
+from threading import Event
+from time import sleep
 from uuid import uuid4
 
 import pytest
+from django.db import connection, transaction
 
 from apps.attachments.tests.factories import create_attachment
 from apps.common.tests.utilities import create_wrong_code, run_concurrently
 from apps.signing.audit import find_broken_event
-from apps.signing.models import SignatureDocument
-from apps.signing.tests.factories import create_pending_document, request_code
+from apps.signing.models import SealMode, SignatureDocument
+from apps.signing.services.accounts import close_account_documents
+from apps.signing.tests.factories import create_draft, create_pending_document, request_code, send_draft
 from apps.signing.tests.utilities import get_actions, get_recipients, get_status, post_decline, post_signature
 
 pytestmark = pytest.mark.usefixtures("transactional_db")
@@ -100,3 +104,35 @@ def test_simultaneous_creations_make_one_draft(create_api_client, owner):
     )
 
     assert {response.json()["id"] for response in responses} == {str(SignatureDocument.objects.get().id)}
+
+
+def test_trial_seal_runs_outside_transaction(monkeypatch, owner):
+    transaction_states = []
+
+    def record_transaction_state(attachment):
+        transaction_states.append(connection.in_atomic_block)
+        return SealMode.STAMP
+
+    monkeypatch.setattr("apps.signing.services.drafts.determine_seal_mode", record_transaction_state)
+
+    create_draft(owner)
+
+    assert transaction_states == [False]
+
+
+def test_document_sent_during_signers_account_deletion_is_cancelled(first_signer, draft):
+    send_started = Event()
+
+    @transaction.atomic
+    def send_with_delayed_commit():
+        send_draft(draft)
+        send_started.set()
+        sleep(0.5)
+
+    def delete_signer_account():
+        send_started.wait(timeout=10)
+        close_account_documents(user=first_signer)
+
+    run_concurrently(send_with_delayed_commit, delete_signer_account)
+
+    assert get_status(draft) == "cancelled"

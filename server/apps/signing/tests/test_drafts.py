@@ -1,14 +1,17 @@
 from pathlib import Path
+from unittest.mock import Mock
 from uuid import uuid4
 
 import pytest
 
 from apps.accounts.tests.factories import BlockFactory, UserFactory
+from apps.attachments.errors import PdfProcessingError
 from apps.attachments.models import Attachment, PdfProblem
 from apps.attachments.tests.factories import create_attachment
 from apps.chats.services.message_changes import delete_message
 from apps.chats.tests.factories import create_direct_chat, create_message
 from apps.signing.models import AuditEvent, SignatureDocument, SignatureField, SignatureRequest
+from apps.signing.services.drafts import DRAFTS_PER_USER
 from apps.signing.tests.factories import create_draft, send_draft
 from apps.signing.tests.utilities import get_detail, patch_draft
 
@@ -55,6 +58,17 @@ def test_repeated_client_key_returns_first_draft(owner_client, owner):
     first_id, second_id = (post_draft(owner_client, attachment, clientKey=client_key).json()["id"] for _ in range(2))
 
     assert first_id == second_id
+
+
+def test_failed_trial_seal_counts_towards_draft_limit(monkeypatch, owner_client, owner):
+    attachment = create_attachment(owner)
+    DRAFTS_PER_USER.consume(owner.id, amount=DRAFTS_PER_USER.max_count - 1)
+    failing_trial = Mock(side_effect=PdfProcessingError("The trial seal timed out."))
+    monkeypatch.setattr("apps.signing.services.drafts.determine_seal_mode", failing_trial)
+
+    codes = [post_draft(owner_client, attachment).json()["code"] for _ in range(2)]
+
+    assert codes == ["pdf_processing_failed", "rate_limited"]
 
 
 def test_direct_chat_proposes_its_other_member(owner_client, owner, first_signer):

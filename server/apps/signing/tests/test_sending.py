@@ -2,6 +2,7 @@ from datetime import UTC, date, datetime, timedelta
 
 import pytest
 
+from apps.accounts.models import User
 from apps.accounts.tests.factories import BlockFactory
 from apps.common.models import OutgoingEmail
 from apps.signing.services.sending import INVITATIONS_PER_USER
@@ -167,6 +168,20 @@ def test_past_deadline_is_refused_at_sending(owner_client, owner):
     draft = create_draft(owner, deadline=date(2020, 1, 1))
 
     assert post_action(owner_client, draft, "send").json()["code"] == "deadline_passed"
+
+
+@pytest.mark.parametrize(
+    ("language", "expected_text"),
+    [("en", "15 March 2030, 14:59 (Europe/London time)"), ("es", "15 de marzo de 2030 a las 14:59")],
+)
+def test_email_states_frozen_deadline_after_owner_changes_time_zone(
+    create_api_client, owner, expiring_document, language, expected_text
+):
+    User.objects.update(time_zone="Europe/London", language=language)
+
+    post_action(create_api_client(owner), expiring_document, "remind")
+
+    assert OutgoingEmail.objects.filter(body__contains=expected_text).exists()
 
 
 def test_document_stays_open_until_day_ends_for_owner(expiring_document):
