@@ -14,7 +14,7 @@ import { useAppDispatch, useAppSelector } from '@/infrastructure/store/store.hoo
 import { useThemedStyles } from '@/styles/theme.context';
 
 import { createConsentFooterStyles } from './consent-footer.styles';
-import { useSigningObstacle } from '../../hooks/use-signing-obstacle.hook';
+import { useSigningRestriction } from '../../hooks/use-signing-restriction.hook';
 import { selectSavedSignature, signatureChanged } from '../../services/saved-signature.slice';
 import { ConsentSheet } from '../consent-sheet/consent-sheet';
 import { SignatureInput } from '../signature-input/signature-input';
@@ -33,7 +33,7 @@ export function ConsentFooter({ document, turn, hasRendered, isRequestingCode, o
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
   const signature = useAppSelector(selectSavedSignature);
-  const obstacle = useSigningObstacle(document);
+  const restriction = useSigningRestriction(document);
   const [hasAgreed, setHasAgreed] = useState(false);
   const [isExplanationOpen, setIsExplanationOpen] = useState(false);
   const lacksPrintedName = turn.needsPrintedName && !signature.printedName;
@@ -43,14 +43,14 @@ export function ConsentFooter({ document, turn, hasRendered, isRequestingCode, o
       primaryAction={
         <Button
           label={t(turn.codeSentAt ? 'documents.review.enterCode' : 'documents.review.sendCode')}
-          isDisabled={!hasAgreed || lacksPrintedName || obstacle !== undefined}
+          isDisabled={!hasAgreed || lacksPrintedName || restriction !== undefined}
           isLoading={isRequestingCode}
           onPress={onRequestCode}
         />
       }
     >
-      {obstacle ? (
-        <Notice {...obstacle} />
+      {restriction ? (
+        <Notice {...restriction} />
       ) : (
         <View>
           <SignatureInput

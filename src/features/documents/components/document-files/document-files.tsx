@@ -25,7 +25,7 @@ export function DocumentFiles({ document, children }: DocumentFilesProps) {
   const isOriginalChanged = document.events.at(-1)?.action === 'hash_check_failed';
 
   function describeFile(file: Attachment): string {
-    return `${t('pdf.files.pageCount', { count: file.pageCount ?? 0 })} · ${formatFileSize(file.sizeBytes)}`;
+    return `${t('documents.pageCount', { count: file.pageCount ?? 0 })} · ${formatFileSize(file.sizeBytes)}`;
   }
 
   const signerCount = t('pdf.files.signerCount', { count: document.signers.length });

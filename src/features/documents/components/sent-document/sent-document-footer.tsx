@@ -10,12 +10,12 @@ import { formatDayAndTime } from '@/infrastructure/i18n/formatters';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
 
 import type { OwnerActions } from '../../hooks/use-owner-actions.hook';
-import { useSigningObstacle } from '../../hooks/use-signing-obstacle.hook';
+import { useSigningRestriction } from '../../hooks/use-signing-restriction.hook';
 
 export function SignerFooter({ document, onDecline }: { document: DocumentDetail; onDecline: () => void }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const obstacle = useSigningObstacle(document);
+  const restriction = useSigningRestriction(document);
 
   return (
     <ScreenFooter
@@ -26,12 +26,12 @@ export function SignerFooter({ document, onDecline }: { document: DocumentDetail
         <Button
           icon="create-outline"
           label={t('documents.sign')}
-          isDisabled={obstacle !== undefined}
+          isDisabled={restriction !== undefined}
           onPress={() => navigation.navigate('DocumentReview', { documentId: document.id })}
         />
       }
     >
-      {obstacle && <Notice {...obstacle} />}
+      {restriction && <Notice {...restriction} />}
     </ScreenFooter>
   );
 }

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/bottom-sheet/bottom-sheet';
 import { CodeForm } from '@/components/code-form/code-form';
+import { Notice } from '@/components/notice/notice';
 import { hasErrorCode } from '@/infrastructure/api/api-error';
 import type { SigningTurn } from '@/infrastructure/api/generated/schema';
 import { playSuccessHaptic } from '@/infrastructure/device/haptics';
+import { selectIsOffline } from '@/infrastructure/realtime/connection.slice';
 import { useAppSelector } from '@/infrastructure/store/store.hooks';
 
 import { selectSavedSignature } from '../../services/saved-signature.slice';
@@ -25,8 +27,9 @@ interface SigningCodeSheetProps {
 export function SigningCodeSheet({ documentId, turn, isOpen, onClose, onSigned }: SigningCodeSheetProps) {
   const { t } = useTranslation();
   const [sendSigningCode] = useSendSigningCodeMutation();
-  const [signDocument] = useSignDocumentMutation();
+  const [signDocument, { isLoading: isSigning }] = useSignDocumentMutation();
   const signature = useAppSelector(selectSavedSignature);
+  const isOffline = useAppSelector(selectIsOffline);
   const hasSignedRef = useRef(false);
   const request = { documentId, requestId: turn.requestId };
 
@@ -45,9 +48,11 @@ export function SigningCodeSheet({ documentId, turn, isOpen, onClose, onSigned }
       isOpen={isOpen}
       title={t('codeForm.title')}
       description={t('codeForm.description', { destination: turn.email })}
-      onClose={onClose}
+      // The confirmation opens from `onHidden`, so the sheet stays until the server has answered.
+      onClose={() => !isSigning && onClose()}
       onHidden={() => hasSignedRef.current && onSigned()}
     >
+      {isOffline && <Notice tone="warning" icon="cloud-offline" message={t('documents.restrictions.offline')} />}
       <CodeForm
         submitLabel={t('documents.sign')}
         sentAt={turn.codeSentAt ? Date.parse(turn.codeSentAt) : undefined}

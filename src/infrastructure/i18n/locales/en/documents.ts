@@ -139,7 +139,7 @@ export const documents = {
       account_deleted: 'Cancelled, because the sender or a signer deleted their account.',
     },
   },
-  obstacles: {
+  restrictions: {
     offline: 'Connect to sign',
     outOfTurn: '{{names}} must sign first. We’ll tell you when it’s your turn.',
     locked: 'Too many wrong codes. Signing is locked until {{time}}.',

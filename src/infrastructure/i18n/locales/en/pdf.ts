@@ -64,8 +64,6 @@ export const pdf = {
     certificate: 'Signature certificate',
     original: 'Original',
     share: 'Share: {{title}}',
-    pageCount_one: '1 page',
-    pageCount_other: '{{count}} pages',
     signerCount_one: '1 signer',
     signerCount_other: '{{count}} signers',
     eventCount_one: '1 event',

@@ -141,7 +141,7 @@ export const documents: Translation<typeof en.documents> = {
       account_deleted: 'Se canceló porque el remitente o un firmante eliminó su cuenta.',
     },
   },
-  obstacles: {
+  restrictions: {
     offline: 'Conéctate para firmar',
     outOfTurn: 'Antes va la firma de {{names}}. Te avisaremos cuando sea tu turno.',
     locked: 'Demasiados códigos incorrectos. La firma está bloqueada hasta las {{time}}.',

@@ -67,8 +67,6 @@ export const pdf: Translation<typeof en.pdf> = {
     certificate: 'Certificado de firma',
     original: 'Original',
     share: 'Compartir: {{title}}',
-    pageCount_one: '1 página',
-    pageCount_other: '{{count}} páginas',
     signerCount_one: '1 firmante',
     signerCount_other: '{{count}} firmantes',
     eventCount_one: '1 evento',

@@ -9,26 +9,28 @@ import { selectIsOffline } from '@/infrastructure/realtime/connection.slice';
 import { useAppSelector } from '@/infrastructure/store/store.hooks';
 import type { Tone } from '@/styles/theme';
 
-interface SigningObstacle {
+interface SigningRestriction {
   message: string;
   icon: IconName;
   tone: Tone;
 }
 
 /** Returns why a waiting signer cannot sign a pending document right now, as the props of a `Notice`. */
-export function useSigningObstacle({ turn, signers }: DocumentDetail): SigningObstacle | undefined {
+export function useSigningRestriction({ turn, signers }: DocumentDetail): SigningRestriction | undefined {
   const { t } = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
   const lockoutEnd = turn?.lockedUntil ? Date.parse(turn.lockedUntil) : 0;
   const isLocked = useRemainingSeconds(lockoutEnd) > 0;
 
   if (!turn) {
-    const message = t('documents.obstacles.outOfTurn', { names: formatCurrentSigners(signers) });
+    const message = t('documents.restrictions.outOfTurn', { names: formatCurrentSigners(signers) });
     return { message, icon: 'time', tone: 'primary' };
   }
   if (isLocked) {
-    const message = t('documents.obstacles.locked', { time: formatTime(lockoutEnd) });
+    const message = t('documents.restrictions.locked', { time: formatTime(lockoutEnd) });
     return { message, icon: 'lock-closed', tone: 'danger' };
   }
-  return isOffline ? { message: t('documents.obstacles.offline'), icon: 'cloud-offline', tone: 'warning' } : undefined;
+  return isOffline
+    ? { message: t('documents.restrictions.offline'), icon: 'cloud-offline', tone: 'warning' }
+    : undefined;
 }
