@@ -19,8 +19,10 @@ export function useLocaleSync(): void {
 
   // It ignores changes of `user`, or two phones with different settings would overwrite each other in a loop.
   const sendLocale = useEffectEvent(() => {
-    const locale = { language: getAppLanguage(), timeZone: getDeviceTimeZone() };
-    if (locale.language !== user.language || locale.timeZone !== user.timeZone) void updateProfile(locale);
+    const [language, timeZone] = [getAppLanguage(), getDeviceTimeZone()];
+    // Separate requests, because the server refuses a time zone that it does not know.
+    if (language !== user.language) void updateProfile({ language });
+    if (timeZone !== user.timeZone) void updateProfile({ timeZone });
   });
 
   useEffect(() => {

@@ -30,8 +30,14 @@ export async function readAccountSlices(storage: KeyValueStorage, userId: string
   return slices;
 }
 
-export async function deleteAccountSlices(storage: KeyValueStorage, userId: string): Promise<void> {
-  await Promise.all((await getSliceKeys(storage, userId)).map((key) => storage.removeItem(key)));
+export async function deleteAccountSlices(
+  storage: KeyValueStorage,
+  userId: string,
+  { except = [] }: { except?: (keyof RootState)[] } = {},
+): Promise<void> {
+  const keptKeys = except.map((sliceName) => getSliceKeyPrefix(userId) + sliceName);
+  const keys = (await getSliceKeys(storage, userId)).filter((key) => !keptKeys.includes(key));
+  await Promise.all(keys.map((key) => storage.removeItem(key)));
 }
 
 export async function readOfflineCache(storage: KeyValueStorage, userId: string): Promise<CacheEntry[]> {

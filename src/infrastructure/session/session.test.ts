@@ -92,6 +92,15 @@ test('deletes the stored data of the account on sign-out', async () => {
   expect(await device.storage.getAllKeys()).toEqual([]);
 });
 
+test('a revoked session deletes the stored signature', async () => {
+  const { store, device } = await createSignedInApp();
+  await device.storage.setItem('account/ana/savedSignature', '{}');
+
+  await store.dispatch(closeAccount());
+
+  expect(await device.storage.getAllKeys()).toEqual([]);
+});
+
 describe('after a revoked session with an unsent message', () => {
   let device;
 

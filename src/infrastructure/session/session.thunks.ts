@@ -17,12 +17,14 @@ function openAccount(userId: string): AppThunk<Promise<void>> {
   };
 }
 
-/** Drops the server's data from the phone. The account's slices stay stored, so unsent messages survive. */
+/** Drops the account's data from the phone, except the unsent text that exists nowhere else. */
 export function closeAccount(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { device }) => {
+  return async (dispatch, getState, { device }) => {
+    const userId = selectCurrentUserId(getState());
     dispatch(sessionEnded());
     dispatch(api.util.resetApiState());
     await Promise.all([deleteOfflineCache(device.storage), device.files.clear()]);
+    if (userId) await deleteAccountSlices(device.storage, userId, { except: ['drafts', 'outbox'] });
   };
 }
 

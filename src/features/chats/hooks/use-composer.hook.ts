@@ -15,7 +15,7 @@ import { useAsyncAction } from '@/infrastructure/hooks/use-async-action.hook';
 import { useAppDispatch, useAppSelector } from '@/infrastructure/store/store.hooks';
 
 import { useEditMessageMutation } from '../services/conversation.service';
-import { draftChanged, selectDraft } from '../services/drafts.slice';
+import { draftChanged, draftSent, selectDraft } from '../services/drafts.slice';
 import { MAX_MESSAGE_LENGTH } from '../services/message-rules';
 
 const MAX_PHOTO_COUNT = 10;
@@ -77,7 +77,7 @@ export function useComposer({ chatId, subject, onClearSubject, onQueued }: Compo
     for (const attachment of otherAttachments) {
       dispatch(messageQueued({ ...fields, clientKey: randomUUID(), text: '', replyTo: null, attachment }));
     }
-    dispatch(draftChanged({ chatId, text: '' }));
+    dispatch(draftSent({ chatId, text }));
     setAttachments([]);
     playImpactHaptic();
     onQueued();

@@ -11,9 +11,15 @@ export const draftsSlice = createSlice({
       if (text) state[chatId] = text;
       else delete state[chatId];
     },
+    /** Keeps what was typed after `text`, while its files were being copied. */
+    draftSent(state, { payload: { chatId, text } }: PayloadAction<{ chatId: string; text: string }>) {
+      const remainingText = state[chatId]?.replace(text, '');
+      if (remainingText) state[chatId] = remainingText;
+      else delete state[chatId];
+    },
   },
   selectors: { selectDraft: (state, chatId: string) => state[chatId] ?? '' },
 });
 
-export const { draftChanged } = draftsSlice.actions;
+export const { draftChanged, draftSent } = draftsSlice.actions;
 export const { selectDraft } = draftsSlice.selectors;

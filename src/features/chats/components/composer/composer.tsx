@@ -4,6 +4,7 @@ import { TextInput, View } from 'react-native';
 
 import { ActionSheet } from '@/components/action-sheet/action-sheet';
 import { AppText } from '@/components/app-text/app-text';
+import { DiscardGuard } from '@/components/discard-guard/discard-guard';
 import { IconButton } from '@/components/icon-button/icon-button';
 import { formatNumber } from '@/infrastructure/i18n/formatters';
 import { useTheme, useThemedStyles } from '@/styles/theme.context';
@@ -88,6 +89,7 @@ export function Composer(options: ComposerOptions) {
           onPress={composer.submit}
         />
       </View>
+      <DiscardGuard hasUnsavedChanges={composer.attachments.length > 0} />
       <ActionSheet
         isOpen={openSheet === 'attach'}
         onClose={() => setOpenSheet(undefined)}
