@@ -37,6 +37,7 @@ export const lightColors = {
   danger: '#BD2222',
   dangerTint: '#F7E4E4',
   searchHighlight: '#FFE58A',
+  markedRow: '#FFE58A99',
 };
 
 export const darkColors: typeof lightColors = {
@@ -63,6 +64,7 @@ export const darkColors: typeof lightColors = {
   danger: '#FF8A8A',
   dangerTint: '#393142',
   searchHighlight: '#6B5300',
+  markedRow: '#FFC14D2E',
 };
 
 export const avatarColors = ['#0B7A75', '#7A4CC9', '#C2410C', '#1D63D1', '#B4236B', '#4D6A14', '#00338D', '#8A5A00'];

@@ -5,6 +5,7 @@ import type { Theme } from '@/styles/theme';
 export const createBottomSheetStyles = ({ colors, radius, spacing }: Theme) =>
   StyleSheet.create({
     modal: { margin: 0 },
+    backdrop: { flex: 1, backgroundColor: colors.backdrop },
     container: { flex: 1, justifyContent: 'flex-end' },
     sheet: {
       flexShrink: 1,

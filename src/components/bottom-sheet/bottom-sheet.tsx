@@ -33,7 +33,7 @@ export function BottomSheet({
   children,
 }: BottomSheetProps) {
   const styles = useThemedStyles(createBottomSheetStyles);
-  const { colors, motionDurationMs } = useTheme();
+  const { motionDurationMs } = useTheme();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const durationMs = useReducedMotion() ? 1 : motionDurationMs;
@@ -56,7 +56,7 @@ export function BottomSheet({
       // `onModalHide` precedes the native dismissal, which only iOS reports and which it must finish first.
       onModalHide={() => Platform.OS !== 'ios' && onHidden?.()}
       onDismiss={() => Platform.OS === 'ios' && onHidden?.()}
-      backdropColor={colors.backdrop}
+      customBackdrop={<View style={styles.backdrop} />}
       backdropOpacity={0.6}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
