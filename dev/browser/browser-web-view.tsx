@@ -1,7 +1,6 @@
 import type { WebViewProps } from '@/infrastructure/device/web-view/web-view.types';
 import { useEffect, useImperativeHandle, useRef } from 'react';
 
-
 // The event goes to the frame element, because expo-linking takes any message to the window for a deep link.
 const BRIDGE_SCRIPT = `<script>window.ReactNativeWebView = {
   postMessage: (data) => frameElement?.dispatchEvent(new MessageEvent('webviewmessage', { data })),

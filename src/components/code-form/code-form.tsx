@@ -20,6 +20,7 @@ interface CodeFormProps {
   submitVariant?: 'primary' | 'danger';
   /** Submits on the last digit. Leave it off where the button is the user's explicit consent. */
   submitsAutomatically?: boolean;
+  isSubmitDisabled?: boolean;
   /** When the current code was sent, in milliseconds since the epoch. The default is the time of mounting. */
   sentAt?: number;
   /** A rejection of either callback is shown under the code. */
@@ -36,6 +37,7 @@ export function CodeForm({
   submitLabel,
   submitVariant,
   submitsAutomatically,
+  isSubmitDisabled,
   sentAt,
   onSubmit,
   onResend,
@@ -75,7 +77,7 @@ export function CodeForm({
       <Button
         label={submitLabel}
         variant={submitVariant}
-        isDisabled={code.length !== CODE_LENGTH}
+        isDisabled={isSubmitDisabled || code.length !== CODE_LENGTH}
         isLoading={submission.isRunning}
         onPress={() => submission.run(code)}
       />

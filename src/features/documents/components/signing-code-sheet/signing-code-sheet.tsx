@@ -56,6 +56,7 @@ export function SigningCodeSheet({ documentId, turn, isOpen, onClose, onSigned }
       <CodeForm
         submitLabel={t('documents.sign')}
         sentAt={turn.codeSentAt ? Date.parse(turn.codeSentAt) : undefined}
+        isSubmitDisabled={isOffline}
         onSubmit={submitCode}
         onResend={() => sendSigningCode(request).unwrap()}
       />
