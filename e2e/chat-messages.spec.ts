@@ -160,3 +160,13 @@ test('a saved quick reply can be inserted on another device', async ({ openApp, 
 
   await expect(getField(tablet, 'Message')).toHaveValue('Thanks, received.');
 });
+
+test('the latest message stays in view when the keyboard takes space', async ({ openApp, ana, chatId }) => {
+  await ana.sendMessages(chatId, ...createTexts(40));
+  const page = await openApp(ana, { path: `chats/${chatId}` });
+  await expect(getText(page, 'Line 40')).toBeInViewport();
+
+  await page.setViewportSize({ width: 390, height: 500 });
+
+  await expect(getText(page, 'Line 40')).toBeInViewport({ ratio: 1 });
+});

@@ -24,6 +24,7 @@ import { TimelineLabel, UnreadDivider } from '../message-row/timeline-label';
 const ROWS_ABOVE_TARGET = 2;
 /** Within this fraction of the list's height from the end, the list follows new messages. */
 const FOLLOW_THRESHOLD = 0.25;
+const END_TOLERANCE = 12;
 
 interface MessageListProps {
   chat: Chat;
@@ -64,6 +65,13 @@ export function MessageList({
     return targetIndex === -1 ? undefined : Math.max(0, targetIndex - ROWS_ABOVE_TARGET);
   });
 
+  const isAtEndRef = useRef(initialIndex === undefined);
+
+  /** Keeps the last row in view when a card loads and grows, or the keyboard opens. */
+  function stayAtEnd() {
+    if (isAtEndRef.current && !window.hasNewer) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
   const lastQueuedKey = rows.findLast((row) => row.type === 'queued')?.key;
   useEffect(() => {
     if (lastQueuedKey) listRef.current?.scrollToEnd();
@@ -75,6 +83,7 @@ export function MessageList({
 
   function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
     const distanceFromEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    isAtEndRef.current = distanceFromEnd <= END_TOLERANCE && !window.hasNewer;
     setIsFarFromEnd(distanceFromEnd > layoutMeasurement.height * FOLLOW_THRESHOLD);
   }
 
@@ -134,6 +143,8 @@ export function MessageList({
         onEndReached={() => window.hasNewer && onLoadPage('newer')}
         onStartReachedThreshold={1}
         onEndReachedThreshold={1}
+        onContentSizeChange={stayAtEnd}
+        onLayout={stayAtEnd}
         onScroll={(event) => handleScroll(event.nativeEvent)}
         onViewableItemsChanged={handleViewableItems}
         keyboardDismissMode="interactive"
