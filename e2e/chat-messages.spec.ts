@@ -26,6 +26,19 @@ test('history pages upward to the first message', async ({ openApp, ana, chatId 
   await expect(getText(page, 'Today')).toBeInViewport();
 });
 
+test('older messages load while a page of newer ones is still loading', async ({ openApp, ana, maya, chatId }) => {
+  const messages = await maya.sendMessages(chatId, ...createTexts(120));
+  await ana.request('POST', `/chats/${chatId}/read`, { sequence: messages[39].sequence });
+  const page = await openApp(ana);
+  await page.route(/messages\?after=/, () => undefined);
+  await openChat(page, 'Maya Okafor');
+  await scrollUntilVisible(page, 'Line 66', 600);
+
+  await scrollUntilVisible(page, 'Line 1', -1500);
+
+  await expect(getText(page, 'Today')).toBeInViewport();
+});
+
 test('a chat opens at its first unread message', async ({ openApp, ana, maya, chatId }) => {
   const messages = await maya.sendMessages(chatId, ...createTexts(120));
   await ana.request('POST', `/chats/${chatId}/read`, { sequence: messages[39].sequence });

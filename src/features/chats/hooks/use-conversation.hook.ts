@@ -51,10 +51,15 @@ export function useConversation(chat: Chat, markedSequence?: number) {
   const isBehind = (query.currentData?.changeSequence ?? Infinity) < lastChangeSequence;
   useEffect(() => void dispatch(catchUpConversation(key)), [dispatch, key, isBehind]);
 
-  const paging = useAsyncAction(
-    (direction: PageDirection) => dispatch(loadMessagePage(key, direction)),
-    (error) => !isOffline && toast.showError(error),
-  );
+  function showPagingError(error: unknown) {
+    if (!isOffline) toast.showError(error);
+  }
+
+  // The list reports each end once, so a running request must not block the other direction.
+  const paging = {
+    older: useAsyncAction(() => dispatch(loadMessagePage(key, 'older')), showPagingError),
+    newer: useAsyncAction(() => dispatch(loadMessagePage(key, 'newer')), showPagingError),
+  };
 
   const jumpToMessage = useCallback(
     (sequence: number) => {
@@ -76,7 +81,7 @@ export function useConversation(chat: Chat, markedSequence?: number) {
   return {
     query: { ...query, currentData: query.currentData ?? (isOffline ? offlineWindow : undefined) },
     target,
-    loadPage: paging.run,
+    loadPage: (direction: PageDirection) => paging[direction].run(),
     jumpToMessage,
     jumpToLatest,
     clearMark: () => setTarget({ ...target, isMarked: false }),

@@ -87,6 +87,6 @@ export function loadMessagePage(key: ConversationKey, direction: PageDirection):
 
     dispatch(updateWindow(key, (window) => applyPage(window, page, direction)));
     // A change that arrived during the request was outside the window, and may be missing from the page.
-    await dispatch(catchUpConversation(key));
+    void dispatch(catchUpConversation(key));
   };
 }
