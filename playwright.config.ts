@@ -20,7 +20,6 @@ export default defineConfig({
   },
   projects: [
     { name: 'tests', testMatch: '*.spec.ts' },
-    { name: 'light', testMatch: '*.screenshots.ts', use: { colorScheme: 'light', deviceScaleFactor: 2 } },
-    { name: 'dark', testMatch: '*.screenshots.ts', use: { colorScheme: 'dark', deviceScaleFactor: 2 } },
+    { name: 'screenshots', testMatch: '*.screenshots.ts', timeout: 300_000, use: { deviceScaleFactor: 2 } },
   ],
 });

@@ -1,4 +1,11 @@
-import { type BrowserContext, type BrowserContextOptions, expect, type Page, test as baseTest } from '@playwright/test';
+import {
+  type BrowserContext,
+  type BrowserContextOptions,
+  type ConsoleMessage,
+  expect,
+  type Page,
+  test as baseTest,
+} from '@playwright/test';
 
 import { Account, type Person } from './account';
 import { Inbox } from './inbox';
@@ -20,6 +27,11 @@ interface TestFixtures {
 
 // react-native-web calls onLayout from a timer, even after the row has unmounted, and FlashList then throws this.
 const LATE_LAYOUT_ERROR = 'index out of bounds, not enough layouts';
+
+/** The browser's own reports, such as a failed request, have no arguments. */
+function isScriptProblem(message: ConsoleMessage) {
+  return ['error', 'warning'].includes(message.type()) && message.args().length > 0;
+}
 
 function storeInitialValues(values: Record<string, string>) {
   if (window !== window.top || location.href === 'about:blank' || sessionStorage.getItem('apiUrl')) return;
@@ -49,7 +61,7 @@ export const test = baseTest.extend<TestFixtures, { server: ServerStack }>({
 
   openApp: async ({ browser, server }, use) => {
     const contexts: BrowserContext[] = [];
-    const uncaughtErrors: Error[] = [];
+    const pageProblems: string[] = [];
 
     await use(async (account, { path = '', ...contextOptions } = {}) => {
       const context = await browser.newContext(contextOptions);
@@ -60,13 +72,14 @@ export const test = baseTest.extend<TestFixtures, { server: ServerStack }>({
       });
       const page = await context.newPage();
       trackRequests(page);
-      page.on('pageerror', (error) => uncaughtErrors.push(error));
+      page.on('pageerror', (error) => pageProblems.push(error.message));
+      page.on('console', (message) => isScriptProblem(message) && pageProblems.push(message.text()));
       await page.goto(`${server.appUrl}/${path}`);
       return page;
     });
 
     await Promise.all(contexts.map((context) => context.close()));
-    expect(uncaughtErrors.filter(({ message }) => message !== LATE_LAYOUT_ERROR)).toEqual([]);
+    expect(pageProblems.filter((message) => message !== LATE_LAYOUT_ERROR)).toEqual([]);
   },
 });
 

@@ -13,7 +13,12 @@ export function trackRequests(page: Page) {
   page.on('requestfailed', (request) => requests.delete(request));
 }
 
-/** Waits for the page's data and images. It gives up on a request that a script holds to show a loading state. */
+/** Leaves the matching requests unanswered, to show a loading state. `waitForRequests` skips them. */
+export async function holdRequests(page: Page, urlPattern: string | RegExp) {
+  await page.route(urlPattern, (route) => pendingRequests.get(page)?.delete(route.request()));
+}
+
+/** Waits for the page's data and images, for at most `MAX_WAIT_MS`. */
 export async function waitForRequests(page: Page) {
   const deadline = Date.now() + MAX_WAIT_MS;
   while (pendingRequests.get(page)?.size && Date.now() < deadline) await page.waitForTimeout(POLL_INTERVAL_MS);
