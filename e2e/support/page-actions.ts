@@ -22,6 +22,11 @@ export async function pressSheetButton(page: Page, name: string | RegExp) {
   await pressButton(page.getByRole('dialog'), name);
 }
 
+export async function closeSheet(page: Page) {
+  await page.keyboard.press('Escape');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+}
+
 export async function openTab(page: Page, name: string) {
   await page
     .getByRole('tab', { name: new RegExp(`^${name}`) })

@@ -3,10 +3,15 @@ import type { Page } from '@playwright/test';
 import { holdRequests, waitForRequests } from './pending-requests';
 import { captureScreen } from './screenshots';
 
+/** Answers the matching requests with a server error. */
+export async function failRequests(page: Page, urlPattern: string | RegExp) {
+  const response = { status: 500, headers: { 'Access-Control-Allow-Origin': '*' } };
+  await page.route(urlPattern, (route) => route.fulfill(response));
+}
+
 const REQUEST_STATES = {
   loading: holdRequests,
-  error: (page: Page, urlPattern: RegExp) =>
-    page.route(urlPattern, (route) => route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } })),
+  error: failRequests,
   offline: (page: Page) => page.context().setOffline(true),
 };
 
