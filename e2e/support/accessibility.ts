@@ -9,6 +9,7 @@ const CONTROL_SELECTOR = ['button', 'link', 'tab', 'checkbox', 'radio', 'switch'
 export async function findAccessibilityViolations(page: Page) {
   // A phone scrolls by touch, so a scroll view needs no keyboard focus.
   const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
     .setLegacyMode()
     .disableRules('scrollable-region-focusable')
     .analyze();

@@ -30,6 +30,7 @@ export async function captureRequestStates(
 ) {
   for (const [stateName, enterState] of Object.entries(REQUEST_STATES)) {
     const page = await openPreviousScreen();
+    await page.getByRole('button').first().waitFor();
     await waitForRequests(page);
     await enterState(page, urlPattern);
     await openScreen(page);
