@@ -2,7 +2,8 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 const MIN_TOUCH_TARGET_SIZE = 44;
-const CONTROL_SELECTOR = ['button', 'link', 'tab', 'checkbox', 'radio', 'switch', 'menuitem']
+// A switch has the platform's size. `SwitchRow` makes its label an equivalent target.
+const CONTROL_SELECTOR = ['button', 'link', 'tab', 'checkbox', 'radio', 'menuitem']
   .map((role) => `[role="${role}"]:not([aria-hidden="true"] *)`)
   .join();
 

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { Switch, View } from 'react-native';
 
 import { ListRow } from '@/components/list-row/list-row';
-import { useTheme } from '@/styles/theme.context';
+import { Touchable } from '@/components/touchable/touchable';
+import { useTheme, useThemedStyles } from '@/styles/theme.context';
+
+import { createSwitchRowStyles } from './switch-row.styles';
 
 interface SwitchRowProps {
   title: string;
@@ -14,14 +17,23 @@ interface SwitchRowProps {
 }
 
 export function SwitchRow({ title, subtitle, leading, value, onChange, isDisabled }: SwitchRowProps) {
+  const styles = useThemedStyles(createSwitchRowStyles);
   const { colors } = useTheme();
 
   return (
-    <ListRow
-      title={title}
-      subtitle={subtitle}
-      leading={leading}
-      trailing={
+    <View style={styles.row}>
+      {/* The platform's switch is under 44 points tall, so its label toggles it too. */}
+      <Touchable
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        disabled={isDisabled}
+        onPress={() => onChange(!value)}
+        style={styles.label}
+      >
+        <ListRow title={title} subtitle={subtitle} leading={leading} />
+      </Touchable>
+      <View>
         <Switch
           aria-label={title}
           value={value}
@@ -31,7 +43,7 @@ export function SwitchRow({ title, subtitle, leading, value, onChange, isDisable
           trackColor={{ false: colors.switchTrack, true: colors.primaryFill }}
           ios_backgroundColor={colors.switchTrack}
         />
-      }
-    />
+      </View>
+    </View>
   );
 }
