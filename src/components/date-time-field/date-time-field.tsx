@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 
 import { Button } from '@/components/button/button';
 import { type FieldProps, PressableField } from '@/components/field/field';
@@ -25,11 +25,13 @@ export function DateTimeField({ mode, value, onChange, onClear, minimumDate, ...
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const formatValue = mode === 'date' ? formatDay : formatDayAndTime;
+  const [today] = useState(() => new Date());
+  const pickerValue = value ?? minimumDate ?? today;
 
   function togglePicker() {
     Keyboard.dismiss();
     // The iOS calendar reports no change when the user taps the day that it already shows.
-    if (!value) onChange(minimumDate ?? new Date());
+    if (!value && Platform.OS === 'ios') onChange(pickerValue);
     setIsPickerOpen(!isPickerOpen);
   }
 
@@ -42,11 +44,11 @@ export function DateTimeField({ mode, value, onChange, onClear, minimumDate, ...
         placeholder={t('common.noDate')}
         onPress={togglePicker}
       />
-      {isPickerOpen && value && (
+      {isPickerOpen && (
         <DateTimePicker
           label={fieldProps.label}
           mode={mode}
-          value={value}
+          value={pickerValue}
           minimumDate={minimumDate}
           onChange={onChange}
           onDismiss={() => setIsPickerOpen(false)}
