@@ -94,6 +94,32 @@ test('leaving the editor with unsaved changes asks first', async ({ createAccoun
   await expect(getField(page, 'Title')).toHaveValue('House espresso');
 });
 
+test('the description stays visible when the screen shrinks, as under a keyboard', async ({
+  createAccount,
+  openApp,
+}) => {
+  const page = await openApp(await createAccount(ANA));
+  await openNewListingEditor(page);
+  await getField(page, /^Description/).fill('Cocoa and hazelnut.\n'.repeat(6));
+
+  await page.setViewportSize({ width: 390, height: 480 });
+
+  await expect(getField(page, /^Description/)).toBeInViewport({ ratio: 1 });
+});
+
+test('a swipe down on its title closes the order sheet', async ({ createAccount, openApp }) => {
+  const listing = await createListing(await createAccount(ANA));
+  const page = await openApp(await createAccount(DANIEL), { path: `listings/${listing.id}` });
+  await pressButton(page, 'Order');
+
+  await getText(page, 'Your order').hover();
+  await page.mouse.down();
+  await page.mouse.move(195, 700, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('an edit shows in the storefront', async ({ createAccount, openApp }) => {
   const ana = await createAccount(ANA);
   await createListing(ana);

@@ -25,6 +25,9 @@ const typography = {
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
 
+/** Limits of the phone's font scale. `compact` is for text in a bar or a badge, which cannot wrap or scroll. */
+export const MAX_FONT_SCALES = { content: 2, compact: 1.3 };
+
 const tokens = {
   fonts,
   typography,

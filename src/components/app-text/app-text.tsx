@@ -1,9 +1,7 @@
 import { Text, type TextProps } from 'react-native';
 
-import type { ColorName, Theme } from '@/styles/theme';
+import { type ColorName, MAX_FONT_SCALES, type Theme } from '@/styles/theme';
 import { useTheme } from '@/styles/theme.context';
-
-const MAX_FONT_SCALE = 2;
 
 interface AppTextProps extends TextProps {
   variant?: keyof Theme['typography'];
@@ -17,7 +15,7 @@ export function AppText({ variant = 'body', weight, color = 'text', align, style
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.content}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

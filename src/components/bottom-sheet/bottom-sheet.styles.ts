@@ -27,4 +27,5 @@ export const createBottomSheetStyles = ({ colors, radius, spacing }: Theme) =>
     header: { gap: spacing.sm },
     listHeader: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
     content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+    footer: { borderTopWidth: 1, borderTopColor: colors.border },
   });

@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/app-text/app-text';
+import { FormScrollView } from '@/components/form-scroll-view/form-scroll-view';
 import { useTheme, useThemedStyles } from '@/styles/theme.context';
 
 import { createBottomSheetStyles } from './bottom-sheet.styles';
+import { useSwipeToClose } from './use-swipe-to-close.hook';
 
 interface BottomSheetProps {
   isOpen: boolean;
@@ -20,6 +23,8 @@ interface BottomSheetProps {
   description?: ReactNode;
   /** Pass false for content that is a list of its own. */
   isScrollable?: boolean;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -30,6 +35,7 @@ export function BottomSheet({
   title,
   description,
   isScrollable = true,
+  footer,
   children,
 }: BottomSheetProps) {
   const styles = useThemedStyles(createBottomSheetStyles);
@@ -37,6 +43,7 @@ export function BottomSheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const durationMs = useReducedMotion() ? 1 : motionDurationMs;
+  const swipe = useSwipeToClose(onClose);
 
   const header = title !== undefined && (
     <View style={[styles.header, !isScrollable && styles.listHeader]}>
@@ -65,34 +72,36 @@ export function BottomSheet({
       statusBarTranslucent
       style={styles.modal}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, { paddingTop: insets.top }]}
-      >
-        <Pressable role="button" aria-label={t('common.close')} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View
-          onAccessibilityEscape={onClose}
-          style={[styles.sheet, !isScrollable && styles.tallSheet, { paddingBottom: insets.bottom }]}
+      {/* On Android, a modal is outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={[styles.container, { paddingTop: insets.top }]}
         >
-          <View style={styles.handle} />
-          {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
+          <Pressable role="button" aria-label={t('common.close')} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <GestureDetector gesture={swipe.gesture}>
+            <Animated.View
+              onAccessibilityEscape={onClose}
+              style={[styles.sheet, !isScrollable && styles.tallSheet, { paddingBottom: insets.bottom }, swipe.style]}
             >
-              {header}
-              {children}
-            </ScrollView>
-          ) : (
-            <>
-              {header}
-              {children}
-            </>
-          )}
-        </View>
-      </KeyboardAvoidingView>
+              <View style={styles.handle} />
+              {isScrollable ? (
+                <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+                  {header}
+                  {children}
+                </FormScrollView>
+              ) : (
+                <>
+                  {header}
+                  {children}
+                </>
+              )}
+              {footer ? <View style={styles.footer}>{footer}</View> : null}
+            </Animated.View>
+          </GestureDetector>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

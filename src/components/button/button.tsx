@@ -3,7 +3,7 @@ import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native'
 import { AppText } from '@/components/app-text/app-text';
 import { Icon, type IconName } from '@/components/icon/icon';
 import { Touchable } from '@/components/touchable/touchable';
-import type { ColorName } from '@/styles/theme';
+import { type ColorName, MAX_FONT_SCALES } from '@/styles/theme';
 import { useTheme, useThemedStyles } from '@/styles/theme.context';
 
 import { createButtonStyles } from './button.styles';
@@ -59,6 +59,7 @@ export function Button({
         weight="semibold"
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={isCompact ? MAX_FONT_SCALES.compact : MAX_FONT_SCALES.content}
         style={styles.label}
       >
         {label}

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ReactNode, type Ref, useEffect, useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/app-text/app-text';
 import { Icon, type IconName } from '@/components/icon/icon';
@@ -7,6 +7,8 @@ import { Touchable } from '@/components/touchable/touchable';
 import { useThemedStyles } from '@/styles/theme.context';
 
 import { createChipStyles } from './chip.styles';
+
+const NEXT_CHIP_VISIBLE_WIDTH = 40;
 
 interface ChipProps {
   label: string;
@@ -40,12 +42,13 @@ export function Chip({ label, onPress, isSelected = false, icon, trailingIcon, r
   );
 }
 
-export function ChipRow({ children, role }: { children: ReactNode; role?: 'tablist' }) {
+export function ChipRow({ children, role, ref }: { children: ReactNode; role?: 'tablist'; ref?: Ref<ScrollView> }) {
   const styles = useThemedStyles(createChipStyles);
 
   return (
     <View>
       <ScrollView
+        ref={ref}
         horizontal
         role={role}
         showsHorizontalScrollIndicator={false}
@@ -64,18 +67,34 @@ interface FilterChipsProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A row of chips of which exactly one is selected. */
+/** A row of chips of which exactly one is selected. It scrolls that chip into view. */
 export function FilterChips<Value>({ options, value, onChange }: FilterChipsProps<Value>) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { width: windowWidth } = useWindowDimensions();
+  const [rightEdges, setRightEdges] = useState<Record<number, number>>({});
+  const selectedIndex = options.findIndex((option) => option.value === value);
+  const scrollOffset = Math.max(0, (rightEdges[selectedIndex] ?? 0) + NEXT_CHIP_VISIBLE_WIDTH - windowWidth);
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: scrollOffset });
+  }, [scrollOffset]);
+
   return (
-    <ChipRow role="tablist">
-      {options.map((option) => (
-        <Chip
+    <ChipRow ref={scrollViewRef} role="tablist">
+      {options.map((option, index) => (
+        <View
           key={String(option.value)}
-          role="tab"
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+          onLayout={({ nativeEvent: { layout } }) =>
+            setRightEdges((edges) => ({ ...edges, [index]: layout.x + layout.width }))
+          }
+        >
+          <Chip
+            role="tab"
+            label={option.label}
+            isSelected={index === selectedIndex}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
       ))}
     </ChipRow>
   );

@@ -2,6 +2,7 @@ import { type Ref, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import OTPTextInput from 'react-native-otp-textinput';
 
+import { MAX_FONT_SCALES } from '@/styles/theme';
 import { useTheme, useThemedStyles } from '@/styles/theme.context';
 
 import { createCodeInputStyles } from './code-input.styles';
@@ -51,6 +52,7 @@ export function CodeInput({ onChange, ref }: CodeInputProps) {
       autoComplete="one-time-code"
       keyboardType="number-pad"
       keyboardAppearance={colorScheme}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
       inputCount={CODE_LENGTH}
       maxLength={MAX_CELL_LENGTH}
       onChangeText={(text) => text && handleCellText(text)}

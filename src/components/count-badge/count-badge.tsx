@@ -1,7 +1,7 @@
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/app-text/app-text';
-import type { ColorName } from '@/styles/theme';
+import { type ColorName, MAX_FONT_SCALES } from '@/styles/theme';
 import { useTheme, useThemedStyles } from '@/styles/theme.context';
 
 import { createCountBadgeStyles } from './count-badge.styles';
@@ -25,7 +25,7 @@ export function CountBadge({ count, color = 'primaryFill', style }: CountBadgePr
 
   return (
     <View style={[styles.badge, { backgroundColor: colors[color] }, style]}>
-      <AppText variant="caption" weight="semibold" color="onFill" maxFontSizeMultiplier={1.3}>
+      <AppText variant="caption" weight="semibold" color="onFill" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
         {formatBadgeCount(count)}
       </AppText>
     </View>

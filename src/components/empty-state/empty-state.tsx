@@ -15,9 +15,10 @@ export interface EmptyStateProps {
   title: string;
   description: string;
   action?: { label: string; onPress: () => void };
+  secondaryAction?: { label: string; onPress: () => void };
 }
 
-export function EmptyState({ icon, tone, title, description, action }: EmptyStateProps) {
+export function EmptyState({ icon, tone, title, description, action, secondaryAction }: EmptyStateProps) {
   const styles = useThemedStyles(createEmptyStateStyles);
 
   return (
@@ -35,7 +36,12 @@ export function EmptyState({ icon, tone, title, description, action }: EmptyStat
           {description}
         </AppText>
       </View>
-      {action && <Button label={action.label} onPress={action.onPress} style={styles.button} />}
+      {action && (
+        <View style={styles.actions}>
+          <Button {...action} style={styles.button} />
+          {secondaryAction && <Button {...secondaryAction} variant="text" />}
+        </View>
+      )}
     </ScrollView>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text/app-text';
+import { useScrollIntoView } from '@/components/form-scroll-view/use-scroll-into-view.hook';
 import { Icon, type IconName } from '@/components/icon/icon';
 import { InlineError } from '@/components/inline-error/inline-error';
 import { Touchable } from '@/components/touchable/touchable';
@@ -20,13 +21,14 @@ export function Field({
   label,
   hint,
   errorMessage,
-  isFocused,
+  isFocused = false,
   children,
 }: FieldProps & { isFocused?: boolean; children: ReactNode }) {
   const styles = useThemedStyles(createFieldStyles);
+  const scrollProps = useScrollIntoView(isFocused);
 
   return (
-    <View style={styles.field}>
+    <View {...scrollProps} style={styles.field}>
       <AppText aria-hidden variant="secondary" weight="semibold">
         {label}
       </AppText>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text/app-text';
 import { IconButton } from '@/components/icon-button/icon-button';
+import { MAX_FONT_SCALES } from '@/styles/theme';
 import { useThemedStyles } from '@/styles/theme.context';
 
 import { createHeaderStyles } from './header.styles';
@@ -22,10 +23,21 @@ export function TabHeader({ title, subtitle, actions }: TabHeaderProps) {
   return (
     <View style={styles.tabHeader}>
       <View style={styles.titles}>
-        <AppText role="heading" variant="screenTitle" color="titleText" numberOfLines={1}>
+        <AppText
+          role="heading"
+          variant="screenTitle"
+          color="titleText"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+        >
           {title}
         </AppText>
-        <AppText variant="secondary" color="mutedText" numberOfLines={2}>
+        <AppText
+          variant="secondary"
+          color="mutedText"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+        >
           {subtitle}
         </AppText>
       </View>
@@ -37,11 +49,12 @@ export function TabHeader({ title, subtitle, actions }: TabHeaderProps) {
 interface StackHeaderProps {
   /** Text, or an element that takes the title's space. */
   title?: ReactNode;
+  subtitle?: string;
   actions?: ReactNode;
 }
 
 /** The header of a screen that opens on top of another. */
-export function StackHeader({ title, actions }: StackHeaderProps) {
+export function StackHeader({ title, subtitle, actions }: StackHeaderProps) {
   const styles = useThemedStyles(createHeaderStyles);
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -51,12 +64,27 @@ export function StackHeader({ title, actions }: StackHeaderProps) {
       <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
       <View style={styles.titles}>
         {typeof title === 'string' ? (
-          <AppText role="heading" variant="subheading" numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant="subheading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+          >
             {title}
           </AppText>
         ) : (
           title
         )}
+        {subtitle ? (
+          <AppText
+            variant="caption"
+            color="mutedText"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+          >
+            {subtitle}
+          </AppText>
+        ) : null}
       </View>
       {actions}
     </View>

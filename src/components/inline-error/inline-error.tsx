@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import { AppText } from '@/components/app-text/app-text';
 import { Icon } from '@/components/icon/icon';
@@ -8,6 +9,12 @@ import { createInlineErrorStyles } from './inline-error.styles';
 
 export function InlineError({ message }: { message?: string }) {
   const styles = useThemedStyles(createInlineErrorStyles);
+
+  useEffect(() => {
+    // iOS ignores `aria-live`.
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
 
   return (

@@ -18,6 +18,8 @@ interface PagedQueryResult<Item> extends QueryResult<PagedData<Item>> {
 
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   query: PagedQueryResult<Item>;
+  /** The query's items in another order. */
+  data?: Item[];
   skeleton: SkeletonLayout;
   emptyState: EmptyStateProps;
 }

@@ -17,6 +17,23 @@ export interface QueryResult<Data> {
   refetch: () => unknown;
 }
 
+/** Reports that the data on screen could not be fetched again. Offline, `OfflineBanner` does. */
+export function RefetchErrorBanner({ query }: { query: QueryResult<unknown> }) {
+  const { t } = useTranslation();
+  const isOffline = useAppSelector(selectIsOffline);
+  if (!query.error || query.isFetching || isOffline) return null;
+
+  return (
+    <Notice
+      isBanner
+      tone="warning"
+      icon="alert-circle-outline"
+      message={getErrorMessage(query.error)}
+      action={{ label: t('common.retry'), onPress: query.refetch }}
+    />
+  );
+}
+
 interface QueryStateProps<Data> {
   query: QueryResult<Data>;
   skeleton: SkeletonLayout;
@@ -28,7 +45,6 @@ export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<
   const { t } = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
   const { currentData, error, isFetching } = query;
-  const retryAction = { label: t('common.retry'), onPress: () => void query.refetch() };
 
   if (hasErrorCode(error, 'not_found')) {
     return (
@@ -39,15 +55,7 @@ export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<
   if (currentData !== undefined) {
     return (
       <>
-        {error && !isFetching && !isOffline ? (
-          <Notice
-            isBanner
-            tone="warning"
-            icon="alert-circle-outline"
-            message={getErrorMessage(error)}
-            action={retryAction}
-          />
-        ) : null}
+        <RefetchErrorBanner query={query} />
         {children(currentData)}
       </>
     );
@@ -60,7 +68,7 @@ export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<
       tone="warning"
       title={t('states.errorTitle')}
       description={getErrorMessage(error)}
-      action={retryAction}
+      action={{ label: t('common.retry'), onPress: query.refetch }}
     />
   );
 }

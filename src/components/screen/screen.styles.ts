@@ -10,5 +10,6 @@ export const createScreenStyles = ({ colors, spacing }: Theme) =>
     footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
     footerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
     actions: { flexDirection: 'row', gap: spacing.md },
+    stackedActions: { gap: spacing.sm },
     secondaryAction: { maxWidth: '50%' },
   });

@@ -1,10 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, use } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FormScrollView } from '@/components/form-scroll-view/form-scroll-view';
 import { OfflineBanner } from '@/components/offline-banner/offline-banner';
+import { MAX_FONT_SCALES } from '@/styles/theme';
 import { useTheme, useThemedStyles } from '@/styles/theme.context';
 
 import { createScreenStyles } from './screen.styles';
@@ -46,13 +48,9 @@ export function ScreenScrollView({ children }: { children: ReactNode }) {
   const styles = useThemedStyles(createScreenStyles);
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
-      contentContainerStyle={styles.scrollContent}
-    >
+    <FormScrollView keyboardDismissMode="interactive" contentContainerStyle={styles.scrollContent}>
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 
@@ -67,13 +65,14 @@ export function ScreenFooter({
   children?: ReactNode;
 }) {
   const styles = useThemedStyles(createScreenStyles);
+  const isStacked = useWindowDimensions().fontScale > MAX_FONT_SCALES.compact;
 
   return (
     <View style={styles.footerContent}>
       {children}
-      <View style={styles.actions}>
-        {secondaryAction ? <View style={styles.secondaryAction}>{secondaryAction}</View> : null}
-        <View style={styles.fill}>{primaryAction}</View>
+      <View style={isStacked ? styles.stackedActions : styles.actions}>
+        {secondaryAction ? <View style={!isStacked && styles.secondaryAction}>{secondaryAction}</View> : null}
+        <View style={!isStacked && styles.fill}>{primaryAction}</View>
       </View>
     </View>
   );

@@ -5,6 +5,7 @@ import { AppText } from '@/components/app-text/app-text';
 import { Icon } from '@/components/icon/icon';
 import { IconButton } from '@/components/icon-button/icon-button';
 import { Touchable } from '@/components/touchable/touchable';
+import { MAX_FONT_SCALES } from '@/styles/theme';
 import { useTheme, useThemedStyles } from '@/styles/theme.context';
 
 import { createSearchFieldStyles } from './search-field.styles';
@@ -31,6 +32,7 @@ export function SearchField({ style, ...inputProps }: SearchFieldProps) {
         autoCorrect={false}
         enterKeyHint="search"
         keyboardAppearance={colorScheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.content}
         placeholderTextColor={colors.mutedText}
         style={styles.input}
         {...inputProps}

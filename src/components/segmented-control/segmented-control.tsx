@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/app-text/app-text';
 import { CountBadge } from '@/components/count-badge/count-badge';
 import { Touchable } from '@/components/touchable/touchable';
+import { MAX_FONT_SCALES } from '@/styles/theme';
 import { useThemedStyles } from '@/styles/theme.context';
 
 import { createSegmentedControlStyles } from './segmented-control.styles';
@@ -34,6 +35,7 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
                 weight={isSelected ? 'semibold' : 'medium'}
                 color={isSelected ? 'text' : 'mutedText'}
                 numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
               >
                 {option.label}
               </AppText>

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text/app-text';
 import { Icon, type IconName } from '@/components/icon/icon';
-import { type Tone, TONES } from '@/styles/theme';
+import { MAX_FONT_SCALES, type Tone, TONES } from '@/styles/theme';
 import { useTheme, useThemedStyles } from '@/styles/theme.context';
 
 import { createStatusLabelStyles } from './status-label.styles';
@@ -22,7 +22,14 @@ export function StatusLabel({ label, icon, tone }: StatusLabelProps) {
     <View style={styles.container}>
       <View style={[styles.label, { backgroundColor: colors[tint] }]}>
         <Icon name={icon} size={14} color={color} />
-        <AppText variant="caption" weight="semibold" color={color} numberOfLines={1} style={styles.text}>
+        <AppText
+          variant="caption"
+          weight="semibold"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+          style={styles.text}
+        >
           {label}
         </AppText>
       </View>

@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import { Field, type FieldProps } from '@/components/field/field';
 import { Icon, type IconName } from '@/components/icon/icon';
+import { MAX_FONT_SCALES } from '@/styles/theme';
 import { useTheme, useThemedStyles } from '@/styles/theme.context';
 
 import { createTextFieldStyles } from './text-field.styles';
@@ -32,6 +33,7 @@ export function TextField({ label, hint, errorMessage, icon, onBlur, ...inputPro
         aria-label={label}
         placeholderTextColor={colors.mutedText}
         keyboardAppearance={colorScheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.content}
         onFocus={() => setIsFocused(true)}
         onBlur={(event) => {
           setIsFocused(false);

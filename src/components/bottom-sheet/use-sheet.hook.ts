@@ -1,0 +1,16 @@
+import { useState } from 'react';
+
+/** The state of a sheet about one item. `item` outlives `close`, so that the sheet keeps its content while it closes. */
+export function useSheet<Item>() {
+  const [item, setItem] = useState<Item>();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function open(newItem: Item) {
+    setItem(newItem);
+    setIsOpen(true);
+  }
+
+  return { item, isOpen, open, close: () => setIsOpen(false) };
+}
+
+export type SheetState<Item> = ReturnType<typeof useSheet<Item>>;
