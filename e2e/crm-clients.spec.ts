@@ -112,6 +112,18 @@ test('an import follows the changed mapping and skips duplicate and invalid rows
   await expect(getButton(page, 'José Peña Peña e Hijos')).toBeVisible();
 });
 
+test('going back from the review keeps the mapping', async ({ createAccount, openApp }) => {
+  const page = await openApp(await createAccount(ANA));
+  await startImport(page, 'Name,Shop\nTom Becker,Becker Packaging');
+  await page.getByLabel('Shop', { exact: true }).selectOption('Company');
+  await pressButton(page, 'Continue');
+  await getButton(page, 'Import 1 client').waitFor();
+
+  await pressButton(page, 'Back');
+
+  await expect(page.getByLabel('Shop', { exact: true })).toHaveValue('company');
+});
+
 test('a workbook gets the advice to save it as CSV', async ({ createAccount, openApp }) => {
   const page = await openApp(await createAccount(ANA));
 

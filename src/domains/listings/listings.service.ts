@@ -12,8 +12,6 @@ import type {
 import { persistEndpoint } from '@/infrastructure/api/offline-cache';
 import { createPageRequest, type Cursor, CURSOR_PAGINATION, trimToFirstPage } from '@/infrastructure/api/pagination';
 
-export const MAX_SEARCH_QUERY_LENGTH = 100;
-
 export type ListingListQuery = Omit<NonNullable<operations['listListings']['parameters']['query']>, 'cursor'>;
 
 const LIST_TAG = { type: 'Listing', id: 'LIST' } as const;

@@ -9,8 +9,7 @@ import { DEAL_STAGES } from './deal-stages';
 import { formatCalendarDate } from './due-dates';
 
 export const MAX_NAME_LENGTH = 120;
-export const MAX_PHONE_LENGTH = 40;
-export const MAX_QUERY_LENGTH = 200;
+const MAX_PHONE_LENGTH = 40;
 const MIN_PHONE_DIGIT_COUNT = 3;
 
 const nameSchema = createTextSchema({ minLength: 1, maxLength: MAX_NAME_LENGTH });

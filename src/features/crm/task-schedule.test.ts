@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { getSuggestedDueTimes, getTaskGroup } from './task-schedule';
+import { getSuggestedDueTimes, getTaskGroup, sortTasks } from './task-schedule';
 
 const NOW = dayjs('2027-01-10T15:20');
 
@@ -20,4 +20,14 @@ test('suggests the next hour, the next morning and the morning in a week', () =>
   const localTimes = getSuggestedDueTimes(NOW).map(({ dueAt }) => dayjs(dueAt).format('MM-DD HH:mm'));
 
   expect(localTimes).toEqual(['01-10 16:20', '01-11 09:00', '01-17 09:00']);
+});
+
+test('sorts open tasks by due time, before the completed ones', () => {
+  const tasks = [
+    { id: 'completed', done: true, dueAt: '2027-01-01T09:00:00Z' },
+    { id: 'later', done: false, dueAt: '2027-01-03T09:00:00Z' },
+    { id: 'earlier', done: false, dueAt: '2027-01-02T09:00:00Z' },
+  ];
+
+  expect(sortTasks(tasks).map(({ id }) => id)).toEqual(['earlier', 'later', 'completed']);
 });

@@ -12,6 +12,13 @@ export function getTaskGroup(task: Pick<Task, 'done' | 'dueAt'>, now: Dayjs): Ta
   return now.isSame(task.dueAt, 'day') ? 'today' : 'upcoming';
 }
 
+/** Restores the server's order after a change in the cache: open tasks by due time, then the completed ones. */
+export function sortTasks(tasks: Task[]): Task[] {
+  const openTasks = tasks.filter((task) => !task.done);
+  openTasks.sort((first, second) => Date.parse(first.dueAt) - Date.parse(second.dueAt));
+  return [...openTasks, ...tasks.filter((task) => task.done)];
+}
+
 export function getTaskLinkName({ client, deal }: Pick<Task, 'client' | 'deal'>): string | undefined {
   return client?.name ?? deal?.title;
 }

@@ -12,8 +12,9 @@ import {
   ClientRelatedSection,
 } from '../components/client-detail/client-sections';
 import { DetailScreen } from '../components/detail-screen/detail-screen';
-import { NotesSection, ValueRow } from '../components/detail-section/detail-section';
+import { NotesSection } from '../components/notes-section/notes-section';
 import { TaskSection } from '../components/task-section/task-section';
+import { ValueRow } from '../components/value-row/value-row';
 import { useClient } from '../hooks/use-client.hook';
 
 export function ClientDetailScreen({ route, navigation }: ScreenProps<'ClientDetail'>) {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { createDeal, createTask } from '@/testing/crm-factories';
-import { installFakeApi } from '@/testing/fake-api';
+import { createErrorResponse, installFakeApi } from '@/testing/fake-api';
 import { createSignedInApp, renderScreen } from '@/testing/render-app';
 
 import { CrmScreen } from './crm.screen';
@@ -49,4 +49,27 @@ test('a task is unchecked again when completing it fails', async () => {
 
   await screen.findByText(/^No connection/);
   expect(screen.getByRole('checkbox', { name: 'Call' })).not.toBeChecked();
+});
+
+describe('when the task list cannot be fetched again', () => {
+  beforeEach(async () => {
+    const firstPage = createPage([createTask(), createTask({ id: 'visit', title: 'Visit' })]);
+    await openSection('Tasks', {
+      'GET /tasks': jest.fn(() => createErrorResponse(500, 'server_error')).mockReturnValueOnce(firstPage),
+      'PATCH /tasks/call': ({ body }) => createTask(body),
+    });
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'Call' }));
+    await screen.findByText(/^Something went wrong/);
+  });
+
+  test('a completed task is listed under Done', () => {
+    expect(screen.getByRole('heading', { name: 'Done' })).toBeOnTheScreen();
+  });
+
+  test('Undo removes the check mark', async () => {
+    fireEvent.press(screen.getByText('Undo'));
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    expect(screen.getByRole('checkbox', { name: 'Call' })).not.toBeChecked();
+  });
 });

@@ -7,11 +7,21 @@ import type {
   Task,
 } from '@/infrastructure/api/generated/schema';
 import { persistEndpoint } from '@/infrastructure/api/offline-cache';
-import { createPageRequest, type Cursor, CURSOR_PAGINATION, trimToFirstPage } from '@/infrastructure/api/pagination';
+import {
+  createPageRequest,
+  type Cursor,
+  CURSOR_PAGINATION,
+  type PagedData,
+  trimToFirstPage,
+} from '@/infrastructure/api/pagination';
 
 import { invalidateOnSuccess, TASK_LIST_TAG } from './cache-tags';
 
 type TaskListQuery = Omit<NonNullable<operations['listTasks']['parameters']['query']>, 'cursor'>;
+
+function replaceTask({ pages }: PagedData<Task>, savedTask: Task): void {
+  for (const page of pages) page.results = page.results.map((task) => (task.id === savedTask.id ? savedTask : task));
+}
 
 export const tasksApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -35,6 +45,14 @@ export const tasksApi = api.injectEndpoints({
     updateTask: build.mutation<Task, PatchedUpdateTaskRequest & { taskId: string }>({
       query: ({ taskId, ...body }) => ({ url: `/tasks/${taskId}`, method: 'PATCH', body }),
       invalidatesTags: (task) => (task ? [TASK_LIST_TAG, { type: 'Task', id: task.id }] : []),
+      // The lists must show a saved change even if fetching them again fails.
+      async onQueryStarted(_changes, { dispatch, getState, queryFulfilled }) {
+        const response = await queryFulfilled.catch(() => null);
+        if (!response) return;
+        for (const listQuery of tasksApi.util.selectCachedArgsForQuery(getState(), 'listTasks')) {
+          dispatch(tasksApi.util.updateQueryData('listTasks', listQuery, (data) => replaceTask(data, response.data)));
+        }
+      },
     }),
     deleteTask: build.mutation<void, string>({
       query: (taskId) => ({ url: `/tasks/${taskId}`, method: 'DELETE' }),

@@ -8,15 +8,11 @@ import { TabHeader } from '@/components/header/header';
 import { IconButton } from '@/components/icon-button/icon-button';
 import { Screen, ScreenToolbar } from '@/components/screen/screen';
 import { SearchField } from '@/components/search-field/search-field';
+import { useSearchField } from '@/components/search-field/use-search-field.hook';
 import { getCategoryOptions, type ListingCategory } from '@/domains/listings/listing-categories';
-import {
-  MAX_SEARCH_QUERY_LENGTH,
-  useCountListingsQuery,
-  useListListingsInfiniteQuery,
-} from '@/domains/listings/listings.service';
+import { useCountListingsQuery, useListListingsInfiniteQuery } from '@/domains/listings/listings.service';
 import { useOrdersBadgeCount } from '@/domains/orders/use-orders-badge-count.hook';
 import { useCurrentUser } from '@/domains/users/use-current-user.hook';
-import { useDebouncedValue } from '@/infrastructure/hooks/use-debounced-value.hook';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
 import { useThemedStyles } from '@/styles/theme.context';
 
@@ -31,8 +27,7 @@ export function MarketScreen() {
   const user = useCurrentUser();
   const ordersBadgeCount = useOrdersBadgeCount();
   const [category, setCategory] = useState<ListingCategory>();
-  const [searchText, setSearchText] = useState('');
-  const query = useDebouncedValue(searchText.trim());
+  const { query, clearText, fieldProps } = useSearchField();
   const listingsQuery = useListListingsInfiniteQuery({ query, category });
   const { data: listingCount, refetch: refetchCount } = useCountListingsQuery();
 
@@ -50,7 +45,7 @@ export function MarketScreen() {
 
   function clearFilters() {
     setCategory(undefined);
-    setSearchText('');
+    clearText();
   }
 
   const emptyMarket: EmptyStateProps = {
@@ -100,12 +95,7 @@ export function MarketScreen() {
       }
     >
       <ScreenToolbar>
-        <SearchField
-          placeholder={t('market.search')}
-          maxLength={MAX_SEARCH_QUERY_LENGTH}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <SearchField placeholder={t('market.search')} {...fieldProps} />
       </ScreenToolbar>
       <FilterChips
         options={[{ value: undefined, label: t('common.all') }, ...getCategoryOptions()]}

@@ -8,14 +8,13 @@ import { StackHeader } from '@/components/header/header';
 import { PagedList } from '@/components/paged-list/paged-list';
 import { Screen, ScreenToolbar } from '@/components/screen/screen';
 import { SearchField } from '@/components/search-field/search-field';
+import { useSearchField } from '@/components/search-field/use-search-field.hook';
 import { SegmentedControl } from '@/components/segmented-control/segmented-control';
-import { MAX_SEARCH_QUERY_LENGTH } from '@/domains/listings/listings.service';
 import { OrderRow } from '@/domains/orders/components/order-row/order-row';
 import { ORDER_STATUSES } from '@/domains/orders/components/order-status-label/order-status-label';
 import { useCountOrdersNeedingActionQuery, useListOrdersInfiniteQuery } from '@/domains/orders/orders.service';
 import { useCurrentUser } from '@/domains/users/use-current-user.hook';
 import type { Order } from '@/infrastructure/api/generated/schema';
-import { useDebouncedValue } from '@/infrastructure/hooks/use-debounced-value.hook';
 import type { ScreenProps } from '@/navigation/route-params';
 import { useThemedStyles } from '@/styles/theme.context';
 
@@ -32,13 +31,12 @@ export function OrderListScreen({ navigation }: ScreenProps<'OrderList'>) {
   const { data: actionCounts } = useCountOrdersNeedingActionQuery();
   const [role, setRole] = useState<Order['role']>(actionCounts?.sold ? 'seller' : 'buyer');
   const [status, setStatus] = useState<Order['status']>();
-  const [searchText, setSearchText] = useState('');
-  const query = useDebouncedValue(searchText.trim());
+  const { query, clearText, fieldProps } = useSearchField();
   const ordersQuery = useListOrdersInfiniteQuery({ role, status, query });
 
   function clearFilters() {
     setStatus(undefined);
-    setSearchText('');
+    clearText();
   }
 
   function getEmptyState(): EmptyStateProps {
@@ -76,12 +74,7 @@ export function OrderListScreen({ navigation }: ScreenProps<'OrderList'>) {
           value={role}
           onChange={setRole}
         />
-        <SearchField
-          placeholder={t('orders.search')}
-          maxLength={MAX_SEARCH_QUERY_LENGTH}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <SearchField placeholder={t('orders.search')} {...fieldProps} />
       </ScreenToolbar>
       <FilterChips
         options={[

@@ -16,6 +16,4 @@ export const createOrderTotalStyles = ({ colors, spacing }: Theme) =>
       borderColor: colors.border,
     },
     amount: { flexShrink: 1, fontVariant: ['tabular-nums'] },
-    footnote: { flexDirection: 'row', gap: spacing.sm },
-    footnoteText: { flex: 1 },
   });

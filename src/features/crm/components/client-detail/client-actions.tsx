@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Linking, View } from 'react-native';
 
 import { AppText } from '@/components/app-text/app-text';
+import { useSheet } from '@/components/bottom-sheet/use-sheet.hook';
 import { ConfirmSheet } from '@/components/confirm-sheet/confirm-sheet';
 import { Icon, type IconName } from '@/components/icon/icon';
 import { useToast } from '@/components/toast/toast-provider';
@@ -11,12 +12,12 @@ import { useOpenDirectChatMutation } from '@/domains/chats/chats.service';
 import type { Client } from '@/infrastructure/api/generated/schema';
 import { useAsyncAction } from '@/infrastructure/hooks/use-async-action.hook';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
+import { MAX_FONT_SCALES } from '@/styles/theme';
 import { useTheme, useThemedStyles } from '@/styles/theme.context';
 
 import { createClientDetailStyles } from './client-detail.styles';
 import { InviteSheet } from './invite-sheet';
 import { createDialUrl, createMailUrl } from '../../contact-urls';
-import { useSheet } from '../../hooks/use-sheet.hook';
 import { useLinkClientByEmailMutation } from '../../services/clients.service';
 
 interface ActionTileProps {
@@ -33,7 +34,13 @@ function ActionTile({ icon, label, isLoading, onPress }: ActionTileProps) {
   return (
     <Touchable aria-label={label} aria-busy={isLoading} onPress={() => onPress()} style={styles.tile}>
       {isLoading ? <ActivityIndicator aria-hidden color={colors.primary} /> : <Icon name={icon} size={21} />}
-      <AppText variant="caption" weight="semibold" color="primary" align="center" maxFontSizeMultiplier={1.3}>
+      <AppText
+        variant="caption"
+        weight="semibold"
+        color="primary"
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+      >
         {label}
       </AppText>
     </Touchable>

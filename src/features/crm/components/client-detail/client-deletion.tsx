@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { useSheet } from '@/components/bottom-sheet/use-sheet.hook';
 import { ConfirmSheet } from '@/components/confirm-sheet/confirm-sheet';
 import { useToast } from '@/components/toast/toast-provider';
 import type { Client, ClientDeletionCounts } from '@/infrastructure/api/generated/schema';
 import { useAsyncAction } from '@/infrastructure/hooks/use-async-action.hook';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
 
-import { useSheet } from '../../hooks/use-sheet.hook';
 import { useDeleteClientMutation, useLazyGetClientDeletionCountsQuery } from '../../services/clients.service';
 import { DeleteRow } from '../delete-row/delete-row';
 

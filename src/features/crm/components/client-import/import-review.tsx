@@ -8,7 +8,7 @@ import { ListRow } from '@/components/list-row/list-row';
 import { Section } from '@/components/section/section';
 import type { ImportPlan, SkippedRow } from '@/infrastructure/api/generated/schema';
 import { formatNumber } from '@/infrastructure/i18n/formatters';
-import type { ColorName } from '@/styles/theme';
+import { type ColorName, MAX_FONT_SCALES } from '@/styles/theme';
 import { useThemedStyles } from '@/styles/theme.context';
 
 import { createImportReviewStyles } from './import-review.styles';
@@ -23,10 +23,10 @@ function CountTile({ label, count, icon, color }: { label: string; count: number
     <View accessible role="group" aria-label={`${label}: ${formatNumber(count)}`} style={styles.tileSlot}>
       <Card style={styles.tile}>
         <Icon name={icon} color={count > 0 ? color : 'mutedText'} />
-        <AppText variant="heading" maxFontSizeMultiplier={1.3}>
+        <AppText variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
           {formatNumber(count)}
         </AppText>
-        <AppText variant="secondary" color="mutedText" align="center" maxFontSizeMultiplier={1.3}>
+        <AppText variant="secondary" color="mutedText" align="center" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
           {label}
         </AppText>
       </Card>

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -44,6 +45,9 @@ export function PreviewSteps({ csv, onRemoveFile }: { csv: UploadedCsv; onRemove
     },
     (error) => setErrorMessage(getErrorMessage(error)),
   );
+
+  // Going back from the review returns to the columns, which keeps the mapping.
+  usePreventRemove(isReviewing && !request.isRunning, () => setIsReviewing(false));
 
   async function guessColumns(hasHeader: boolean) {
     setPlan(await previewImport({ attachmentId, hasHeader }).unwrap());

@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { PagedList } from '@/components/paged-list/paged-list';
 import { ScreenToolbar } from '@/components/screen/screen';
 import { SearchField } from '@/components/search-field/search-field';
+import { useSearchField } from '@/components/search-field/use-search-field.hook';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
 
-import { useSearchQuery } from '../../hooks/use-search-query.hook';
 import { useListClientsInfiniteQuery } from '../../services/clients.service';
 import { ClientRow } from '../client-row/client-row';
 
 export function ClientList() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const search = useSearchQuery();
+  const search = useSearchField();
   const query = useListClientsInfiniteQuery({ query: search.query });
 
   return (
@@ -21,6 +21,7 @@ export function ClientList() {
         <SearchField placeholder={t('crm.clients.search')} {...search.fieldProps} />
       </ScreenToolbar>
       <PagedList
+        key={search.query}
         query={query}
         skeleton="rows"
         emptyState={
@@ -31,6 +32,7 @@ export function ClientList() {
                 title: t('crm.clients.emptyTitle'),
                 description: t('crm.clients.emptyDescription'),
                 action: { label: t('crm.clients.add'), onPress: () => navigation.navigate('ClientEditor') },
+                secondaryAction: { label: t('crm.import.title'), onPress: () => navigation.navigate('ClientImport') },
               }
         }
         renderItem={({ item }) => (

@@ -8,19 +8,19 @@ import { ListRow } from '@/components/list-row/list-row';
 import { PagedList } from '@/components/paged-list/paged-list';
 import { ScreenToolbar } from '@/components/screen/screen';
 import { SearchField } from '@/components/search-field/search-field';
+import { useSearchField } from '@/components/search-field/use-search-field.hook';
 import type { ClientSummary } from '@/infrastructure/api/generated/schema';
 import { useAsyncAction } from '@/infrastructure/hooks/use-async-action.hook';
 import { getErrorMessage } from '@/infrastructure/i18n/error-messages';
 
 import { MAX_NAME_LENGTH } from '../../form-schemas';
-import { useSearchQuery } from '../../hooks/use-search-query.hook';
 import { useCreateClientMutation, useListClientsInfiniteQuery } from '../../services/clients.service';
 import { ClientRow } from '../client-row/client-row';
 
 /** Picks a client, or adds one with the typed name. */
 export function ClientPicker({ onPick }: { onPick: (client: ClientSummary) => void }) {
   const { t } = useTranslation();
-  const search = useSearchQuery();
+  const search = useSearchField();
   const query = useListClientsInfiniteQuery({ query: search.query });
   const [createClient] = useCreateClientMutation();
   const [clientKey] = useState(randomUUID);

@@ -6,7 +6,6 @@ import { BOARD_MARGIN, COLUMN_GAP, COLUMN_HEADER_HEIGHT } from '../../board-layo
 
 export const createDealBoardStyles = ({ colors, radius, spacing }: Theme) =>
   StyleSheet.create({
-    chips: { gap: spacing.sm, paddingHorizontal: BOARD_MARGIN },
     board: { flex: 1 },
     columns: { gap: COLUMN_GAP, paddingLeft: BOARD_MARGIN },
     columnHeader: {

@@ -3,21 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useSheet } from '@/components/bottom-sheet/use-sheet.hook';
+import { FilterChips } from '@/components/chip/chip';
 import { EmptyState } from '@/components/empty-state/empty-state';
 import { QueryState } from '@/components/query-state/query-state';
 import type { Deal, StageSummary } from '@/infrastructure/api/generated/schema';
+import { formatNumber } from '@/infrastructure/i18n/formatters';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
 import { useThemedStyles } from '@/styles/theme.context';
 
 import { createDealBoardStyles } from './deal-board.styles';
 import { DealColumn } from './deal-column';
 import { LiftedDealCard } from './lifted-deal-card';
-import { StageChips } from './stage-chips';
 import { BOARD_MARGIN, computeBoardLayout } from '../../board-layout';
-import { DEAL_STAGES, type DealStage } from '../../deal-stages';
+import { DEAL_STAGES, type DealStage, describeStage } from '../../deal-stages';
 import { useDealDrag } from '../../hooks/use-deal-drag.hook';
 import { useMoveDeal } from '../../hooks/use-move-deal.hook';
-import { useSheet } from '../../hooks/use-sheet.hook';
 import { useGetStageSummariesQuery } from '../../services/deals.service';
 import { MoveDealSheet } from '../move-deal-sheet/move-deal-sheet';
 
@@ -54,7 +55,14 @@ function BoardColumns({ summaries, onRefresh }: { summaries: StageSummary[]; onR
 
   return (
     <>
-      <StageChips summaries={summaries} selectedIndex={columnIndex} onSelect={scrollToColumn} />
+      <FilterChips
+        options={summaries.map(({ stage, dealCount }, index) => ({
+          value: index,
+          label: `${describeStage(stage).label} ${formatNumber(dealCount)}`,
+        }))}
+        value={columnIndex}
+        onChange={scrollToColumn}
+      />
       <View ref={boardRef} collapsable={false} style={styles.board}>
         <ScrollView
           ref={scrollViewRef}

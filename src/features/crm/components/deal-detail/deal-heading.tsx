@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text/app-text';
+import { useSheet } from '@/components/bottom-sheet/use-sheet.hook';
 import { Button } from '@/components/button/button';
 import { Card } from '@/components/card/card';
 import { StatusLabel } from '@/components/status-label/status-label';
@@ -13,7 +14,6 @@ import { useTheme, useThemedStyles } from '@/styles/theme.context';
 import { createDealDetailStyles } from './deal-detail.styles';
 import { DEAL_STAGES, describeStage, isClosedStage } from '../../deal-stages';
 import { useMoveDeal } from '../../hooks/use-move-deal.hook';
-import { useSheet } from '../../hooks/use-sheet.hook';
 import { MoveDealSheet } from '../move-deal-sheet/move-deal-sheet';
 
 // Won and lost are two outcomes of the last step.

@@ -54,7 +54,13 @@ export function DealForm({ screenTitle, deal, currencies, onSaved }: DealFormPro
 
   return (
     <EditorScreen title={screenTitle} form={form}>
-      <FormTextField control={control} name="title" label={t('crm.fields.title')} autoFocus={!deal.title} />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('crm.fields.title')}
+        placeholder={t('crm.deals.titlePlaceholder')}
+        autoFocus={!deal.title}
+      />
       <Controller
         control={control}
         name="client"

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { PagedList } from '@/components/paged-list/paged-list';
 import { ScreenToolbar } from '@/components/screen/screen';
 import { SearchField } from '@/components/search-field/search-field';
+import { useSearchField } from '@/components/search-field/use-search-field.hook';
 import type { Deal } from '@/infrastructure/api/generated/schema';
 
-import { useSearchQuery } from '../../hooks/use-search-query.hook';
 import { useListDealsInfiniteQuery } from '../../services/deals.service';
 import { DealRow } from '../deal-row/deal-row';
 
 export function DealPicker({ onPick }: { onPick: (deal: Deal) => void }) {
   const { t } = useTranslation();
-  const search = useSearchQuery();
+  const search = useSearchField();
   const query = useListDealsInfiniteQuery({ query: search.query });
 
   return (

@@ -2,19 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Theme } from '@/styles/theme';
 
-export const createDetailSectionStyles = ({ colors, radius, spacing }: Theme) =>
+export const createDetailSectionStyles = ({ colors, radius }: Theme) =>
   StyleSheet.create({
     skeleton: { height: 54, borderRadius: radius.card, backgroundColor: colors.controlBackground },
-    valueRow: {
-      minHeight: 48,
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignContent: 'center',
-      alignItems: 'center',
-      justifyContent: 'space-between',
-      columnGap: spacing.lg,
-      paddingHorizontal: spacing.lg,
-      paddingVertical: spacing.md,
-    },
-    value: { flexShrink: 1, maxWidth: '100%' },
   });

@@ -65,34 +65,3 @@ export function DetailSection({ query, emptyText, children, ...sectionProps }: D
 
   return <Section {...sectionProps}>{renderContent()}</Section>;
 }
-
-export function NotesSection({ notes }: { notes: string }) {
-  const { t } = useTranslation();
-  if (notes === '') return null;
-
-  return (
-    <Section title={t('crm.fields.notes')}>
-      <Card>
-        <AppText selectable>{notes}</AppText>
-      </Card>
-    </Section>
-  );
-}
-
-/** A label and its value, as a row of a `RowGroup`. */
-export function ValueRow({ label, children }: { label: string; children: ReactNode }) {
-  const styles = useThemedStyles(createDetailSectionStyles);
-
-  return (
-    <View style={styles.valueRow}>
-      <AppText color="mutedText">{label}</AppText>
-      {typeof children === 'string' ? (
-        <AppText selectable style={styles.value}>
-          {children}
-        </AppText>
-      ) : (
-        children
-      )}
-    </View>
-  );
-}

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/components/action-sheet/action-sheet';
 import { AppText } from '@/components/app-text/app-text';
+import type { SheetState } from '@/components/bottom-sheet/use-sheet.hook';
 import type { Deal } from '@/infrastructure/api/generated/schema';
 
 import { DEAL_STAGES, type DealStage, describeStage } from '../../deal-stages';
-import type { SheetState } from '../../hooks/use-sheet.hook';
 
 interface MoveDealSheetProps {
   sheet: SheetState<Deal>;

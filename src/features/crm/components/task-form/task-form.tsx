@@ -5,10 +5,7 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button/button';
-import { RowGroup } from '@/components/card/card';
 import { IconButton } from '@/components/icon-button/icon-button';
-import { IconTile } from '@/components/icon-tile/icon-tile';
-import { ListRow } from '@/components/list-row/list-row';
 import { FormTextField } from '@/components/text-field/text-field';
 import { requestNotificationPermission } from '@/domains/notifications/notifications.thunks';
 import type { Task } from '@/infrastructure/api/generated/schema';
@@ -18,38 +15,13 @@ import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation
 import { useAppDispatch } from '@/infrastructure/store/store.hooks';
 
 import { DueTimeField } from './due-time-field';
+import { OpenLinkRow } from './open-link-row';
 import { TaskLinkField } from './task-link-field';
 import { type TaskLink, taskSchema } from '../../form-schemas';
 import { useCreateTaskMutation, useUpdateTaskMutation } from '../../services/tasks.service';
 import { getDefaultDueTime } from '../../task-schedule';
+import { DeleteTaskSheet } from '../delete-task-sheet/delete-task-sheet';
 import { EditorScreen } from '../editor-screen/editor-screen';
-import { DeleteTaskSheet } from '../task-menu/task-menu';
-
-/** Leads from a reminder to the client or deal that it is about. */
-function OpenLinkRow({ link: { client, deal } }: { link: TaskLink }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  if (!client && !deal) return null;
-
-  return (
-    <RowGroup>
-      {client && (
-        <ListRow
-          title={t('crm.tasks.openClient')}
-          leading={<IconTile icon="person" />}
-          onPress={() => navigation.push('ClientDetail', { clientId: client.id })}
-        />
-      )}
-      {deal && (
-        <ListRow
-          title={t('crm.tasks.openDeal')}
-          leading={<IconTile icon="briefcase" tone="warning" />}
-          onPress={() => navigation.push('DealDetail', { dealId: deal.id })}
-        />
-      )}
-    </RowGroup>
-  );
-}
 
 interface TaskFormProps {
   screenTitle: string;

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSheet } from '@/components/bottom-sheet/use-sheet.hook';
 import { Notice } from '@/components/notice/notice';
 import { PagedList } from '@/components/paged-list/paged-list';
 import { ListSectionHeader } from '@/components/section/section';
@@ -10,9 +11,8 @@ import { flattenPages } from '@/infrastructure/api/pagination';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
 
 import { useCurrentTime } from '../../hooks/use-current-time.hook';
-import { useSheet } from '../../hooks/use-sheet.hook';
 import { useListTasksInfiniteQuery, useUpdateTaskMutation } from '../../services/tasks.service';
-import { getTaskGroup } from '../../task-schedule';
+import { getTaskGroup, sortTasks } from '../../task-schedule';
 import { TaskMenu } from '../task-menu/task-menu';
 import { TaskRow } from '../task-row/task-row';
 
@@ -24,7 +24,7 @@ export function TaskList() {
   const toast = useToast();
   const now = useCurrentTime();
   const query = useListTasksInfiniteQuery({});
-  const tasks = flattenPages(query.currentData);
+  const tasks = sortTasks(flattenPages(query.currentData));
   const menuSheet = useSheet<Task>();
   const [updateTask] = useUpdateTaskMutation();
   const [completedTask, setCompletedTask] = useState<Task>();
@@ -57,6 +57,7 @@ export function TaskList() {
     <>
       <PagedList
         query={query}
+        data={tasks}
         skeleton="rows"
         emptyState={{
           icon: 'checkmark-done',

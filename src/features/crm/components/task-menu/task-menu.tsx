@@ -3,40 +3,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction } from '@/components/action-sheet/action-sheet';
-import { ConfirmSheet } from '@/components/confirm-sheet/confirm-sheet';
+import type { SheetState } from '@/components/bottom-sheet/use-sheet.hook';
 import { useToast } from '@/components/toast/toast-provider';
 import type { Task } from '@/infrastructure/api/generated/schema';
 import { formatDayAndTime } from '@/infrastructure/i18n/formatters';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
 
-import type { SheetState } from '../../hooks/use-sheet.hook';
-import { useDeleteTaskMutation, useUpdateTaskMutation } from '../../services/tasks.service';
+import { useUpdateTaskMutation } from '../../services/tasks.service';
 import { getSuggestedDueTimes } from '../../task-schedule';
+import { DeleteTaskSheet } from '../delete-task-sheet/delete-task-sheet';
 
 const DUE_TIME_ICONS = { inOneHour: 'time-outline', tomorrow: 'sunny-outline', nextWeek: 'calendar-outline' } as const;
-
-interface DeleteTaskSheetProps {
-  task: Task;
-  isOpen: boolean;
-  onClose: () => void;
-  onDeleted?: () => void;
-}
-
-export function DeleteTaskSheet({ task, isOpen, onClose, onDeleted }: DeleteTaskSheetProps) {
-  const { t } = useTranslation();
-  const [deleteTask] = useDeleteTaskMutation();
-
-  return (
-    <ConfirmSheet
-      isOpen={isOpen}
-      onClose={onClose}
-      title={t('crm.tasks.deleteTitle')}
-      description={t('crm.tasks.deleteDescription', { title: task.title })}
-      confirmLabel={t('crm.tasks.delete')}
-      onConfirm={() => deleteTask(task.id).unwrap().then(onDeleted)}
-    />
-  );
-}
 
 /** Reschedules, edits or deletes a task of a list. */
 export function TaskMenu({ sheet: { item: task, isOpen, close } }: { sheet: SheetState<Task> }) {

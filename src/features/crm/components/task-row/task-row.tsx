@@ -40,7 +40,7 @@ export function TaskRow({ task, group, onOpenMenu, onCompleted, parentId }: Task
   const navigation = useAppNavigation();
   const toast = useToast();
   const [updateTask] = useUpdateTaskMutation();
-  // The check mark changes at once, and the row moves to its new group when the list has been fetched again.
+  // The check mark changes at once, and the row moves to its new group once the change is saved.
   const [toggledTask, setToggledTask] = useState<Task>();
   const isChecked = toggledTask === task ? !task.done : task.done;
   const linkName = (task.client ?? task.deal)?.id === parentId ? undefined : getTaskLinkName(task);
@@ -49,12 +49,9 @@ export function TaskRow({ task, group, onOpenMenu, onCompleted, parentId }: Task
     playImpactHaptic();
     setToggledTask(isChecked === task.done ? task : undefined);
     const { error } = await updateTask({ taskId: task.id, done: !isChecked });
-    if (error) {
-      setToggledTask(undefined);
-      toast.showError(error);
-    } else if (!isChecked) {
-      onCompleted?.(task);
-    }
+    setToggledTask(undefined);
+    if (error) return toast.showError(error);
+    if (!isChecked) onCompleted?.(task);
   }
 
   return (
@@ -81,7 +78,7 @@ export function TaskRow({ task, group, onOpenMenu, onCompleted, parentId }: Task
         >
           {task.title}
         </AppText>
-        <AppText variant="secondary" color="mutedText" numberOfLines={1}>
+        <AppText variant="secondary" color="mutedText" numberOfLines={2}>
           <AppText variant="secondary" color={DUE_TIME_COLORS[group]}>
             {formatDayAndTime(task.dueAt)}
           </AppText>

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { useSheet } from '@/components/bottom-sheet/use-sheet.hook';
 import type { Task, TaskClient, TaskDeal } from '@/infrastructure/api/generated/schema';
 import { flattenPages } from '@/infrastructure/api/pagination';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
 
 import { useCurrentTime } from '../../hooks/use-current-time.hook';
-import { useSheet } from '../../hooks/use-sheet.hook';
 import { useListTasksInfiniteQuery } from '../../services/tasks.service';
 import { getTaskGroup } from '../../task-schedule';
 import { DetailSection } from '../detail-section/detail-section';

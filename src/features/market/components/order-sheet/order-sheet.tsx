@@ -6,12 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '@/components/bottom-sheet/bottom-sheet';
 import { Button } from '@/components/button/button';
 import { InlineError } from '@/components/inline-error/inline-error';
+import { ScreenFooter } from '@/components/screen/screen';
 import { FormTextField } from '@/components/text-field/text-field';
 import { CoverRow } from '@/domains/listings/components/cover-row/cover-row';
 import { appendUnit } from '@/domains/listings/listing-text';
 import { useCurrenciesQuery } from '@/domains/money/currencies.service';
 import { useFormatMoney } from '@/domains/money/use-format-money.hook';
-import { OrderFootnote, OrderTotal } from '@/domains/orders/components/order-total/order-total';
+import { OrderFootnote } from '@/domains/orders/components/order-footnote/order-footnote';
+import { OrderTotal } from '@/domains/orders/components/order-total/order-total';
 import { usePlaceOrderMutation } from '@/domains/orders/orders.service';
 import type { Listing, Order } from '@/infrastructure/api/generated/schema';
 import { playSuccessHaptic } from '@/infrastructure/device/haptics';
@@ -58,12 +60,29 @@ export function OrderSheet({ listing, initialQuantity, isOpen, onClose, onOrderP
     onOrderPlaced(placedOrder);
   }
 
+  const footer = (
+    <ScreenFooter
+      primaryAction={
+        <Button
+          label={t('orders.placeOrder')}
+          // Without the currency table, the buyer would not see the total.
+          isDisabled={!currencies}
+          isLoading={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      }
+    >
+      <InlineError message={form.errorMessage} />
+    </ScreenFooter>
+  );
+
   return (
     <BottomSheet
       isOpen={isOpen}
       title={t('orders.sheetTitle')}
       onClose={() => !form.isSubmitting && onClose()}
       onHidden={finishPlacement}
+      footer={footer}
     >
       <CoverRow
         imageKey={listing.imageKeys[0]}
@@ -76,24 +95,16 @@ export function OrderSheet({ listing, initialQuantity, isOpen, onClose, onOrderP
         onChange={quantityField.onChange}
         errorMessage={fieldState.error?.message}
       />
+      {/* The largest total, 999 × 10^12, is a safe integer. */}
+      <OrderTotal totalText={quantity ? formatMoney(quantity * listing.priceMinor, listing.currency) : '—'} />
+      <OrderFootnote icon="information-circle-outline" text={t('orders.paymentNotice')} />
+      <OrderFootnote icon="person-circle-outline" text={t('orders.disclosureNotice')} />
       <FormTextField
         control={form.control}
         name="note"
         label={t('orders.note')}
         placeholder={t('orders.notePlaceholder')}
         multiline
-      />
-      {/* The largest total, 999 × 10^12, is a safe integer. */}
-      <OrderTotal totalText={quantity ? formatMoney(quantity * listing.priceMinor, listing.currency) : '—'} />
-      <OrderFootnote icon="information-circle-outline" text={t('orders.paymentNotice')} />
-      <OrderFootnote icon="person-circle-outline" text={t('orders.disclosureNotice')} />
-      <InlineError message={form.errorMessage} />
-      {/* Without the currency table, the buyer would not see the total. */}
-      <Button
-        label={t('orders.placeOrder')}
-        isDisabled={!currencies}
-        isLoading={form.isSubmitting}
-        onPress={form.submitForm}
       />
     </BottomSheet>
   );

@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { ActionSheet, type SheetAction } from '@/components/action-sheet/action-sheet';
 import { AppText } from '@/components/app-text/app-text';
+import { useSheet } from '@/components/bottom-sheet/use-sheet.hook';
 import { Icon } from '@/components/icon/icon';
 import { InlineError } from '@/components/inline-error/inline-error';
 import { useToast } from '@/components/toast/toast-provider';
@@ -25,8 +25,8 @@ export function PhotoEditor({ listingPhotos }: { listingPhotos: ListingPhotos })
   const { spacing } = useTheme();
   const toast = useToast();
   const photoPicking = useAsyncAction(addPhotos, toast.showError);
-  const [menu, setMenu] = useState({ photoKey: '', isOpen: false });
-  const menuPhoto = photos.find((photo) => photo.key === menu.photoKey);
+  const menuSheet = useSheet<ListingPhoto['key']>();
+  const menuPhoto = photos.find((photo) => photo.key === menuSheet.item);
   const rowWidth = useWindowDimensions().width - 2 * spacing.lg;
   const tileSize = Math.floor((rowWidth - (COLUMN_COUNT - 1) * spacing.sm) / COLUMN_COUNT);
 
@@ -76,7 +76,7 @@ export function PhotoEditor({ listingPhotos }: { listingPhotos: ListingPhotos })
             label={describePosition(photo)}
             isCover={index === 0}
             size={tileSize}
-            onPress={() => setMenu({ photoKey: photo.key, isOpen: true })}
+            onPress={() => menuSheet.open(photo.key)}
           />
         ))}
         {photos.length < MAX_PHOTO_COUNT && (
@@ -96,10 +96,10 @@ export function PhotoEditor({ listingPhotos }: { listingPhotos: ListingPhotos })
         {t(photos.length > 0 ? 'market.editor.reorderHint' : 'market.editor.photosHint', { maxCount: MAX_PHOTO_COUNT })}
       </AppText>
       <ActionSheet
-        isOpen={menu.isOpen}
+        isOpen={menuSheet.isOpen}
         title={menuPhoto && describePosition(menuPhoto)}
         actions={menuPhoto ? createMenuActions(menuPhoto) : []}
-        onClose={() => setMenu({ ...menu, isOpen: false })}
+        onClose={menuSheet.close}
       />
     </View>
   );

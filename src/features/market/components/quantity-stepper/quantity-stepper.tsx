@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 
 import { Field } from '@/components/field/field';
 import { IconButton } from '@/components/icon-button/icon-button';
+import { MAX_FONT_SCALES } from '@/styles/theme';
 import { useTheme, useThemedStyles } from '@/styles/theme.context';
 
 import { createQuantityStepperStyles } from './quantity-stepper.styles';
@@ -33,6 +34,7 @@ export function QuantityStepper({ value, onChange, errorMessage }: QuantityStepp
         inputMode="numeric"
         selectTextOnFocus
         keyboardAppearance={colorScheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.content}
         value={value}
         onChangeText={onChange}
         style={styles.input}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSheet } from '@/components/bottom-sheet/use-sheet.hook';
 import { Button } from '@/components/button/button';
 import { ConfirmSheet } from '@/components/confirm-sheet/confirm-sheet';
 import { ScreenFooter } from '@/components/screen/screen';
@@ -20,15 +21,15 @@ export function OrderActionFooter({ order }: { order: Order }) {
   const { t } = useTranslation();
   const toast = useToast();
   const [applyOrderAction] = useApplyOrderActionMutation();
-  // The action outlasts `isOpen`, so that the sheet keeps its text while it closes.
-  const [sheet, setSheet] = useState<{ action: OrderAction; isOpen: boolean }>({ action: 'cancel', isOpen: false });
+  const sheet = useSheet<OrderAction>();
+  const chosenAction = sheet.item ?? 'cancel';
   const [reason, setReason] = useState('');
-  const isCancelling = sheet.action === 'cancel';
+  const isCancelling = chosenAction === 'cancel';
   const nextAction = order.availableActions.find((action) => action !== 'cancel');
 
   async function confirmAction() {
     try {
-      await applyOrderAction({ orderId: order.id, action: sheet.action, ...(isCancelling && { reason }) }).unwrap();
+      await applyOrderAction({ orderId: order.id, action: chosenAction, ...(isCancelling && { reason }) }).unwrap();
       playSuccessHaptic();
     } catch (error) {
       if (!hasErrorCode(error, 'invalid_transition')) throw error;
@@ -42,7 +43,7 @@ export function OrderActionFooter({ order }: { order: Order }) {
       <Button
         label={t(`orders.actions.${action}.label`)}
         variant={action === 'cancel' ? 'secondary' : 'primary'}
-        onPress={() => setSheet({ action, isOpen: true })}
+        onPress={() => sheet.open(action)}
       />
     );
   }
@@ -56,15 +57,15 @@ export function OrderActionFooter({ order }: { order: Order }) {
       />
       <ConfirmSheet
         isOpen={sheet.isOpen}
-        title={t(`orders.actions.${sheet.action}.title`, { number: order.number })}
-        description={t(`orders.actions.${sheet.action}.description`, {
+        title={t(`orders.actions.${chosenAction}.title`, { number: order.number })}
+        description={t(`orders.actions.${chosenAction}.description`, {
           name: getShortUserName(getCounterparty(order)),
         })}
-        confirmLabel={t(`orders.actions.${sheet.action}.label`)}
+        confirmLabel={t(`orders.actions.${chosenAction}.label`)}
         cancelLabel={t(isCancelling ? 'orders.keepOrder' : 'orders.notYet')}
         isDestructive={isCancelling}
         onConfirm={confirmAction}
-        onClose={() => setSheet({ ...sheet, isOpen: false })}
+        onClose={sheet.close}
       >
         {isCancelling && (
           <TextField
