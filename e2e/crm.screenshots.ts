@@ -1,12 +1,21 @@
 import type { Page } from '@playwright/test';
-import dayjs from 'dayjs';
 
 import { type Account, ANA, MAYA } from './support/account';
-import { createClient, createCsvFile, createDeal, createTask, holdDeal, openCrmSection } from './support/crm';
-import { sendDocument } from './support/documents';
+import { createCsvFile, holdDeal, openCrmSection } from './support/crm';
+import { createSampleCrm } from './support/crm-sample';
 import { test } from './support/fixtures';
-import { chooseFiles, getField, getText, pressButton, pressSheetButton } from './support/page-actions';
-import { captureScreen } from './support/screenshots';
+import {
+  chooseFiles,
+  closeSheet,
+  getButton,
+  getField,
+  getText,
+  openTab,
+  pressButton,
+  pressSheetButton,
+} from './support/page-actions';
+import { captureRequestStates, failRequests } from './support/request-states';
+import { captureScreen, SMALL_SPANISH_PHONE } from './support/screenshots';
 
 const CSV_CONTENT = `Name,Company,E-mail,Phone,Region
 Maya Okafor,Northwind Hotels,maya@northwind.example,+1 202 555 0143,East
@@ -14,161 +23,168 @@ Inés Robledo,Panadería Robledo,ines@robledo.example,+34 600 000 002,South
 Karl Brandt,Brandt & Söhne,karl@brandt,030 901821,North
 Priya Nair,Lotus Kitchens,priya@lotus.example,,West`;
 
-const getDateAfter = (dayCount: number) => dayjs().add(dayCount, 'day').format('YYYY-MM-DD');
+const SECTIONS = [
+  { entity: 'client', tabName: 'Clients', rowName: /^Daniel Reyes/, invalidValues: { 'E-mail': 'maya@', Phone: '1' } },
+  { entity: 'deal', tabName: 'Deals', rowName: /^Decaf for the bakery/, invalidValues: { Amount: '12.345' } },
+  { entity: 'task', tabName: 'Tasks', rowName: /^Confirm February volumes/, invalidValues: {} },
+];
 
-async function createWorkspace(ana: Account, maya: Account) {
-  const notes = 'Prefers deliveries before 8. Renewal each January.';
-  const client = await createClient(ana, { company: MAYA.company, email: MAYA.email, phone: '+1 202 555 0143', notes });
-  await ana.request('POST', `/clients/${client.id}/link`);
-  const nina = await createClient(ana, { name: 'Nina Petrova', company: 'Harbor Café' });
-  const daniel = await createClient(ana, { name: 'Daniel Reyes', company: 'Reyes Catering' });
-  const jose = await createClient(ana, { name: 'José Peña', company: 'Peña, Hijos y Cía' });
-  await createClient(ana, { name: 'Tom Becker', email: 'tom@becker.example' });
-  await createClient(ana, { name: 'Zoë Müller', company: 'Müller Bäckerei' });
+async function captureAfterPress(page: Page, buttonName: string | RegExp, name: string) {
+  await pressButton(page, buttonName);
+  await captureScreen(page, name);
+}
 
-  for (const [title, { id }, amountMinor, currency, stage, dueDate] of [
-    ['Wedding season catering', daniel, 315_000, 'USD', 'new', null],
-    ['Decaf for the bakery', jose, 64_000, 'EUR', 'new', getDateAfter(30)],
-    ['Cold brew on tap', nina, 189_000, 'USD', 'qualified', getDateAfter(9)],
-    ['Barista training', jose, 240_000, 'EUR', 'proposal', getDateAfter(18)],
-    ['Two espresso machines', nina, 420_000, 'USD', 'proposal', getDateAfter(-2)],
-    ['Office subscription', daniel, 74_000, 'USD', 'won', null],
-  ]) {
-    await createDeal(ana, { title, clientId: id, amountMinor, currency, stage, dueDate });
-  }
-  const deal = await createDeal(ana, {
-    clientId: client.id,
-    stage: 'proposal',
-    dueDate: getDateAfter(1),
-    notes: '40 kg a month for both lobbies, at last year’s price.',
+for (const { entity, tabName, invalidValues } of SECTIONS) {
+  test(`the first ${entity}`, async ({ createAccount, openApp }) => {
+    const page = await openApp(await createAccount(ANA));
+    await openCrmSection(page, tabName);
+    await captureScreen(page, `crm-${entity}s-empty`);
+    await captureAfterPress(page, `Add ${entity}`, `crm-${entity}-editor-empty`);
+    for (const [label, value] of Object.entries(invalidValues)) await getField(page, label).fill(value);
+    await captureAfterPress(page, 'Save', `crm-${entity}-editor-invalid`);
   });
-  const chatId = await ana.openChatWith(maya);
-  await ana.request('PUT', `/deals/${deal.id}/chats/${chatId}`);
-  await ana.request('PUT', `/deals/${deal.id}/documents/${(await sendDocument(ana, { signers: [maya] })).id}`);
-
-  await createTask(ana, 'Chase the machine quote', -26, { clientId: nina.id });
-  await createTask(ana, 'Confirm February volumes', 1, { dealId: deal.id });
-  await createTask(ana, 'Send tasting samples', 30, { clientId: jose.id });
-  await createTask(ana, 'Renew the food safety certificate', 200);
-  const completedTask = await createTask(ana, 'Send the January invoice', -50, { clientId: daniel.id });
-  await ana.request('PATCH', `/tasks/${completedTask.id}`, { done: true });
 }
 
-async function closeSheet(page: Page) {
-  await page.keyboard.press('Escape');
-  await page.getByRole('dialog').waitFor({ state: 'hidden' });
-}
-
-async function captureLoadedScreen(page: Page, name: string, text: string | RegExp) {
-  await getText(page, text).first().waitFor();
-  await page.waitForLoadState('networkidle');
-  await captureScreen(page, `crm-${name}`);
-}
-
-test('empty workspace', async ({ createAccount, openApp }) => {
-  const page = await openApp(await createAccount(ANA));
-  for (const section of ['Clients', 'Deals', 'Tasks']) {
-    await openCrmSection(page, section);
-    await captureLoadedScreen(page, `empty-${section.toLowerCase()}`, `No ${section.toLowerCase()} yet`);
-  }
-  await openCrmSection(page, 'Deals');
-  await pressButton(page, 'New deal');
-  await getField(page, 'Amount').fill('12.345');
-  await pressButton(page, 'Save');
-  await captureLoadedScreen(page, 'deal-editor-errors', 'Choose who this deal is with.');
-});
-
-test.describe('filled workspace', () => {
+test.describe('with clients, deals and tasks', () => {
   let ana: Account;
 
   test.beforeEach(async ({ createAccount }) => {
     ana = await createAccount(ANA);
-    await createWorkspace(ana, await createAccount(MAYA));
+    await createSampleCrm(ana, await createAccount(MAYA));
   });
+
+  for (const { entity, tabName, rowName } of SECTIONS) {
+    const urlPattern = new RegExp(`/${entity}s\\b`);
+
+    test(`request states of ${entity}s`, async ({ openApp }) => {
+      await captureRequestStates(`crm-${entity}s`, {
+        urlPattern,
+        openPreviousScreen: () => openApp(ana),
+        openScreen: (page) => openCrmSection(page, tabName),
+      });
+      await captureRequestStates(`crm-${entity}`, {
+        urlPattern,
+        async openPreviousScreen() {
+          const page = await openApp(ana);
+          await openCrmSection(page, tabName);
+          await getButton(page, rowName).waitFor();
+          return page;
+        },
+        openScreen: (page) => pressButton(page, rowName),
+      });
+    });
+
+    test(`editing a ${entity}`, async ({ openApp }) => {
+      const page = await openApp(ana);
+      await openCrmSection(page, tabName);
+      await pressButton(page, rowName);
+      if (entity !== 'task') await pressButton(page, 'Edit');
+      await captureScreen(page, `crm-${entity}-editor`);
+      await failRequests(page, urlPattern);
+      await captureAfterPress(page, 'Save', `crm-${entity}-editor-failed`);
+    });
+  }
 
   test('clients', async ({ openApp }) => {
     const page = await openApp(ana);
     await openCrmSection(page, 'Clients');
-    await captureLoadedScreen(page, 'clients', 'Tom Becker');
-    await pressButton(page, /^Maya Okafor/);
-    await captureLoadedScreen(page, 'client', 'Supply agreement');
-    await pressButton(page, 'Delete client');
-    await captureLoadedScreen(page, 'client-delete', 'Delete Maya Okafor?');
+    await captureScreen(page, 'crm-clients');
+    await captureAfterPress(page, /^Maya Okafor/, 'crm-client');
+    await captureAfterPress(page, 'Delete client', 'crm-client-delete');
     await closeSheet(page);
     await pressButton(page, 'Back');
 
-    await pressButton(page, 'Import or export');
-    await pressSheetButton(page, /^Import clients/);
-    await chooseFiles(page, () => pressButton(page, 'Choose a file'), createCsvFile('PK\x03\x04', 'clients.xlsx'));
-    await captureLoadedScreen(page, 'import-error', /That’s a workbook/);
-    await chooseFiles(page, () => pressButton(page, 'Choose a file'), createCsvFile(CSV_CONTENT));
-    await captureLoadedScreen(page, 'import-columns', 'Match the columns');
-    await pressButton(page, 'Continue');
-    await captureLoadedScreen(page, 'import-review', 'Check and import');
+    await captureAfterPress(page, /^Tom Becker/, 'crm-client-unlinked');
+    await captureAfterPress(page, 'Chat', 'crm-client-invite');
+    await closeSheet(page);
     await pressButton(page, 'Back');
 
+    await page.getByRole('searchbox').fill('Forklift');
+    await getText(page, 'Nothing found').waitFor();
+    await captureScreen(page, 'crm-clients-no-results');
     await pressButton(page, 'New client');
-    await getField(page, 'Name').fill('Maya O.');
     await getField(page, 'E-mail').fill(MAYA.email);
-    await captureLoadedScreen(page, 'client-editor', /already has/);
+    await getText(page, /already has/).waitFor();
+    await captureScreen(page, 'crm-client-editor-duplicate');
+  });
+
+  test('import', async ({ openApp }) => {
+    const page = await openApp(ana);
+    await openCrmSection(page, 'Clients');
+    await captureAfterPress(page, 'Import or export', 'crm-clients-menu');
+    await pressSheetButton(page, /^Import clients/);
+    await getButton(page, 'Choose a file').waitFor();
+    await captureScreen(page, 'crm-import');
+
+    for (const [name, file, expectedText] of [
+      ['crm-import-error', createCsvFile('PK\x03\x04', 'clients.xlsx'), /^That’s a workbook/],
+      ['crm-import-columns', createCsvFile(CSV_CONTENT), 'Match the columns'],
+    ] as const) {
+      await chooseFiles(page, () => pressButton(page, 'Choose a file'), file);
+      await getText(page, expectedText).waitFor();
+      await captureScreen(page, name);
+    }
+    await captureAfterPress(page, 'Continue', 'crm-import-review');
+    await page.context().setOffline(true);
+    await captureAfterPress(page, 'Import 2 clients', 'crm-import-offline');
   });
 
   test('deals', async ({ openApp }) => {
     const page = await openApp(ana);
     await openCrmSection(page, 'Deals');
-    await page.getByRole('tab', { name: 'Proposal 3' }).click();
-    await captureLoadedScreen(page, 'board', 'Barista training');
+    await openTab(page, 'Lost');
+    await captureScreen(page, 'crm-deals-empty-column');
+    await openTab(page, 'Proposal');
+    await captureScreen(page, 'crm-deals');
     const { y } = await holdDeal(page, 'Two espresso machines');
     await page.mouse.move(338, y - 40, { steps: 30 });
-    await captureScreen(page, 'crm-board-drag');
+    await captureScreen(page, 'crm-deals-drag');
     await page.mouse.move(170, y, { steps: 5 });
     await page.mouse.up();
-    await pressButton(page, 'Move Barista training');
-    await captureScreen(page, 'crm-board-menu');
+    await captureAfterPress(page, 'Move Barista training', 'crm-deals-menu');
     await closeSheet(page);
 
-    await pressButton(page, /^Lobby coffee supply/);
-    await captureLoadedScreen(page, 'deal', 'Supply agreement');
-    await pressButton(page, 'Manage');
+    await captureAfterPress(page, /^Lobby coffee supply/, 'crm-deal');
+    await captureAfterPress(page, 'Attach a chat', 'crm-deal-chat-picker');
+    await closeSheet(page);
     await getText(page, 'Delete deal').scrollIntoViewIfNeeded();
-    await captureScreen(page, 'crm-deal-attachments');
+    await captureAfterPress(page, 'Manage', 'crm-deal-attachments');
     await pressButton(page, 'Edit');
-    await captureLoadedScreen(page, 'deal-editor', 'Edit deal');
-    await pressButton(page, /^Client:/);
-    await captureLoadedScreen(page, 'client-picker', 'Tom Becker');
-    await closeSheet(page);
-    await pressButton(page, 'Back');
-    await pressButton(page, 'Back');
+    await captureAfterPress(page, /^Client:/, 'crm-deal-client-picker');
+  });
 
-    await page.context().setOffline(true);
-    await page.getByRole('tab', { name: 'Lost 0' }).click();
-    await captureScreen(page, 'crm-board-offline');
+  test('attaching a chat to a deal', async ({ openApp }) => {
+    const page = await openApp(ana);
+    await pressButton(page, /Maya Okafor/);
+    await getField(page, 'Message').waitFor();
+    await getButton(page, /^Maya Okafor/)
+      .first()
+      .click();
+    await captureAfterPress(page, /Attach to a deal/, 'crm-attach-to-deal');
   });
 
   test('tasks', async ({ openApp }) => {
     const page = await openApp(ana);
     await openCrmSection(page, 'Tasks');
     await page.getByRole('checkbox', { name: 'Send tasting samples' }).click();
-    await captureLoadedScreen(page, 'tasks', 'Undo');
-    await pressButton(page, 'Options for Chase the machine quote');
-    await captureScreen(page, 'crm-task-menu');
+    await captureScreen(page, 'crm-tasks');
+    await captureAfterPress(page, 'Options for Chase the machine quote', 'crm-task-menu');
     await closeSheet(page);
     await pressButton(page, /^Confirm February volumes/);
-    await captureLoadedScreen(page, 'task-editor', 'Mark as done');
-    await pressButton(page, /^Client or deal:/);
-    await captureLoadedScreen(page, 'task-link', 'Barista training');
+    await captureAfterPress(page, /^Client or deal:/, 'crm-task-link');
   });
 
-  test('Spanish on a small phone', async ({ openApp }) => {
-    const page = await openApp(ana, { viewport: { width: 320, height: 640 }, locale: 'es-ES' });
-    await openCrmSection(page, 'Negocios');
-    await page.getByRole('tab', { name: 'Propuesta 3' }).click();
-    await captureLoadedScreen(page, 'small-board', 'Barista training');
-    await pressButton(page, /^Lobby coffee supply/);
-    await captureLoadedScreen(page, 'small-deal', 'Supply agreement');
-    await pressButton(page, /^Maya Okafor Northwind/);
-    await captureLoadedScreen(page, 'small-client', 'Llamar');
-    await pressButton(page, /^Confirm February volumes/);
-    await captureLoadedScreen(page, 'small-task', 'Completar');
+  test('CRM on a small phone in Spanish', async ({ openApp }) => {
+    const page = await openApp(ana, SMALL_SPANISH_PHONE);
+    await openTab(page, 'CRM');
+    await captureScreen(page, 'crm-clients-small');
+    await openTab(page, 'Tareas');
+    await captureScreen(page, 'crm-tasks-small');
+    await openTab(page, 'Negocios');
+    await openTab(page, 'Propuesta');
+    await captureScreen(page, 'crm-deals-small');
+    await captureAfterPress(page, /^Lobby coffee supply/, 'crm-deal-small');
+    await captureAfterPress(page, /^Maya Okafor Northwind/, 'crm-client-small');
+    await captureAfterPress(page, /^Confirm February volumes/, 'crm-task-editor-small');
   });
 });
