@@ -1,6 +1,7 @@
 from typing import Any
 from uuid import UUID, uuid4
 
+from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.db.models import Q
@@ -11,6 +12,7 @@ from apps.attachments.models import Attachment
 from apps.common.models import UuidModel
 from apps.common.money import build_amount_constraint
 from apps.common.search_text import join_search_fields
+from apps.market.search_fragments import hash_fragments
 
 MIN_TITLE_LENGTH = 3
 MAX_TITLE_LENGTH = 120
@@ -52,6 +54,7 @@ class Listing(UuidModel):
     created_at = models.DateTimeField(default=timezone.now)
     # One line each for the seller, the title and the description.
     search_text = models.TextField()
+    fragment_hashes = ArrayField(models.IntegerField(), default=list)
 
     class Meta:
         indexes = [
@@ -59,6 +62,7 @@ class Listing(UuidModel):
             models.Index(name="listing_category", fields=["category", "-created_at", "-id"], condition=IS_PUBLISHED),
             models.Index(name="listing_storefront", fields=["seller", "-created_at", "-id"]),
             GinIndex(name="listing_search", fields=["search_text"], opclasses=["gin_trgm_ops"]),
+            GinIndex(name="listing_search_fragments", fields=["fragment_hashes"]),
         ]
         constraints = [
             models.UniqueConstraint(fields=["seller", "client_key"], name="unique_listing_client_key"),
@@ -66,11 +70,12 @@ class Listing(UuidModel):
         ]
 
     def save(self, *args: Any, **kwargs: Any) -> None:
-        self.set_search_text()
+        self.set_search_columns()
         super().save(*args, **kwargs)
 
-    def set_search_text(self) -> None:
+    def set_search_columns(self) -> None:
         self.search_text = f"{build_name_search_text(self.seller)}\n{join_search_fields(self.title, self.description)}"
+        self.fragment_hashes = hash_fragments(self.search_text)
 
     @property
     def image_keys(self) -> list[UUID]:

@@ -1,16 +1,20 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import Q, QuerySet, Value
+from django.db.models.functions import StrIndex
+from django.db.models.lookups import GreaterThan
 
 from apps.accounts.models import User
 from apps.accounts.selectors import get_reachable_users
 from apps.attachments.models import Attachment
-from apps.common.search_text import filter_by_search_terms, parse_search_terms
+from apps.common.search_text import parse_search_terms
 from apps.market.models import IS_PUBLISHED, Listing
+from apps.market.search_fragments import hash_fragments
 
 # Counting stops here, so that its cost does not grow with the market.
 MAX_REPORTED_COUNT = 1000
+TRIGRAM_LENGTH = 3
 
 
 def get_visible_listings(*, user: User) -> QuerySet[Listing]:
@@ -22,6 +26,14 @@ def get_published_listings(*, user: User) -> QuerySet[Listing]:
     return Listing.objects.filter(IS_PUBLISHED, seller__in=get_reachable_users(user=user))
 
 
+def build_term_condition(term: str) -> Q:
+    """Match the listings that contain `term`, through the index that can narrow it."""
+    if len(term) >= TRIGRAM_LENGTH and term.isalnum():
+        return Q(search_text__contains=term)
+    # With LIKE in place of StrIndex, the planner picks the trigram index, which ignores the order of words.
+    return Q(GreaterThan(StrIndex("search_text", Value(term)), 0), fragment_hashes__contains=hash_fragments(term))
+
+
 def search_listings(*, user: User, query: str, category: str | None, seller_id: UUID | None) -> QuerySet[Listing]:
     """Return the market, or with `seller_id` a storefront. The user's own storefront has unpublished listings too."""
     listings = (
@@ -30,8 +42,8 @@ def search_listings(*, user: User, query: str, category: str | None, seller_id: 
     if category:
         listings = listings.filter(category=category)
     return (
-        filter_by_search_terms(listings, parse_search_terms(query))
-        .defer("search_text")
+        listings.filter(*map(build_term_condition, parse_search_terms(query)))
+        .defer("description", "search_text", "fragment_hashes")
         .prefetch_related("seller", "photos")
         .order_by("-created_at", "-id")
     )

@@ -82,7 +82,7 @@ def delete_listings_of_user(*, user: User) -> None:
 def update_seller_search_text(*, user: User, **signal_arguments: Any) -> None:
     outdated_listings = user.listings.exclude(search_text__startswith=f"{build_name_search_text(user)}\n")
     for listing in outdated_listings.select_for_update(no_key=True):
-        listing.save(update_fields=["search_text"])
+        listing.save(update_fields=["search_text", "fragment_hashes"])
 
 
 @transaction.atomic

@@ -96,7 +96,13 @@ def test_search_covers_title_description_and_seller(buyer_client, query):
     assert get_titles(buyer_client, query=query) == ["Café de olla"]
 
 
-@pytest.mark.parametrize(("query", "expected_count"), [("Bravo", 1), ("Alpha", 0)])
+def test_search_skips_a_listing_that_has_only_the_fragments_of_a_phrase(buyer_client):
+    ListingFactory(title="Fresh roses and Irish roast")
+
+    assert get_titles(buyer_client, query='"fresh roast"') == []
+
+
+@pytest.mark.parametrize(("query", "expected_count"), [("Bravo", 1), ("vo", 1), ("Alpha", 0)])
 def test_search_follows_a_change_of_the_seller_company(create_api_client, buyer_client, query, expected_count):
     listing = ListingFactory(seller__company="Alpha")
 
