@@ -19,6 +19,14 @@ class ChatType(models.TextChoices):
     GROUP = "group"
 
 
+def build_direct_key(*user_ids: UUID) -> str:
+    return ":".join(sorted(map(str, user_ids)))
+
+
+def parse_direct_key(direct_key: str) -> list[UUID]:
+    return [UUID(user_id) for user_id in direct_key.split(":")]
+
+
 class Chat(UuidModel):
     type = models.CharField(max_length=6, choices=ChatType)
     title = models.CharField(max_length=MAX_CHAT_TITLE_LENGTH, blank=True)

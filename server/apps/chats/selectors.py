@@ -5,7 +5,7 @@ from django.db.models import F, Func, IntegerField, OuterRef, Prefetch, Q, Query
 
 from apps.accounts.models import User
 from apps.attachments.models import Attachment
-from apps.chats.models import Chat, ChatMember, ChatType, Message, ReferenceType
+from apps.chats.models import Chat, ChatMember, ChatType, Message, ReferenceType, parse_direct_key
 
 CHAT_CATEGORY_FILTERS = {"all": Q(), "unread": Q(unread_count__gt=0), "groups": Q(type=ChatType.GROUP)}
 UNMUTED_CHATS = Q(is_muted=False)
@@ -75,6 +75,9 @@ def count_unread_messages(*, user: User) -> int:
 
 
 def get_member_ids(chat: Chat) -> list[UUID]:
+    # The members of a direct chat never change, so reading them from its key saves each send a query.
+    if chat.direct_key:
+        return parse_direct_key(chat.direct_key)
     return list(ChatMember.objects.values_list("user_id", flat=True).filter(chat_id=chat.id))
 
 

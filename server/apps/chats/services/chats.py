@@ -7,16 +7,15 @@ from apps.accounts.models import User
 from apps.accounts.selectors import get_reachable_users
 from apps.chats.errors import ChatWithSelfError
 from apps.chats.events import CHAT_UPDATED
-from apps.chats.models import Chat, ChatMember, ChatType
+from apps.chats.models import Chat, ChatMember, ChatType, build_direct_key
 from apps.chats.selectors import get_visible_chats
 from apps.common.events import publish_event
 
 
 @transaction.atomic
 def get_or_create_direct_chat(*, user: User, peer: User) -> Chat:
-    direct_key = ":".join(sorted([str(user.id), str(peer.id)]))
     chat, is_created = Chat.objects.get_or_create(
-        direct_key=direct_key, defaults={"type": ChatType.DIRECT, "created_by": user}
+        direct_key=build_direct_key(user.id, peer.id), defaults={"type": ChatType.DIRECT, "created_by": user}
     )
     if is_created:
         ChatMember.objects.bulk_create([ChatMember(chat=chat, user=user), ChatMember(chat=chat, user=peer)])
