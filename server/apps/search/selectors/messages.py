@@ -1,16 +1,19 @@
+from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import datetime, time
 from typing import Any, NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from django.db.models import F, QuerySet
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import F, Q, QuerySet
 
 from apps.accounts.models import User
-from apps.chats.models import Message
+from apps.chats.models import ChatMember, Message
 from apps.common.pagination import PAGE_SIZE, decode_cursor, encode_cursor
 from apps.common.search_text import filter_by_search_terms
 from apps.search.criteria import SearchCriteria
+from apps.search.lookups import EqualsAny
 
 ORDERING = ("-sent_at", "-id")
 
@@ -27,8 +30,11 @@ class MatchedMessage(NamedTuple):
     file_name: str | None
 
 
-# Built once, because building it takes a tenth of a usual search. A message can be deleted after the scan.
+# Built once, because building querysets takes a large part of a usual search.
+MEMBER_CHAT_IDS = ChatMember.objects.values("chat_id")
+SORT_KEYS: QuerySet[Message, Any] = Message.objects.values_list("sent_at", "id", named=True)
 MATCHED_ROWS = (
+    # A message can be deleted after the scan.
     Message.objects.filter(deleted=False)
     .annotate(file_name=F("attachment__file_name"))
     .values_list(*MatchedMessage._fields)
@@ -42,25 +48,28 @@ class MatchPage:
     next_cursor: str | None
 
 
-def get_searchable_messages(*, user: User, criteria: SearchCriteria) -> QuerySet[Message]:
-    """Return the messages of the user's chats that pass the filters of `criteria`, whatever their text."""
-    messages = Message.objects.filter(chat_id__in=user.chat_memberships.values("chat_id"))
+def build_membership_condition(user: User) -> Q:
+    return Q(EqualsAny(F("chat_id"), ArraySubquery(MEMBER_CHAT_IDS.filter(user_id=user.id))))
+
+
+def build_filter_conditions(*, user: User, criteria: SearchCriteria, cursor: str | None) -> Iterator[Q]:
+    """Yield the conditions of the cursor and of the filters of `criteria`. None concerns the text or membership."""
     time_zone = ZoneInfo(user.time_zone)
+    if cursor:
+        yield decode_cursor(cursor, ORDERING)
     if criteria.chat_id:
-        messages = messages.filter(chat_id=criteria.chat_id)
+        yield Q(chat_id=criteria.chat_id)
     if criteria.sender_id:
-        messages = messages.filter(sender_id=criteria.sender_id)
+        yield Q(sender_id=criteria.sender_id)
     if criteria.from_date:
-        messages = messages.filter(sent_at__gte=datetime.combine(criteria.from_date, time.min, time_zone))
+        yield Q(sent_at__gte=datetime.combine(criteria.from_date, time.min, time_zone))
     if criteria.to_date:
         # Where daylight saving time ends at midnight, the day's last hour occurs twice. fold=1 is the second one.
-        end_of_day = datetime.combine(criteria.to_date, time.max.replace(fold=1), time_zone)
-        messages = messages.filter(sent_at__lte=end_of_day)
+        yield Q(sent_at__lte=datetime.combine(criteria.to_date, time.max.replace(fold=1), time_zone))
     if criteria.has_file:
-        messages = messages.filter(has_file=True)
+        yield Q(has_file=True)
     if criteria.has_link:
-        messages = messages.filter(has_link=True)
-    return messages
+        yield Q(has_link=True)
 
 
 def build_match_query(*, user: User, criteria: SearchCriteria, cursor: str | None = None) -> QuerySet[Message, Any]:
@@ -68,10 +77,8 @@ def build_match_query(*, user: User, criteria: SearchCriteria, cursor: str | Non
 
     A deleted message needs no condition: a constraint keeps its search_text empty, which contains no term.
     """
-    messages = filter_by_search_terms(get_searchable_messages(user=user, criteria=criteria), criteria.terms)
-    if cursor:
-        messages = messages.filter(decode_cursor(cursor, ORDERING))
-    sort_keys = messages.values_list("sent_at", "id", named=True)
+    conditions = build_filter_conditions(user=user, criteria=criteria, cursor=cursor)
+    sort_keys = filter_by_search_terms(SORT_KEYS.filter(build_membership_condition(user), *conditions), criteria.terms)
     # One branch for each partial index of SEARCH_INDEXES.
     return sort_keys.filter(has_long_search_text=False).union(sort_keys.filter(has_long_search_text=True), all=True)
 

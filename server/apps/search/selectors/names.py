@@ -27,6 +27,8 @@ def get_peer_members(*, user: User) -> QuerySet[ChatMember]:
 
 
 def get_chat_labels(*, user: User, chat_ids: Collection[UUID]) -> dict[UUID, ChatLabel]:
+    if not chat_ids:
+        return {}
     peer_members = get_peer_members(user=user).filter(chat_id__in=chat_ids).select_related("user")
     peers = {member.chat_id: member.user for member in peer_members}
     titles = Chat.objects.filter(id__in=chat_ids).values_list("id", "title")
