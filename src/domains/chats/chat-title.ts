@@ -6,6 +6,7 @@ export function getChatTitle(chat: Pick<Chat, 'title' | 'peer'>): string {
   return chat.peer ? getUserName(chat.peer) : chat.title;
 }
 
-export function getChatSubtitle(chat: Chat): string {
-  return chat.peer ? chat.peer.company : i18n.t('chats.group.memberCount', { count: chat.memberIds.length });
+export function getChatSubtitle({ peer, memberIds }: Pick<Chat, 'peer'> & { memberIds?: string[] }): string {
+  if (peer) return peer.company;
+  return memberIds ? i18n.t('chats.group.memberCount', { count: memberIds.length }) : i18n.t('search.results.group');
 }

@@ -9,7 +9,14 @@ import type {
 import { persistEndpoint } from '@/infrastructure/api/offline-cache';
 import { createPageRequest, type Cursor, CURSOR_PAGINATION, trimToFirstPage } from '@/infrastructure/api/pagination';
 
-export type ChatListQuery = Omit<NonNullable<operations['listChats']['parameters']['query']>, 'cursor'>;
+type ChatListQuery = Omit<NonNullable<operations['listChats']['parameters']['query']>, 'cursor'>;
+
+export type InChat<Request> = Request & { chatId: string };
+
+/** The tags to invalidate when the chat changes. */
+export function getChatTags(chatId: string) {
+  return [{ type: 'Chat', id: chatId }, 'ChatList'] as const;
+}
 
 export const chatsApi = api.injectEndpoints({
   endpoints: (build) => ({

@@ -14,7 +14,7 @@ type SenderSearchParams = operations['searchSenders']['parameters']['query'];
 // Each pause in typing adds a cache entry, so an unused one is dropped early.
 const CACHE_OPTIONS = { providesTags: ['Search'], keepUnusedDataFor: 30 } as const;
 
-export const searchApi = api.injectEndpoints({
+const searchApi = api.injectEndpoints({
   endpoints: (build) => ({
     searchMessages: build.infiniteQuery<MessageSearchPage, MessageSearchParams, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,

@@ -3,16 +3,16 @@ import { useDebouncedValue } from '@/infrastructure/hooks/use-debounced-value.ho
 
 export const QUERY_LIMITS = { minLength: 2, maxLength: 200 };
 
-export type QueryStatus = 'empty' | 'tooShort' | 'tooLong' | 'valid';
+type QueryStatus = 'empty' | 'tooShort' | 'tooLong' | 'valid';
 
-export function getQueryStatus(text: string): QueryStatus {
+function getQueryStatus(text: string): QueryStatus {
   const characterCount = countCharacters(text.trim());
   if (characterCount === 0) return 'empty';
   if (characterCount < QUERY_LIMITS.minLength) return 'tooShort';
   return characterCount > QUERY_LIMITS.maxLength ? 'tooLong' : 'valid';
 }
 
-/** Returns the status of `text`, and the query to send: null until a valid text has outlasted the debounce delay. */
+/** Returns the status of `text`, and the query to send: null until a valid text has been unchanged for the debounce delay. */
 export function useSearchQuery(text: string): { status: QueryStatus; query: string | null } {
   const status = getQueryStatus(text);
   const debouncedQuery = useDebouncedValue(status === 'valid' ? text.trim() : null);

@@ -6,7 +6,7 @@ import { Button } from '@/components/button/button';
 import { InlineError } from '@/components/inline-error/inline-error';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/screen/screen';
 import { StepHeading } from '@/components/step-heading/step-heading';
-import { FormTextField } from '@/components/text-field/text-field';
+import { ProfileFields } from '@/domains/users/components/profile-fields/profile-fields';
 import { profileSchema } from '@/domains/users/profile-schema';
 import { useCurrentUser } from '@/domains/users/use-current-user.hook';
 import { useUpdateProfileMutation } from '@/domains/users/users.service';
@@ -56,25 +56,7 @@ export function ProfileSetupScreen() {
           title={t('auth.nameTitle')}
           description={t('auth.nameDescription')}
         />
-        <FormTextField
-          control={form.control}
-          name="displayName"
-          label={t('auth.name')}
-          autoComplete="name"
-          autoCapitalize="words"
-          autoFocus
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus('company')}
-        />
-        <FormTextField
-          control={form.control}
-          name="company"
-          label={t('auth.company')}
-          autoComplete="organization"
-          autoCapitalize="words"
-          enterKeyHint="done"
-          onSubmitEditing={form.submitForm}
-        />
+        <ProfileFields form={form} autoFocus />
       </ScreenScrollView>
     </Screen>
   );

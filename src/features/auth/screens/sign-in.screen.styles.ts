@@ -4,6 +4,5 @@ import type { Theme } from '@/styles/theme';
 
 export const createSignInScreenStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    form: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.sm, paddingTop: spacing.xxxl },
-    links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+    form: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xxxl },
   });

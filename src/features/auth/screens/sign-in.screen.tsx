@@ -1,21 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import { z } from 'zod';
 
-import { AppText } from '@/components/app-text/app-text';
 import { Button } from '@/components/button/button';
 import { InlineError } from '@/components/inline-error/inline-error';
 import { Logo } from '@/components/logo/logo';
 import { Screen, ScreenScrollView } from '@/components/screen/screen';
 import { StepHeading } from '@/components/step-heading/step-heading';
 import { EMAIL_INPUT_PROPS, FormTextField } from '@/components/text-field/text-field';
-import { useAppServices } from '@/infrastructure/app-services';
 import { emailSchema } from '@/infrastructure/forms/field-schemas';
 import { useApiForm } from '@/infrastructure/forms/use-api-form.hook';
 import type { ScreenProps } from '@/navigation/route-params';
 import { useThemedStyles } from '@/styles/theme.context';
 
 import { createSignInScreenStyles } from './sign-in.screen.styles';
+import { LegalLinks } from '../components/legal-links/legal-links';
 import { useRequestSignInCodeMutation } from '../services/auth.service';
 
 const signInSchema = z.object({ email: emailSchema });
@@ -23,7 +22,6 @@ const signInSchema = z.object({ email: emailSchema });
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const styles = useThemedStyles(createSignInScreenStyles);
   const { t } = useTranslation();
-  const { apiUrl } = useAppServices();
   const [requestSignInCode] = useRequestSignInCodeMutation();
 
   const form = useApiForm({
@@ -53,25 +51,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           <InlineError message={form.errorMessage} />
           <Button label={t('auth.sendCode')} isLoading={form.isSubmitting} onPress={form.submitForm} />
         </View>
-        <View>
-          <AppText variant="secondary" color="mutedText" align="center">
-            {t('auth.acceptance')}
-          </AppText>
-          <View style={styles.links}>
-            <Button
-              variant="text"
-              isCompact
-              label={t('auth.terms')}
-              onPress={() => Linking.openURL(`${apiUrl}/terms`)}
-            />
-            <Button
-              variant="text"
-              isCompact
-              label={t('auth.privacyPolicy')}
-              onPress={() => Linking.openURL(`${apiUrl}/privacy`)}
-            />
-          </View>
-        </View>
+        <LegalLinks />
       </ScreenScrollView>
     </Screen>
   );

@@ -3,7 +3,7 @@ import { chatsApi, useGetChatQuery } from '@/domains/chats/chats.service';
 import type { Chat } from '@/infrastructure/api/generated/schema';
 import { flattenPages } from '@/infrastructure/api/pagination';
 
-/** Fetches a chat. Until it arrives, and offline, the chat list's copy stands in for it. */
+/** Fetches a chat. Until it arrives, and offline, it returns the chat list's copy. */
 export function useChat(chatId: string): QueryResult<Chat> {
   const query = useGetChatQuery(chatId);
   const list = chatsApi.endpoints.listChats.useInfiniteQueryState({});

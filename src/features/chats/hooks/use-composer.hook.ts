@@ -101,6 +101,8 @@ export function useComposer({ chatId, subject, onClearSubject, onQueued }: Compo
     removeAttachment: (index: number) =>
       setAttachments(attachments.filter((_attachment, otherIndex) => otherIndex !== index)),
     isEditing: editedMessage !== undefined,
+    // The draft is stored, but picked files and an edit are lost with the screen.
+    hasUnsavedChanges: attachments.length > 0 || editedText !== editedMessage?.text,
     canSubmit: (characterCount > 0 || hasFile) && characterCount <= MAX_MESSAGE_LENGTH,
     submit: submission.run,
   };

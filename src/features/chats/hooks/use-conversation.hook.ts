@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/toast/toast-provider';
 import type { Chat, MessagePage } from '@/infrastructure/api/generated/schema';
@@ -7,9 +8,15 @@ import { selectIsOffline } from '@/infrastructure/realtime/connection.slice';
 import { useAppDispatch, useAppSelector } from '@/infrastructure/store/store.hooks';
 import type { AppThunk } from '@/infrastructure/store/store.types';
 
+import { useUnreadDivider } from './use-unread-divider.hook';
 import type { PageDirection } from '../services/conversation-window';
-import { useGetConversationQuery } from '../services/conversation.service';
-import { catchUpConversation, loadMessagePage, selectWindow } from '../services/conversation.thunks';
+import { type ConversationKey, useGetConversationQuery } from '../services/conversation.service';
+import {
+  catchUpConversation,
+  loadMessagePage,
+  selectConversationKeys,
+  selectWindow,
+} from '../services/conversation.thunks';
 
 /** Where the message list opens. Without `sequence`, that is the latest message. */
 export interface ScrollTarget {
@@ -23,12 +30,12 @@ export interface ScrollTarget {
 // The latest page holds 50 messages.
 const MAX_UNREAD_COUNT_IN_LATEST_PAGE = 30;
 
-/** Returns the `around` of a window that holds the message: undefined if the latest window does. */
-function chooseWindow(chatId: string, sequence: number): AppThunk<number | undefined> {
-  return (_dispatch, getState) => {
-    const messages = selectWindow(getState(), { chatId })?.results;
-    return messages?.some((message) => message.sequence === sequence) ? undefined : sequence;
-  };
+/** Returns the key of a cached window that holds the message. The latest window comes first. */
+function findCachedWindowKey(chatId: string, sequence: number): AppThunk<ConversationKey | undefined> {
+  return (_dispatch, getState) =>
+    [{ chatId }, ...selectConversationKeys(getState(), chatId)].find((key) =>
+      selectWindow(getState(), key)?.results.some((message) => message.sequence === sequence),
+    );
 }
 
 function getInitialTarget({ firstUnreadSequence, unreadCount }: Chat, markedSequence?: number): ScrollTarget {
@@ -39,6 +46,7 @@ function getInitialTarget({ firstUnreadSequence, unreadCount }: Chat, markedSequ
 }
 
 export function useConversation(chat: Chat, markedSequence?: number) {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const toast = useToast();
   const isOffline = useAppSelector(selectIsOffline);
@@ -63,15 +71,29 @@ export function useConversation(chat: Chat, markedSequence?: number) {
 
   const jumpToMessage = useCallback(
     (sequence: number) => {
-      const around = dispatch(chooseWindow(chat.id, sequence));
-      setTarget(({ id }) => ({ id: id + 1, around, sequence, isMarked: true }));
+      const cachedKey = dispatch(findCachedWindowKey(chat.id, sequence));
+      if (!cachedKey && isOffline) return toast.showError(t('chats.conversation.connectToLoad'));
+      setTarget(({ id }) => ({
+        id: id + 1,
+        around: cachedKey ? cachedKey.around : sequence,
+        sequence,
+        isMarked: true,
+      }));
     },
-    [dispatch, chat.id],
+    [dispatch, toast, t, chat.id, isOffline],
   );
   const jumpToLatest = useCallback(() => setTarget(({ id }) => ({ id: id + 1 })), []);
 
+  async function jumpToUnreadDivider(sequence: number) {
+    await dispatch(catchUpConversation({ chatId: chat.id }));
+    const cachedKey = dispatch(findCachedWindowKey(chat.id, sequence));
+    const around = cachedKey ? cachedKey.around : sequence;
+    setTarget((current) => (current.isMarked ? current : { id: current.id + 1, around, sequence }));
+  }
+  const unreadDivider = useUnreadDivider(chat, jumpToUnreadDivider);
+
   // Offline, a chat that was never opened still shows its last message and accepts new ones.
-  const offlineWindow: MessagePage = {
+  const offlineWindow: MessagePage = useAppSelector((state) => selectWindow(state, { chatId: chat.id })) ?? {
     results: chat.lastMessage ? [chat.lastMessage] : [],
     hasOlder: false,
     hasNewer: false,
@@ -81,6 +103,7 @@ export function useConversation(chat: Chat, markedSequence?: number) {
   return {
     query: { ...query, currentData: query.currentData ?? (isOffline ? offlineWindow : undefined) },
     target,
+    ...unreadDivider,
     loadPage: (direction: PageDirection) => paging[direction].run(),
     jumpToMessage,
     jumpToLatest,

@@ -6,7 +6,7 @@ import { Screen } from '@/components/screen/screen';
 import type { ScreenProps } from '@/navigation/route-params';
 
 import { SharedFileRow } from '../components/shared-file-row/shared-file-row';
-import { useListChatFilesInfiniteQuery } from '../services/chat-settings.service';
+import { useListChatFilesInfiniteQuery } from '../services/chat-info.service';
 
 export function ChatFilesScreen({ route }: ScreenProps<'ChatFiles'>) {
   const { t } = useTranslation();

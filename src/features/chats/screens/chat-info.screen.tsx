@@ -22,7 +22,7 @@ import { GroupMembers } from '../components/chat-info/group-members';
 import { PeerActions } from '../components/chat-info/peer-actions';
 import { RecentFiles } from '../components/chat-info/recent-files';
 import { useChat } from '../hooks/use-chat.hook';
-import { useSetChatMutedMutation } from '../services/chat-settings.service';
+import { useSetChatMutedMutation } from '../services/chat-info.service';
 
 export function ChatInfoScreen({ navigation, route }: ScreenProps<'ChatInfo'>) {
   const { chatId } = route.params;

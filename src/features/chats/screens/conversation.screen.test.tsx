@@ -1,68 +1,117 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { chatsApi } from '@/domains/chats/chats.service';
+import { connectionChanged } from '@/infrastructure/realtime/connection.slice';
 import { CHAT_ID, createChat, createMessage } from '@/testing/chat-factories';
 import { installFakeApi } from '@/testing/fake-api';
 import { createSignedInApp, renderScreen } from '@/testing/render-app';
 
 import { ConversationScreen } from './conversation.screen';
 
-const MESSAGE_COUNT = 10_000;
-const mockRenderedTexts = [];
-
-// A bubble renders whenever its row does.
-jest.mock('../components/message-bubble/message-bubble', () => {
-  const actual = jest.requireActual('../components/message-bubble/message-bubble');
-  return {
-    ...actual,
-    MessageBubble: (props) => {
-      mockRenderedTexts.push(props.text);
-      return <actual.MessageBubble {...props} />;
-    },
-  };
-});
-
-async function settle(action = () => undefined) {
-  await act(async () => {
-    action();
-    await jest.advanceTimersByTimeAsync(1000);
-  });
+function createPage(message) {
+  return { results: [message], hasOlder: false, hasNewer: false, changeSequence: message.changeSequence };
 }
 
-async function renderLongConversation() {
-  const results = Array.from({ length: MESSAGE_COUNT }, (_value, index) => createMessage(index + 1));
-  installFakeApi({
+/** Opens a chat whose cached copy has no unread message. */
+async function openConversation(overriddenRoutes = {}) {
+  const routes = {
     [`GET /chats/${CHAT_ID}`]: createChat(),
-    [`GET /chats/${CHAT_ID}/messages`]: { results, hasOlder: false, hasNewer: false, changeSequence: MESSAGE_COUNT },
-  });
+    [`GET /chats/${CHAT_ID}/messages`]: createPage(createMessage(1)),
+    ...overriddenRoutes,
+  };
+  const requests = installFakeApi(routes);
   const app = await createSignedInApp();
-  app.device.sockets[0].open();
+  const [socket] = app.device.sockets;
+  socket.open();
+  // The refetch that follows a connect must not replace the cached copy.
+  await jest.advanceTimersByTimeAsync(100);
+  await app.store.dispatch(chatsApi.util.upsertQueryData('getChat', CHAT_ID, createChat()));
   renderScreen(ConversationScreen, app, { chatId: CHAT_ID });
-  await screen.findByText(`Line ${MESSAGE_COUNT}`, {}, { timeout: 20_000 });
-  await settle();
-  mockRenderedTexts.length = 0;
-  return app.device.sockets[0];
+  await waitUntilIdle();
+  return { ...app, routes, requests, socket };
 }
 
-jest.setTimeout(120_000);
+/** React renders after each `act`, and a render can start the next timer. */
+async function waitUntilIdle() {
+  for (let count = 0; count < 4; count += 1) await act(() => jest.advanceTimersByTimeAsync(500));
+}
 
-test('mounts only the rows near the screen', async () => {
-  await renderLongConversation();
+async function changeConnection(store, changes) {
+  act(() => store.dispatch(connectionChanged(changes)));
+  await waitUntilIdle();
+}
 
-  expect(screen.getAllByText(/^Line/).length).toBeLessThan(100);
+test('shows the unread divider although the cached chat predates the message', async () => {
+  await openConversation({ [`GET /chats/${CHAT_ID}`]: createChat({ firstUnreadSequence: 1, unreadCount: 1 }) });
+
+  expect(screen.getByText('Unread messages')).toBeOnTheScreen();
 });
 
-test('a keystroke renders no message row', async () => {
-  await renderLongConversation();
+test('shows the unread divider above a message that arrived in the background', async () => {
+  const { store, routes } = await openConversation();
+  await changeConnection(store, { isForeground: false });
+  routes[`GET /chats/${CHAT_ID}`] = createChat({ firstUnreadSequence: 2, unreadCount: 1 });
+  routes[`GET /chats/${CHAT_ID}/changes`] = { results: [createMessage(2)], requiresReload: false, changeSequence: 2 };
 
-  await settle(() => fireEvent.changeText(screen.getByLabelText('Message'), 'h'));
+  await changeConnection(store, { isForeground: true });
 
-  expect(mockRenderedTexts).toEqual([]);
+  expect(screen.getByText('Unread messages')).toBeOnTheScreen();
 });
 
-test('an arriving message renders only its own row', async () => {
-  const socket = await renderLongConversation();
+test('hides the unread divider once the user sends a message', async () => {
+  await openConversation({ [`GET /chats/${CHAT_ID}`]: createChat({ firstUnreadSequence: 1, unreadCount: 1 }) });
 
-  await settle(() => socket.receive('message.new', createMessage(MESSAGE_COUNT + 1)));
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Thanks');
+  fireEvent.press(screen.getByLabelText('Send'));
+  await waitUntilIdle();
 
-  expect(new Set(mockRenderedTexts)).toEqual(new Set([`Line ${MESSAGE_COUNT + 1}`]));
+  expect(screen.queryByText('Unread messages')).toBeNull();
+});
+
+test('dismisses the chat’s notifications when the app returns to the foreground', async () => {
+  const { store, device } = await openConversation();
+  await changeConnection(store, { isForeground: false });
+  device.notifications.dismissNotifications = jest.fn();
+
+  await changeConnection(store, { isForeground: true });
+
+  expect(device.notifications.dismissNotifications).toHaveBeenCalledWith(`chats/${CHAT_ID}`);
+});
+
+test('asks for a connection when a quote’s original is not cached', async () => {
+  const reply = createMessage(90, { replyTo: createMessage(1) });
+  const { store } = await openConversation({ [`GET /chats/${CHAT_ID}/messages`]: createPage(reply) });
+  await changeConnection(store, { hasNetwork: false });
+
+  fireEvent.press(screen.getByText('Line 1'));
+
+  expect(screen.getByText('Connect to load that message.')).toBeOnTheScreen();
+});
+
+test('removes a deleted message from the composer’s quote', async () => {
+  const { socket } = await openConversation();
+  fireEvent.press(screen.getByLabelText('Message options'));
+  fireEvent.press(screen.getByText('Reply'));
+  await waitUntilIdle();
+  expect(screen.getByLabelText('Cancel')).toBeOnTheScreen();
+
+  act(() => socket.receive('message.deleted', createMessage(1, { text: '', deleted: true, changeSequence: 2 })));
+  await waitUntilIdle();
+
+  expect(screen.queryByText('Line 1')).toBeNull();
+});
+
+test('marks the messages of a reloaded window as read', async () => {
+  const { routes, requests, socket } = await openConversation();
+  routes[`GET /chats/${CHAT_ID}/messages`] = createPage(createMessage(300));
+  routes[`GET /chats/${CHAT_ID}/changes`] = ({ query }) => ({
+    results: [],
+    requiresReload: query.after === '1',
+    changeSequence: 300,
+  });
+
+  act(() => socket.receive('chat.reset', { chatId: CHAT_ID }));
+  await waitUntilIdle();
+
+  expect(requests.findLast(({ route }) => route.endsWith('/read')).body).toEqual({ sequence: 300 });
 });

@@ -11,7 +11,7 @@ import type { ScreenProps } from '@/navigation/route-params';
 
 import { GroupTitleSheet } from '../components/group-title-sheet/group-title-sheet';
 import { useSelection } from '../hooks/use-selection.hook';
-import { useCreateGroupMutation } from '../services/chat-settings.service';
+import { useCreateGroupMutation } from '../services/groups.service';
 
 export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
+import { getChatTags } from '@/domains/chats/chats.service';
 import { messageDequeued } from '@/domains/chats/outbox.slice';
 import { api } from '@/infrastructure/api/api';
 import type { Message } from '@/infrastructure/api/generated/schema';
@@ -19,8 +20,7 @@ const isChatRemovalOrReset = matchServerEvent('chat.removed', 'chat.reset');
 
 function invalidateChat(chatId: string, { affectsSearch = false } = {}): AppThunk {
   const searchTags = affectsSearch ? (['Search'] as const) : [];
-  return (dispatch) =>
-    void dispatch(api.util.invalidateTags(['ChatList', { type: 'Chat', id: chatId }, ...searchTags]));
+  return (dispatch) => void dispatch(api.util.invalidateTags([...getChatTags(chatId), ...searchTags]));
 }
 
 function handleMessage(message: Message): AppThunk {

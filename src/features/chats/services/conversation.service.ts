@@ -1,3 +1,4 @@
+import type { InChat } from '@/domains/chats/chats.service';
 import { api } from '@/infrastructure/api/api';
 import type {
   EditMessageRequest,
@@ -18,7 +19,6 @@ export interface ConversationKey {
   around?: number;
 }
 
-type InChat<Request> = Request & { chatId: string };
 type ForMessage<Request> = Request & { messageId: string };
 
 export const conversationApi = api.injectEndpoints({

@@ -3,21 +3,27 @@ import { getShortUserName, getUserName } from '@/domains/users/user-names';
 import type { Attachment, Message, RepliedMessage } from '@/infrastructure/api/generated/schema';
 import { formatFileSize } from '@/infrastructure/i18n/formatters';
 import { i18n } from '@/infrastructure/i18n/i18n';
+import type { ColorName } from '@/styles/theme';
 
 import { isPhoto } from './message-rules';
 
-const REFERENCE_ICONS = { document: 'create', listing: 'pricetag', order: 'bag-check' } as const;
+const REFERENCE_ICONS = {
+  document: { icon: 'create', iconColor: 'warning' },
+  listing: { icon: 'pricetag', iconColor: 'primary' },
+  order: { icon: 'bag-check', iconColor: 'primary' },
+} as const;
 
 export interface MessageSummary {
   text: string;
   icon?: IconName;
+  iconColor?: ColorName;
 }
 
 /** A message in one line, for the chat list and for replies. */
 export function summarizeMessage({ deleted, text, attachment, reference }: RepliedMessage): MessageSummary {
   const singleLineText = text.replace(/\s+/g, ' ');
   if (deleted) return { text: i18n.t('chats.message.deleted') };
-  if (reference) return { text: reference.title, icon: REFERENCE_ICONS[reference.type] };
+  if (reference) return { text: reference.title, ...REFERENCE_ICONS[reference.type] };
   if (!attachment) return { text: singleLineText };
   if (isPhoto(attachment)) return { text: singleLineText || i18n.t('chats.message.photo'), icon: 'image-outline' };
   return { text: singleLineText || attachment.fileName, icon: 'document-attach-outline' };

@@ -1,13 +1,9 @@
 import dayjs from 'dayjs';
-import { z } from 'zod';
 
 import type { Attachment, Message } from '@/infrastructure/api/generated/schema';
-import { createTextSchema } from '@/infrastructure/forms/field-schemas';
 
 export const MAX_MESSAGE_LENGTH = 4000;
 const EDIT_PERIOD_MINUTES = 15;
-
-export const groupTitleSchema = z.object({ title: createTextSchema({ minLength: 1, maxLength: 80 }) });
 
 export function canEditMessage(message: Message, userId: string): boolean {
   const isRecent = dayjs().diff(message.sentAt, 'minute') < EDIT_PERIOD_MINUTES;

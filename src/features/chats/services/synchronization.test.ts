@@ -95,7 +95,7 @@ class Simulation {
   }
 
   /** Reconnects once more over a network that no longer fails, and pages to the start. */
-  async settle() {
+  async synchronizeFully() {
     this.reconnect();
     this.handleFrames();
     while (this.server.pendingEvents.length > 0) this.deliverEvent(0);
@@ -130,7 +130,7 @@ async function assertAfterAnySteps(checkOutcome) {
       simulation[name](index);
       await jest.advanceTimersByTimeAsync(10);
     }
-    await simulation.settle();
+    await simulation.synchronizeFully();
     jest.clearAllTimers();
     checkOutcome(simulation);
   });

@@ -14,6 +14,14 @@ test('only the latest reference to an order keeps its card', () => {
   expect(rows.map((row) => row.isSuperseded)).toEqual([true, false, false]);
 });
 
+test('consecutive references to an order share the row of the last one', () => {
+  const reference = { type: 'order', id: 'order', title: 'House espresso' };
+
+  const rows = buildTimeline([createMessage(1, { reference }), createMessage(2, { reference })], [], null);
+
+  expect(rows.map((row) => row.key)).toEqual(['message-2']);
+});
+
 test('the first message of each day starts a day', () => {
   const days = ['2027-01-08T12:00:00Z', '2027-01-08T12:01:00Z', '2027-01-10T12:00:00Z'];
 

@@ -19,16 +19,25 @@ function isSameDay(first: string | undefined, second: string): boolean {
   return first !== undefined && new Date(first).toDateString() === new Date(second).toDateString();
 }
 
-/** Lists the sent messages, then the queued ones that are not among them yet. */
+function referToSameOrder(message: Message, other: Message | undefined): boolean {
+  return message.reference?.type === 'order' && message.reference.id === other?.reference?.id;
+}
+
+/**
+ * Lists the sent messages, then the queued ones that are not among them yet.
+ * Each change of an order posts a reference to it. Consecutive ones share a row, and only the latest has the live card.
+ */
 export function buildTimeline(
   messages: Message[],
   outbox: OutboxMessage[],
   firstUnreadSequence: number | null,
 ): TimelineRow[] {
-  // Each change of an order posts a reference to it, and all of them would show the same live card.
   const latestByReferenceId = new Map(messages.map((message) => [message.reference?.id, message]));
-  const sentRows = messages.map((message, index): TimelineRow => {
-    const previous = messages[index - 1];
+  const listedMessages = messages.filter(
+    (message, index) => message.sequence === firstUnreadSequence || !referToSameOrder(message, messages[index + 1]),
+  );
+  const sentRows = listedMessages.map((message, index): TimelineRow => {
+    const previous = listedMessages[index - 1];
     const startsDay = !isSameDay(previous?.sentAt, message.sentAt);
     return {
       type: 'sent',

@@ -12,7 +12,7 @@ interface SecondaryEmailChoiceProps {
   onStartNewAccount: () => Promise<unknown>;
 }
 
-/** Follows a right code for an address that belongs to an account but is not its primary one. */
+/** Follows a valid code for an address that belongs to an account but is not its primary one. */
 export function SecondaryEmailChoice({ email, onUsePrimaryEmail, onStartNewAccount }: SecondaryEmailChoiceProps) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -9,7 +9,7 @@ import { useCurrentUser } from '@/domains/users/use-current-user.hook';
 import type { Chat } from '@/infrastructure/api/generated/schema';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
 
-import { useRemoveGroupMemberMutation, useRenameGroupMutation } from '../../services/chat-settings.service';
+import { useRemoveGroupMemberMutation, useRenameGroupMutation } from '../../services/groups.service';
 import { GroupTitleSheet } from '../group-title-sheet/group-title-sheet';
 
 export function GroupActions({ chat }: { chat: Chat }) {

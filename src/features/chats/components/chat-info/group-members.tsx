@@ -15,7 +15,7 @@ import { flattenPages } from '@/infrastructure/api/pagination';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
 
 import { MemberMenu } from './member-menu';
-import { useListChatMembersInfiniteQuery } from '../../services/chat-settings.service';
+import { useListChatMembersInfiniteQuery } from '../../services/groups.service';
 
 export function GroupMembers({ chat }: { chat: Chat }) {
   const { t } = useTranslation();

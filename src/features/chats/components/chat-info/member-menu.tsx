@@ -9,7 +9,7 @@ import type { User } from '@/infrastructure/api/generated/schema';
 import { useAsyncAction } from '@/infrastructure/hooks/use-async-action.hook';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
 
-import { useRemoveGroupMemberMutation } from '../../services/chat-settings.service';
+import { useRemoveGroupMemberMutation } from '../../services/groups.service';
 
 interface MemberMenuProps {
   chatId: string;

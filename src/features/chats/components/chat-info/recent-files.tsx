@@ -7,7 +7,7 @@ import { Section } from '@/components/section/section';
 import { flattenPages } from '@/infrastructure/api/pagination';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
 
-import { useListChatFilesInfiniteQuery } from '../../services/chat-settings.service';
+import { useListChatFilesInfiniteQuery } from '../../services/chat-info.service';
 import { SharedFileRow } from '../shared-file-row/shared-file-row';
 
 const RECENT_FILE_COUNT = 3;

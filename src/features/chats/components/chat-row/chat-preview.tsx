@@ -59,11 +59,11 @@ export function ChatPreview({ chat, userId, queuedMessage }: ChatPreviewProps) {
     return chat.type === 'group' ? { ...summary, senderName: getShortUserName(lastMessage.sender) } : summary;
   }
 
-  const { icon, senderName, text } = getSummary();
+  const { icon, iconColor = 'mutedText', senderName, text } = getSummary();
 
   return (
     <View style={styles.preview}>
-      {icon && <Icon name={icon} size={16} color={lastMessage?.reference ? 'primary' : 'mutedText'} />}
+      {icon && <Icon name={icon} size={16} color={iconColor} />}
       <AppText color="mutedText" numberOfLines={1} style={styles.text}>
         {draft !== '' && <AppText color="danger">{t('chats.list.draft')} </AppText>}
         {senderName ? `${senderName}: ` : ''}

@@ -89,7 +89,7 @@ export function Composer(options: ComposerOptions) {
           onPress={composer.submit}
         />
       </View>
-      <DiscardGuard hasUnsavedChanges={composer.attachments.length > 0} />
+      <DiscardGuard hasUnsavedChanges={composer.hasUnsavedChanges} />
       <ActionSheet
         isOpen={openSheet === 'attach'}
         onClose={() => setOpenSheet(undefined)}

@@ -10,12 +10,13 @@ import type { OutboxMessage } from '@/domains/chats/outbox.slice';
 import { useBlock } from '@/domains/moderation/use-block.hook';
 import type { Chat, Message } from '@/infrastructure/api/generated/schema';
 import { useAppServices } from '@/infrastructure/app-services';
+import { selectIsForeground } from '@/infrastructure/realtime/connection.slice';
+import { useAppSelector } from '@/infrastructure/store/store.hooks';
 import { useThemedStyles } from '@/styles/theme.context';
 
 import { createConversationStyles } from './conversation.styles';
 import type { ComposerSubject } from '../../hooks/use-composer.hook';
 import { useConversation } from '../../hooks/use-conversation.hook';
-import { useFirstUnreadSequence } from '../../hooks/use-first-unread-sequence.hook';
 import { Composer } from '../composer/composer';
 import { ConversationHeader } from '../conversation-header/conversation-header';
 import { MessageList } from '../message-list/message-list';
@@ -30,8 +31,8 @@ export function Conversation({ chat, markedSequence }: ConversationProps) {
   const styles = useThemedStyles(createConversationStyles);
   const { t } = useTranslation();
   const { notifications } = useAppServices().device;
-  const { query, target, loadPage, jumpToMessage, jumpToLatest, clearMark } = useConversation(chat, markedSequence);
-  const firstUnreadSequence = useFirstUnreadSequence(chat);
+  const { query, target, jumpToMessage, ...conversation } = useConversation(chat, markedSequence);
+  const isForeground = useAppSelector(selectIsForeground);
   const [subject, setSubject] = useState<ComposerSubject>();
   const isSubjectDeleted = query.currentData?.results.some(({ id, deleted }) => deleted && id === subject?.message.id);
   const [menu, setMenu] = useState<{ message: Message | OutboxMessage; isOpen: boolean }>();
@@ -40,8 +41,15 @@ export function Conversation({ chat, markedSequence }: ConversationProps) {
   const canWrite = !chat.peer?.isDeleted && !isBlocked;
 
   useFocusEffect(
-    useCallback(() => void notifications.dismissNotifications(`chats/${chat.id}`), [notifications, chat.id]),
+    useCallback(() => {
+      if (isForeground) void notifications.dismissNotifications(`chats/${chat.id}`);
+    }, [notifications, chat.id, isForeground]),
   );
+
+  function handleMessageQueued() {
+    conversation.hideUnreadDivider();
+    if (query.currentData?.hasNewer) conversation.jumpToLatest();
+  }
 
   function renderFooter() {
     if (chat.peer?.isDeleted) return <Notice isBanner tone="neutral" message={t('chats.conversation.peerDeleted')} />;
@@ -59,14 +67,16 @@ export function Conversation({ chat, markedSequence }: ConversationProps) {
         chatId={chat.id}
         subject={isSubjectDeleted ? undefined : subject}
         onClearSubject={() => setSubject(undefined)}
-        onQueued={() => query.currentData?.hasNewer && jumpToLatest()}
+        onQueued={handleMessageQueued}
       />
     );
   }
 
   return (
     <Screen
-      header={<ConversationHeader chat={chat} onJumpToMessage={jumpToMessage} onSearchClosed={clearMark} />}
+      header={
+        <ConversationHeader chat={chat} onJumpToMessage={jumpToMessage} onSearchClosed={conversation.clearMark} />
+      }
       offlineMessage={t('chats.conversation.offline')}
       footer={renderFooter()}
     >
@@ -79,10 +89,10 @@ export function Conversation({ chat, markedSequence }: ConversationProps) {
               chat={chat}
               window={window}
               target={target}
-              firstUnreadSequence={firstUnreadSequence}
-              onLoadPage={loadPage}
+              firstUnreadSequence={conversation.firstUnreadSequence}
+              onLoadPage={conversation.loadPage}
               onJumpToMessage={jumpToMessage}
-              onJumpToLatest={jumpToLatest}
+              onJumpToLatest={conversation.jumpToLatest}
               onOpenMenu={openMenu}
             />
           )}

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { BottomSheet } from '@/components/bottom-sheet/bottom-sheet';
 import { Button } from '@/components/button/button';
 import { InlineError } from '@/components/inline-error/inline-error';
 import { FormTextField } from '@/components/text-field/text-field';
+import { createTextSchema } from '@/infrastructure/forms/field-schemas';
 import { useApiForm } from '@/infrastructure/forms/use-api-form.hook';
 
-import { groupTitleSchema } from '../../services/message-rules';
+const groupTitleSchema = z.object({ title: createTextSchema({ minLength: 1, maxLength: 80 }) });
 
 interface GroupTitleSheetProps {
   isOpen: boolean;

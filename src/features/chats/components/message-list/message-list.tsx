@@ -61,7 +61,8 @@ export function MessageList({
   }, [window, outbox, chat.id, firstUnreadSequence]);
 
   const [initialIndex] = useState(() => {
-    const targetIndex = window.results.findIndex((message) => message.sequence === target.sequence);
+    const targetSequence = target.sequence ?? Infinity;
+    const targetIndex = rows.findIndex((row) => row.type === 'sent' && row.message.sequence >= targetSequence);
     return targetIndex === -1 ? undefined : Math.max(0, targetIndex - ROWS_ABOVE_TARGET);
   });
 
@@ -147,7 +148,7 @@ export function MessageList({
         onLayout={stayAtEnd}
         onScroll={(event) => handleScroll(event.nativeEvent)}
         onViewableItemsChanged={handleViewableItems}
-        keyboardDismissMode="interactive"
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

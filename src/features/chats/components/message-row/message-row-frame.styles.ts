@@ -10,5 +10,5 @@ export const createMessageRowFrameStyles = ({ colors, sizes, spacing }: Theme) =
     marked: { backgroundColor: colors.markedRow },
     leading: { width: 30, marginRight: 6 },
     content: { flexShrink: 1, maxWidth: '84%' },
-    menuButton: { width: sizes.touchTarget },
+    menuButton: { width: sizes.touchTarget, minHeight: sizes.touchTarget, marginVertical: -spacing.xxs },
   });

@@ -11,7 +11,7 @@ import { useThemedStyles } from '@/styles/theme.context';
 
 import { MessageRowFrame } from './message-row-frame';
 import { createQueuedMessageRowStyles } from './queued-message-row.styles';
-import { UploadingAttachment } from '../message-attachment/message-attachment';
+import { UploadingAttachment } from '../message-attachment/uploading-attachment';
 import { MessageBubble } from '../message-bubble/message-bubble';
 
 interface QueuedMessageRowProps {

@@ -8,7 +8,8 @@ import { MessageRowFrame } from './message-row-frame';
 import { TimelineLabel } from './timeline-label';
 import { describeGroupEvent, describeOrderUpdate } from '../../services/message-descriptions';
 import { isReadablePdf } from '../../services/message-rules';
-import { MessageAttachment, RequestSignatureButton } from '../message-attachment/message-attachment';
+import { MessageAttachment } from '../message-attachment/message-attachment';
+import { RequestSignatureButton } from '../message-attachment/request-signature-button';
 import { DeletedMessageBubble, MessageBubble } from '../message-bubble/message-bubble';
 import { ReferenceCard } from '../reference-card/reference-card';
 

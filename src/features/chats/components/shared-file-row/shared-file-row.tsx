@@ -18,7 +18,7 @@ export function SharedFileRow({ message: { attachment, reference, sentAt } }: { 
   const styles = useThemedStyles(createSharedFileRowStyles);
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { openAttachment } = useOpenAttachment();
+  const { openAttachment, isDownloading } = useOpenAttachment();
 
   if (reference) {
     return (
@@ -35,7 +35,9 @@ export function SharedFileRow({ message: { attachment, reference, sentAt } }: { 
   return (
     <ListRow
       title={attachment.fileName}
-      subtitle={`${describeAttachment(attachment)} · ${formatDay(sentAt)}`}
+      subtitle={
+        isDownloading ? t('chats.message.downloading') : `${describeAttachment(attachment)} · ${formatDay(sentAt)}`
+      }
       leading={
         isPhoto(attachment) ? (
           <AuthorizedImage path={getAttachmentThumbnailPath(attachment.id)} style={styles.photo} />

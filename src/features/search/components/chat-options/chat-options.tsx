@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/icon-tile/icon-tile';
-import { getChatTitle } from '@/domains/chats/chat-title';
+import { getChatSubtitle, getChatTitle } from '@/domains/chats/chat-title';
 import { ChatAvatar } from '@/domains/chats/components/chat-avatar/chat-avatar';
 import { useSearchChatsQuery } from '@/domains/search/search.service';
 import type { ChatLabel } from '@/infrastructure/api/generated/schema';
@@ -34,7 +34,7 @@ export function ChatOptions({ value, onChange }: { value?: ChatLabel; onChange: 
         <OptionRow
           key={chat.id}
           title={getChatTitle(chat)}
-          subtitle={chat.peer ? chat.peer.company : t('search.results.group')}
+          subtitle={getChatSubtitle(chat)}
           leading={<ChatAvatar chat={chat} size={40} />}
           isSelected={chat.id === value?.id}
           onPress={() => onChange(chat)}

@@ -5,6 +5,7 @@ export const auth = {
   sendCode: 'Send code',
   acceptance: 'By continuing you accept our',
   terms: 'Terms',
+  and: 'and',
   privacyPolicy: 'Privacy policy',
   codeTitle: 'Check your e-mail',
   nameTitle: 'What’s your name?',

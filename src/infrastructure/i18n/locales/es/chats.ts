@@ -39,6 +39,7 @@ export const chats: Translation<typeof en.chats> = {
     emptyDescription: 'Saluda o adjunta un PDF para que lo firmen.',
     offline: 'Sin conexión. Enviaremos cuando vuelvas.',
     unreadMessages: 'Mensajes sin leer',
+    connectToLoad: 'Conéctate para cargar ese mensaje.',
     jumpToLatest: 'Ir a lo más reciente',
     search: 'Buscar en el chat',
     peerDeleted: 'Esta persona eliminó su cuenta. Aún puedes leer el chat.',
@@ -53,6 +54,7 @@ export const chats: Translation<typeof en.chats> = {
   message: {
     deleted: 'Mensaje eliminado',
     photo: 'Foto',
+    photoFailed: 'No se pudo cargar la foto completa.',
     pageCount_one: '1 página',
     pageCount_other: '{{count}} páginas',
     editedAt: 'editado {{time}}',
