@@ -1,20 +1,11 @@
-import { randomUUID } from 'node:crypto';
-
 import { MAYA, TOM } from './support/account';
-import { openChat, pickPerson, sendText } from './support/chat-actions';
+import { createGroup, GROUP_TITLE, openChat, pickPerson, sendText } from './support/chat-actions';
 import { test } from './support/chat-fixtures';
 import { expect } from './support/fixtures';
 import { getField, getText, pressButton, pressSheetButton } from './support/page-actions';
 
-const TITLE = 'Harbor Café team';
-
-async function createGroup(administrator, member) {
-  const body = { clientKey: randomUUID(), title: TITLE, userIds: [member.id] };
-  return (await administrator.request('POST', '/chats/groups', body)).id;
-}
-
 async function openGroupInfo(page) {
-  await openChat(page, TITLE);
+  await openChat(page, GROUP_TITLE);
   await pressButton(page, 'Chat info');
   return page;
 }
@@ -27,7 +18,7 @@ test('a group made in the contact picker reaches its members', async ({ openApp,
   await pickPerson(anaPage, MAYA);
   await pickPerson(anaPage, TOM);
   await pressButton(anaPage, 'Continue with 2 people');
-  await getField(anaPage, 'Group name').fill(TITLE);
+  await getField(anaPage, 'Group name').fill(GROUP_TITLE);
   await pressSheetButton(anaPage, 'Create group');
 
   await sendText(anaPage, 'Delivery at 7?');
@@ -44,7 +35,7 @@ test('an added member can read the history', async ({ openApp, createAccount, an
 
   await pressButton(anaPage, 'Add 1 person');
 
-  await openChat(tomPage, TITLE);
+  await openChat(tomPage, GROUP_TITLE);
   await expect(getText(tomPage, 'Said before Tom joined')).toBeVisible();
 });
 

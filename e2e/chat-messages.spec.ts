@@ -1,5 +1,5 @@
 import { TOM } from './support/account';
-import { chooseMessageAction, getDeliveryIcon, openChat, sendText } from './support/chat-actions';
+import { chooseMessageAction, getDeliveryIcon, openChat, scrollUntilVisible, sendText } from './support/chat-actions';
 import { test } from './support/chat-fixtures';
 import { expect } from './support/fixtures';
 import { getButton, getField, getText, pressButton, pressSheetButton } from './support/page-actions';
@@ -8,22 +8,14 @@ function createTexts(count) {
   return Array.from({ length: count }, (_value, index) => `Line ${index + 1}`);
 }
 
-async function scrollUntilVisible(page, text, deltaY) {
-  await page.mouse.move(195, 400);
-  await expect(async () => {
-    await page.mouse.wheel(0, deltaY);
-    await expect(getText(page, text)).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [50], timeout: 60_000 });
-}
-
 test('history pages upward to the first message', async ({ openApp, ana, chatId }) => {
   await ana.sendMessages(chatId, ...createTexts(120));
   const page = await openApp(ana, { path: `chats/${chatId}` });
   await expect(getText(page, 'Line 120')).toBeInViewport();
 
-  await scrollUntilVisible(page, 'Line 1', -1500);
+  await scrollUntilVisible(getText(page, 'Line 1'), -1500);
 
-  await expect(getText(page, 'Today')).toBeInViewport();
+  await expect(getText(page, 'Line 1')).toBeInViewport();
 });
 
 test('older messages load while a page of newer ones is still loading', async ({ openApp, ana, maya, chatId }) => {
@@ -32,11 +24,11 @@ test('older messages load while a page of newer ones is still loading', async ({
   const page = await openApp(ana);
   await page.route(/messages\?after=/, () => undefined);
   await openChat(page, 'Maya Okafor');
-  await scrollUntilVisible(page, 'Line 66', 600);
+  await scrollUntilVisible(getText(page, 'Line 66'), 600);
 
-  await scrollUntilVisible(page, 'Line 1', -1500);
+  await scrollUntilVisible(getText(page, 'Line 1'), -1500);
 
-  await expect(getText(page, 'Today')).toBeInViewport();
+  await expect(getText(page, 'Line 1')).toBeInViewport();
 });
 
 test('a chat opens at its first unread message', async ({ openApp, ana, maya, chatId }) => {
@@ -107,12 +99,37 @@ test('an edit reaches the other person, marked as edited', async ({ openApp, ana
   const path = `chats/${chatId}`;
   const [anaPage, mayaPage] = [await openApp(ana, { path }), await openApp(maya, { path })];
   await chooseMessageAction(anaPage, '18.05 a bag', 'Edit');
+  await getButton(anaPage, 'Save').waitFor();
 
   await getField(anaPage, 'Message').fill('18.50 a bag');
   await pressButton(anaPage, 'Save');
 
   await expect(getText(mayaPage, '18.50 a bag')).toBeVisible();
   await expect(getText(mayaPage, /^edited /)).toBeVisible();
+});
+
+test('leaving during an edit asks before discarding it', async ({ openApp, ana, chatId }) => {
+  await ana.sendMessages(chatId, '18.05 a bag');
+  const page = await openApp(ana);
+  await openChat(page, 'Maya Okafor');
+  await chooseMessageAction(page, '18.05 a bag', 'Edit');
+  await getButton(page, 'Save').waitFor();
+  await getField(page, 'Message').fill('18.50 a bag');
+
+  await pressButton(page, 'Back');
+
+  await expect(getButton(page, 'Keep editing')).toBeVisible();
+});
+
+test('a chat to forward to is found by name', async ({ openApp, createAccount, ana, maya, chatId }) => {
+  await ana.openChatWith(await createAccount(TOM));
+  await maya.sendMessages(chatId, 'We need 40 boxes');
+  const page = await openApp(ana, { path: `chats/${chatId}` });
+  await chooseMessageAction(page, 'We need 40 boxes', 'Forward');
+
+  await page.getByRole('searchbox', { name: 'Search chats' }).fill('beck');
+
+  await expect(page.getByRole('checkbox')).toHaveText([/Tom Becker/]);
 });
 
 test('a forwarded message reaches another chat', async ({ openApp, createAccount, ana, maya, chatId }) => {

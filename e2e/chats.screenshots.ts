@@ -1,119 +1,157 @@
 import { randomUUID } from 'node:crypto';
 
-import { DANIEL, LUCA, NINA, TOM } from './support/account';
-import { attachFile, goOffline, openChat, sendText } from './support/chat-actions';
+import type { Page } from '@playwright/test';
+
+import { type Account, DANIEL, LUCA, NINA, TOM } from './support/account';
+import { attachFile, createGroup, goOffline, sendText } from './support/chat-actions';
 import { test } from './support/chat-fixtures';
-import { getButton, getField, getText, longPress, pressButton, pressSheetButton } from './support/page-actions';
+import { closeSheet, getButton, getField, getText, longPress, pressButton } from './support/page-actions';
+import { captureRequestStates, failRequests } from './support/request-states';
 import { createPdfFile, createPhotoFile } from './support/sample-files';
-import { captureScreen } from './support/screenshots';
+import { captureScreen, SMALL_SPANISH_PHONE } from './support/screenshots';
 
-test.describe.configure({ timeout: 300_000 });
+/** The name of a button to press, or any other action. */
+type Step = string | RegExp | ((page: Page) => Promise<unknown>);
 
-async function writeConversation(ana, maya, chatId) {
+const MAYA_ROW = /^Maya Okafor/;
+const GROUP_ROW = /^Harbor Café team/;
+
+const fillField = (name: string, text: string) => (page: Page) => getField(page, name).fill(text);
+const searchChats = (text: string) => (page: Page) => page.getByRole('searchbox').fill(text);
+const checkRow = (name: RegExp) => (page: Page) => page.getByRole('checkbox', { name }).click();
+const openMessageMenu = (page: Page) => longPress(getText(page, 'Yes, at 18.50 a bag.').first());
+
+async function runSteps(page: Page, steps: Step[]) {
+  for (const step of steps) await (typeof step === 'function' ? step(page) : pressButton(page, step));
+  return page;
+}
+
+/** Captures each screen after its steps, which start from the previous screen. */
+async function captureScreens(page: Page, stepsByName: Record<string, Step[]>) {
+  for (const [name, steps] of Object.entries(stepsByName)) {
+    await captureScreen(await runSteps(page, steps), `chats-${name}`);
+  }
+}
+
+async function writeConversation(ana: Account, maya: Account, chatId: string) {
   const [question, mistake] = await maya.sendMessages(chatId, 'Can you do 40 bags a month from February?', 'Oops');
   await maya.request('DELETE', `/messages/${mistake.id}`);
   const [answer] = await ana.sendMessages(chatId, { text: 'Yes, at 18.50 a bag.', replyToId: question.id });
-  await maya.request('POST', `/chats/${chatId}/read`, { sequence: answer.sequence });
+  for (const reader of [ana, maya])
+    await reader.request('POST', `/chats/${chatId}/read`, { sequence: answer.sequence });
   const { name, buffer } = createPdfFile('Supply agreement', 4);
-  const attachmentId = (await maya.upload(name, buffer)).id;
-  await maya.sendMessages(chatId, 'Great. Questions go to billing@northwind.example or +1 202 555 0143.', {
-    text: 'Here’s the agreement.',
-    attachmentId,
-  });
+  const agreement = { text: 'Here’s the agreement.', attachmentId: (await maya.upload(name, buffer)).id };
+  await maya.sendMessages(chatId, 'Great. Questions go to billing@northwind.example or +1 202 555 0143.', agreement);
 }
 
-test('chat list and conversation', async ({ openApp, createAccount, ana, maya, chatId }) => {
-  const [tom, nina, luca, daniel] = [
-    await createAccount(TOM),
-    await createAccount(NINA),
-    await createAccount(LUCA),
-    await createAccount(DANIEL),
-  ];
+async function sendFile(sender: Account, chatId: string, fileName: string) {
+  await sender.sendMessages(chatId, { attachmentId: (await sender.upload(fileName, Buffer.alloc(48_000))).id });
+}
+
+async function writeGroup(ana: Account, tom: Account, nina: Account) {
+  const groupId = await createGroup(ana, tom);
+  for (const fileName of ['Rota.xlsx', 'Spring menu.docx', 'Stock.csv']) await sendFile(tom, groupId, fileName);
+  await ana.request('POST', `/chats/${groupId}/members`, { userIds: [nina.id] });
+  const photo = await nina.upload('cup.png', createPhotoFile('sienna').buffer, 'photo');
+  await nina.sendMessages(groupId, { text: 'This is the roast we want', attachmentId: photo.id }, 'تمام، شكرا جزيلا');
+  const [lastMessage] = await tom.sendMessages(groupId, 'Delivery at 7 works for us');
+  await ana.request('POST', `/chats/${groupId}/read`, { sequence: lastMessage.sequence - 1 });
+}
+
+test.beforeEach(async ({ createAccount, ana, maya, chatId }) => {
+  const [tom, nina, luca] = await Promise.all([TOM, NINA, LUCA].map(createAccount));
   const tomChatId = await ana.openChatWith(tom);
-  await tom.sendMessages(tomChatId, { attachmentId: (await tom.upload('invoice-42.xlsx', Buffer.alloc(48_000))).id });
+  await sendFile(tom, tomChatId, 'invoice-42.xlsx');
   await ana.request('PUT', `/chats/${tomChatId}/mute`, { isMuted: true });
   await ana.sendMessages(await ana.openChatWith(nina), 'Sending the samples today');
   await ana.openChatWith(luca);
-  const group = { clientKey: randomUUID(), title: 'Harbor Café team', userIds: [tom.id, nina.id] };
-  const groupId = (await ana.request('POST', '/chats/groups', group)).id;
-  await ana.request('POST', `/chats/${groupId}/members`, { userIds: [daniel.id] });
-  const photo = await nina.upload('cup.png', createPhotoFile('sienna').buffer, 'photo');
-  await nina.sendMessages(groupId, { text: 'This is the roast we want', attachmentId: photo.id }, 'تمام، شكرا جزيلا');
-  await tom.sendMessages(groupId, 'Delivery at 7 works for us');
+  await writeGroup(ana, tom, nina);
   await writeConversation(ana, maya, chatId);
-
-  const page = await openApp(ana);
-  await openChat(page, 'Luca Ferri');
-  await captureScreen(page, 'chats-conversation-empty');
-  await getField(page, 'Message').fill('About the March price list');
-  await pressButton(page, 'Back');
-  await captureScreen(page, 'chats-list');
-
-  await openChat(page, 'Harbor Café team');
-  await captureScreen(page, 'chats-group');
-  await pressButton(page, 'Photo');
-  await captureScreen(page, 'chats-photo');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Chat info');
-  await captureScreen(page, 'chats-group-info');
-  await pressButton(page, 'Add people');
-  await captureScreen(page, 'chats-add-members');
-  for (let count = 0; count < 3; count += 1) await pressButton(page, 'Back');
-
-  await openChat(page, 'Maya Okafor');
-  await pressButton(page, 'Chat info');
-  await captureScreen(page, 'chats-info');
-  await pressButton(page, 'Back');
-  await longPress(getText(page, 'Yes, at 18.50 a bag.'));
-  await captureScreen(page, 'chats-message-menu');
-  await pressSheetButton(page, 'Forward');
-  await page.getByRole('checkbox', { name: /Tom Becker/ }).click();
-  await captureScreen(page, 'chats-forward');
-  await pressButton(page, 'Back');
-
-  await ana.request('PUT', `/quick-replies/${randomUUID()}`, { text: 'Thanks, received. We ship within two days.' });
-  await pressButton(page, 'Attach');
-  await pressSheetButton(page, 'Quick replies');
-  await getButton(page, /^Thanks, received/).waitFor();
-  await captureScreen(page, 'chats-quick-replies');
-  await page.mouse.click(195, 40);
-
-  await goOffline(page);
-  await sendText(page, 'Reading it on the train now');
-  await captureScreen(page, 'chats-conversation-offline');
-  await attachFile(page, createPhotoFile());
-  await captureScreen(page, 'chats-attachment-caption');
-  await pressButton(page, 'Send');
-  await captureScreen(page, 'chats-attachment-queued');
 });
 
-test('a refused message on a small phone in Spanish', async ({ openApp, ana, maya, chatId }) => {
-  await writeConversation(ana, maya, chatId);
+test('a direct chat', async ({ openApp, ana }) => {
+  await captureScreens(await openApp(ana), {
+    'conversation-empty': [/^Luca Ferri/],
+    'composer-too-long': [fillField('Message', 'About the March price list. '.repeat(145))],
+    list: [fillField('Message', 'About the March price list'), 'Back'],
+    conversation: [MAYA_ROW],
+    info: ['Chat info'],
+    'message-menu': ['Back', openMessageMenu],
+    forward: ['Forward', checkRow(/Tom Becker/)],
+    'forward-nothing-found': [searchChats('Omar')],
+    'delete-message': ['Back', openMessageMenu, 'Delete'],
+    'composer-edit': [closeSheet, openMessageMenu, 'Edit'],
+    'composer-reply': ['Cancel', openMessageMenu, 'Reply'],
+    'conversation-offline': ['Cancel', goOffline, (page) => sendText(page, 'Reading it on the train now')],
+    'attachment-caption': [(page) => attachFile(page, createPhotoFile())],
+    'attachment-queued': ['Send'],
+    'list-cached': ['Back'],
+  });
+});
+
+test('quick replies', async ({ openApp, ana }) => {
+  await captureScreens(await openApp(ana), {
+    'attach-menu': [MAYA_ROW, 'Attach'],
+    'quick-replies-empty': ['Quick replies'],
+    'quick-reply-invalid': ['New quick reply', 'Save'],
+    'quick-replies': [fillField('Text', 'Thanks, received. We ship within two days.'), 'Save'],
+    'quick-reply-failed': [/^Edit “Thanks/, (page) => failRequests(page, /\/quick-replies\//), 'Save'],
+  });
+});
+
+test('a group', async ({ openApp, ana }) => {
+  await captureScreens(await openApp(ana), {
+    group: [GROUP_ROW],
+    'photo-error': [(page) => failRequests(page, /\/content$/), 'Photo'],
+    photo: [(page) => page.unrouteAll(), 'Retry'],
+    'group-info': ['Back', 'Chat info'],
+    files: ['See all'],
+    'add-members': ['Back', 'Add people', checkRow(MAYA_ROW)],
+    'member-menu': ['Back', /^Tom Becker/],
+    'leave-group': [closeSheet, 'Leave group'],
+    'group-name-invalid': [closeSheet, 'Rename group', fillField('Group name', ''), 'Save'],
+    'group-name-failed': [fillField('Group name', 'Suppliers'), (page) => failRequests(page, /\/title$/), 'Save'],
+  });
+});
+
+test('chats that cannot be written to', async ({ openApp, createAccount, ana, maya }) => {
+  await ana.request('PUT', `/blocks/${maya.id}`);
+  await captureScreens(await openApp(ana), { 'conversation-blocked': [MAYA_ROW] });
+
+  const page = await openApp(ana, { path: `chats/${await maya.openChatWith(await createAccount(DANIEL))}` });
+  await getText(page, 'No longer available').waitFor();
+  await captureScreen(page, 'chats-conversation-not-found');
+});
+
+test('a small phone in Spanish', async ({ openApp, ana, maya }) => {
   await maya.request('PUT', `/blocks/${ana.id}`);
-  const page = await openApp(ana, { viewport: { width: 320, height: 640 }, locale: 'es-ES' });
-  await getButton(page, /^Maya Okafor/).waitFor();
-  await captureScreen(page, 'chats-list-small-es');
-
-  await pressButton(page, /^Maya Okafor/);
-  await getField(page, 'Mensaje').fill('¿Lo firmamos hoy?');
-  await pressButton(page, 'Enviar');
-  await getButton(page, 'Descartar').waitFor();
-  await captureScreen(page, 'chats-refused-small-es');
+  await captureScreens(await openApp(ana, SMALL_SPANISH_PHONE), {
+    'list-small-es': [(page) => getButton(page, MAYA_ROW).waitFor()],
+    'group-small-es': [GROUP_ROW],
+    'group-info-small-es': [GROUP_ROW],
+    'refused-small-es': ['Atrás', 'Atrás', MAYA_ROW, fillField('Mensaje', '¿Lo firmamos hoy?'), 'Enviar'],
+  });
 });
 
-test('loading and error states', async ({ openApp, server, ana }) => {
-  const page = await openApp(ana);
-  await getText(page, 'No conversations yet').waitFor();
-  await page.addInitScript(() => sessionStorage.removeItem('offlineCache'));
-  let failRequest;
-  await page.route(
-    (url) => url.origin === server.apiUrl && url.pathname === '/chats',
-    (route) => (failRequest = () => route.fulfill({ status: 502, headers: { 'Access-Control-Allow-Origin': '*' } })),
-  );
-  await page.reload();
-  await getText(page, 'Search messages').waitFor();
-  await captureScreen(page, 'chats-loading');
+const REQUEST_SCREENS: { name: string; urlPattern: RegExp; previousSteps: Step[]; step: Step }[] = [
+  { name: 'list', urlPattern: /\/chats\?category/, previousSteps: [], step: 'Groups' },
+  { name: 'history', urlPattern: /\/messages\b/, previousSteps: [], step: MAYA_ROW },
+  { name: 'group-info', urlPattern: /\/(members|files)\b/, previousSteps: [GROUP_ROW], step: 'Chat info' },
+  { name: 'quick-replies', urlPattern: /\/quick-replies/, previousSteps: [MAYA_ROW, 'Attach'], step: 'Quick replies' },
+  {
+    name: 'forward',
+    urlPattern: /\/search\/chats/,
+    previousSteps: [MAYA_ROW, openMessageMenu, 'Forward'],
+    step: searchChats('Tom'),
+  },
+];
 
-  await failRequest();
-  await captureScreen(page, 'chats-error');
-});
+for (const { name, urlPattern, previousSteps, step } of REQUEST_SCREENS) {
+  test(`request states of chats-${name}`, ({ openApp, ana }) =>
+    captureRequestStates(`chats-${name}`, {
+      urlPattern,
+      openPreviousScreen: async () =>
+        runSteps(await openApp(ana), [(page) => getButton(page, MAYA_ROW).waitFor(), ...previousSteps]),
+      openScreen: (page) => runSteps(page, [step]),
+    }));
+}

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
 import { TOM } from './support/account';
-import { goOffline, openChat } from './support/chat-actions';
+import { goOffline, openChat, scrollUntilVisible } from './support/chat-actions';
 import { test } from './support/chat-fixtures';
 import { expect } from './support/fixtures';
 import { getButton, getText, pressButton, pressSheetButton } from './support/page-actions';
@@ -11,14 +11,6 @@ const LONGER_THAN_DEBOUNCE_MS = 1000;
 
 function createNumberedMessages(count: number) {
   return Array.from({ length: count }, (_value, index) => `invoice ${index + 1}.`);
-}
-
-async function scrollUntilVisible(page, locator, deltaY: number) {
-  await page.mouse.move(195, 420);
-  await expect(async () => {
-    await page.mouse.wheel(0, deltaY);
-    await expect(locator).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [50], timeout: 40_000 });
 }
 
 test('acceptance 4: search needs two characters and covers only the user’s chats', async ({
@@ -116,8 +108,8 @@ test('a result opens a message that is 100,000 back, and the conversation pages 
 
   await expect(page.getByTestId('marked-message')).toContainText('invoice 42');
   await expect(page.getByTestId('marked-message')).toBeInViewport();
-  await scrollUntilVisible(page, getText(page, /^The first message/), -400);
-  await scrollUntilVisible(page, getText(page, /^A later page/), 400);
+  await scrollUntilVisible(getText(page, /^The first message/), -400);
+  await scrollUntilVisible(getText(page, /^A later page/), 400);
   await pressButton(page, /^Jump to latest/);
   await expect(getText(page, /^The latest message/)).toBeInViewport();
 });
@@ -128,7 +120,7 @@ test('going back returns to the same scroll position, on a later page', async ({
   const result = getMessageResults(page).filter({ hasText: 'invoice 15.' });
   await startSearch(page, 'inv');
   await getMessageResults(page).first().waitFor();
-  await scrollUntilVisible(page, result, 400);
+  await scrollUntilVisible(result, 400);
   await result.scrollIntoViewIfNeeded();
   const position = await result.boundingBox();
 

@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
 import { type Account, ANA, DANIEL, LUCA, MAYA, NINA, type Person, TOM } from './account';
+import { createGroup } from './chat-actions';
 import { pressButton } from './page-actions';
 import type { ServerStack } from './server-stack';
 
@@ -34,11 +33,7 @@ export async function createSearchHistory(server: ServerStack, createAccount: (p
   const [ana, maya, tom, nina, luca, daniel] = await Promise.all(
     [ANA, MAYA, TOM, NINA, LUCA, DANIEL].map(createAccount),
   );
-  const group = await ana.request('POST', '/chats/groups', {
-    clientKey: randomUUID(),
-    title: 'Harbor Café team',
-    userIds: [tom.id, nina.id],
-  });
+  const groupId = await createGroup(ana, tom, nina);
   const file = await tom.upload('invoice-42.pdf', Buffer.from('%PDF-1.7'));
 
   const history = [
@@ -57,7 +52,7 @@ export async function createSearchHistory(server: ServerStack, createAccount: (p
   ];
   const ages = [];
   for (const { daysAgo, sender, peer, message } of history) {
-    const [{ id }] = await sender.sendMessages(peer ? await ana.openChatWith(peer) : group.id, message);
+    const [{ id }] = await sender.sendMessages(peer ? await ana.openChatWith(peer) : groupId, message);
     ages.push(`${id}=${daysAgo}`);
   }
   await server.runManagementCommand('backdate_messages', ...ages);
