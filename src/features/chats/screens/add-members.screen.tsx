@@ -12,7 +12,7 @@ import type { ScreenProps } from '@/navigation/route-params';
 
 import { useChat } from '../hooks/use-chat.hook';
 import { useSelection } from '../hooks/use-selection.hook';
-import { useAddGroupMembersMutation } from '../services/chat-settings.service';
+import { useAddGroupMembersMutation } from '../services/groups.service';
 
 export function AddMembersScreen({ navigation, route }: ScreenProps<'AddMembers'>) {
   const { chatId } = route.params;
