@@ -1,5 +1,4 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -10,13 +9,12 @@ import { PagedList } from '@/components/paged-list/paged-list';
 import { QueryState } from '@/components/query-state/query-state';
 import { ScreenToolbar } from '@/components/screen/screen';
 import { SearchField } from '@/components/search-field/search-field';
+import { useSearchField } from '@/components/search-field/use-search-field.hook';
 import { getChatSubtitle, getChatTitle } from '@/domains/chats/chat-title';
 import { useListChatsInfiniteQuery } from '@/domains/chats/chats.service';
 import { ChatAvatar } from '@/domains/chats/components/chat-avatar/chat-avatar';
 import { useSearchChatsQuery } from '@/domains/search/search.service';
-import { QUERY_LIMITS } from '@/domains/search/use-search-query.hook';
 import type { ChatLabel } from '@/infrastructure/api/generated/schema';
-import { useDebouncedValue } from '@/infrastructure/hooks/use-debounced-value.hook';
 
 interface ChatChecklistProps {
   selectedIds: string[];
@@ -26,8 +24,7 @@ interface ChatChecklistProps {
 /** The user's chats as checkboxes, under a field that searches them by name. */
 export function ChatChecklist({ selectedIds, onToggle }: ChatChecklistProps) {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const searchText = useDebouncedValue(text.trim());
+  const { query: searchText, fieldProps } = useSearchField();
   const listQuery = useListChatsInfiniteQuery({});
   const searchQuery = useSearchChatsQuery(searchText || skipToken);
 
@@ -72,12 +69,7 @@ export function ChatChecklist({ selectedIds, onToggle }: ChatChecklistProps) {
   return (
     <>
       <ScreenToolbar>
-        <SearchField
-          placeholder={t('search.filters.chatPlaceholder')}
-          maxLength={QUERY_LIMITS.maxLength}
-          value={text}
-          onChangeText={setText}
-        />
+        <SearchField placeholder={t('search.filters.chatPlaceholder')} {...fieldProps} />
       </ScreenToolbar>
       {searchText ? (
         <QueryState query={searchQuery} skeleton="rows">

@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSheet } from '@/components/bottom-sheet/use-sheet.hook';
 import { Button } from '@/components/button/button';
 import { RowGroup } from '@/components/card/card';
 import { IconTile } from '@/components/icon-tile/icon-tile';
@@ -22,7 +22,7 @@ export function GroupMembers({ chat }: { chat: Chat }) {
   const navigation = useAppNavigation();
   const userId = useCurrentUser().id;
   const query = useListChatMembersInfiniteQuery(chat.id);
-  const [menu, setMenu] = useState<{ member: User; isOpen: boolean }>();
+  const menu = useSheet<User>();
   const isAdministrator = chat.administratorId === userId;
 
   function renderMember(member: User) {
@@ -37,7 +37,7 @@ export function GroupMembers({ chat }: { chat: Chat }) {
             <StatusLabel label={t('chats.group.administrator')} icon="shield-checkmark" tone="primary" />
           ) : null
         }
-        onPress={member.id === userId ? undefined : () => setMenu({ member, isOpen: true })}
+        onPress={member.id === userId ? undefined : () => menu.open(member)}
       />
     );
   }
@@ -68,12 +68,13 @@ export function GroupMembers({ chat }: { chat: Chat }) {
           </RowGroup>
         )}
       </QueryState>
-      {menu && (
+      {menu.item && (
         <MemberMenu
-          {...menu}
+          member={menu.item}
+          isOpen={menu.isOpen}
           chatId={chat.id}
           canRemove={isAdministrator}
-          onClose={() => setMenu({ ...menu, isOpen: false })}
+          onClose={menu.close}
         />
       )}
     </Section>

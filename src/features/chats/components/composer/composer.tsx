@@ -7,6 +7,7 @@ import { AppText } from '@/components/app-text/app-text';
 import { DiscardGuard } from '@/components/discard-guard/discard-guard';
 import { IconButton } from '@/components/icon-button/icon-button';
 import { formatNumber } from '@/infrastructure/i18n/formatters';
+import { MAX_FONT_SCALES } from '@/styles/theme';
 import { useTheme, useThemedStyles } from '@/styles/theme.context';
 
 import { createComposerStyles } from './composer.styles';
@@ -76,6 +77,7 @@ export function Composer(options: ComposerOptions) {
           placeholder={t(composer.attachments.length > 0 ? 'chats.composer.caption' : 'chats.composer.message')}
           placeholderTextColor={colors.mutedText}
           keyboardAppearance={colorScheme}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.content}
           multiline
           value={composer.text}
           onChangeText={composer.changeText}

@@ -11,6 +11,7 @@ import { ChatAvatar } from '@/domains/chats/components/chat-avatar/chat-avatar';
 import { ConversationSearchBar } from '@/domains/search/components/conversation-search-bar/conversation-search-bar';
 import type { Chat } from '@/infrastructure/api/generated/schema';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
+import { MAX_FONT_SCALES } from '@/styles/theme';
 import { useThemedStyles } from '@/styles/theme.context';
 
 import { createConversationHeaderStyles } from './conversation-header.styles';
@@ -46,11 +47,16 @@ export function ConversationHeader({ chat, onJumpToMessage, onSearchClosed }: Co
         <Touchable onPress={openChatInfo} style={styles.summary}>
           <ChatAvatar chat={chat} size={38} />
           <View style={styles.text}>
-            <AppText variant="title" numberOfLines={1}>
+            <AppText variant="title" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
               {getChatTitle(chat)}
             </AppText>
             {subtitle !== '' && (
-              <AppText variant="secondary" color="mutedText" numberOfLines={1}>
+              <AppText
+                variant="secondary"
+                color="mutedText"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+              >
                 {subtitle}
               </AppText>
             )}

@@ -1,26 +1,24 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/icon-tile/icon-tile';
+import { useSearchField } from '@/components/search-field/use-search-field.hook';
 import { getChatSubtitle, getChatTitle } from '@/domains/chats/chat-title';
 import { ChatAvatar } from '@/domains/chats/components/chat-avatar/chat-avatar';
 import { useSearchChatsQuery } from '@/domains/search/search.service';
 import type { ChatLabel } from '@/infrastructure/api/generated/schema';
-import { useDebouncedValue } from '@/infrastructure/hooks/use-debounced-value.hook';
 
 import { OptionList } from '../option-list/option-list';
 import { OptionRow } from '../option-row/option-row';
 
 export function ChatOptions({ value, onChange }: { value?: ChatLabel; onChange: (chat?: ChatLabel) => void }) {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const request = useSearchChatsQuery(useDebouncedValue(text.trim()));
+  const { query, fieldProps } = useSearchField();
+  const request = useSearchChatsQuery(query);
 
   return (
     <OptionList
       placeholder={t('search.filters.chatPlaceholder')}
-      text={text}
-      onChangeText={setText}
+      fieldProps={fieldProps}
       request={request}
       fixedRows={
         <OptionRow

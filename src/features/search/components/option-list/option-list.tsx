@@ -6,12 +6,10 @@ import { EmptyState } from '@/components/empty-state/empty-state';
 import { type QueryResult, QueryState } from '@/components/query-state/query-state';
 import { ScreenToolbar } from '@/components/screen/screen';
 import { SearchField } from '@/components/search-field/search-field';
-import { QUERY_LIMITS } from '@/domains/search/use-search-query.hook';
 
 interface OptionListProps<Option> {
   placeholder: string;
-  text: string;
-  onChangeText: (text: string) => void;
+  fieldProps: { value: string; onChangeText: (text: string) => void };
   request: QueryResult<Option[]> & { data?: Option[] };
   /** Rows that precede the server's options while the search field is empty. */
   fixedRows: ReactNode;
@@ -21,14 +19,13 @@ interface OptionListProps<Option> {
 /** The content of a filter's sheet: a search field over options from the server. */
 export function OptionList<Option>({
   placeholder,
-  text,
-  onChangeText,
+  fieldProps,
   request,
   fixedRows,
   renderOption,
 }: OptionListProps<Option>) {
   const { t } = useTranslation();
-  const isNarrowed = text.trim() !== '';
+  const isNarrowed = fieldProps.value.trim() !== '';
 
   function renderOptions(options: Option[]) {
     if (isNarrowed && options.length === 0) {
@@ -52,12 +49,7 @@ export function OptionList<Option>({
   return (
     <>
       <ScreenToolbar>
-        <SearchField
-          placeholder={placeholder}
-          maxLength={QUERY_LIMITS.maxLength}
-          value={text}
-          onChangeText={onChangeText}
-        />
+        <SearchField placeholder={placeholder} {...fieldProps} />
       </ScreenToolbar>
       <QueryState
         query={{ ...request, currentData: request.isFetching ? request.data : request.currentData }}

@@ -1,12 +1,11 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/icon-tile/icon-tile';
+import { useSearchField } from '@/components/search-field/use-search-field.hook';
 import { useSearchSendersQuery } from '@/domains/search/search.service';
 import { UserAvatar } from '@/domains/users/components/user-avatar/user-avatar';
 import { useCurrentUser } from '@/domains/users/use-current-user.hook';
 import type { User } from '@/infrastructure/api/generated/schema';
-import { useDebouncedValue } from '@/infrastructure/hooks/use-debounced-value.hook';
 
 import { OptionList } from '../option-list/option-list';
 import { OptionRow } from '../option-row/option-row';
@@ -21,8 +20,8 @@ interface SenderOptionsProps {
 export function SenderOptions({ value, chatId, onChange }: SenderOptionsProps) {
   const { t } = useTranslation();
   const currentUser = useCurrentUser();
-  const [text, setText] = useState('');
-  const request = useSearchSendersQuery({ query: useDebouncedValue(text.trim()), chatId });
+  const { query, fieldProps } = useSearchField();
+  const request = useSearchSendersQuery({ query, chatId });
 
   function renderSender(sender: User) {
     return (
@@ -40,8 +39,7 @@ export function SenderOptions({ value, chatId, onChange }: SenderOptionsProps) {
   return (
     <OptionList
       placeholder={t('search.filters.senderPlaceholder')}
-      text={text}
-      onChangeText={setText}
+      fieldProps={fieldProps}
       request={request}
       renderOption={renderSender}
       fixedRows={
