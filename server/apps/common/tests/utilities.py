@@ -1,10 +1,17 @@
 import re
-from concurrent.futures import ThreadPoolExecutor
+from concurrent.futures import ThreadPoolExecutor, wait
 from threading import Barrier
 
 from asgiref.sync import async_to_sync
 from django.core import mail
-from django.db import connection
+from django.db import connection, transaction
+
+
+def run_and_close_connection(function):
+    try:
+        return function()
+    finally:
+        connection.close()
 
 
 def run_concurrently(*functions):
@@ -13,13 +20,27 @@ def run_concurrently(*functions):
 
     def run_function(function):
         barrier.wait()
-        try:
-            return function()
-        finally:
-            connection.close()
+        return run_and_close_connection(function)
 
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(run_function, functions))
+
+
+def is_blocking_another_connection():
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))")
+        return cursor.rowcount > 0
+
+
+def run_during_transaction(*, transaction_body, function):
+    """Commit `transaction_body` only once `function` has ended or waits for its locks. Return `function`'s result."""
+    with ThreadPoolExecutor(1) as executor:
+        with transaction.atomic():
+            transaction_body()
+            future = executor.submit(run_and_close_connection, function)
+            while not future.done() and not is_blocking_another_connection():
+                wait([future], timeout=0.01)
+        return future.result()
 
 
 def get_emailed_code(recipient):

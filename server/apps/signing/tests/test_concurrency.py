@@ -1,14 +1,12 @@
 from collections import Counter
 from functools import partial
-from threading import Event
-from time import sleep
 from uuid import uuid4
 
 import pytest
-from django.db import connection, transaction
+from django.db import connection
 
 from apps.attachments.tests.factories import create_attachment
-from apps.common.tests.utilities import create_wrong_code, run_concurrently
+from apps.common.tests.utilities import create_wrong_code, run_concurrently, run_during_transaction
 from apps.signing.audit import find_broken_event
 from apps.signing.models import SealMode, SignatureDocument
 from apps.signing.services.accounts import close_account_documents
@@ -121,18 +119,8 @@ def test_trial_seal_runs_outside_transaction(monkeypatch, owner):
 
 
 def test_document_sent_during_signers_account_deletion_is_cancelled(first_signer, draft):
-    send_started = Event()
-
-    @transaction.atomic
-    def send_with_delayed_commit():
-        send_draft(draft)
-        send_started.set()
-        sleep(0.5)
-
-    def delete_signer_account():
-        send_started.wait(timeout=10)
-        close_account_documents(user=first_signer)
-
-    run_concurrently(send_with_delayed_commit, delete_signer_account)
+    run_during_transaction(
+        transaction_body=lambda: send_draft(draft), function=lambda: close_account_documents(user=first_signer)
+    )
 
     assert get_status(draft) == "cancelled"
