@@ -1,3 +1,4 @@
+import ipaddress
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
@@ -12,6 +13,7 @@ from apps.common.hashing import compute_keyed_hash
 from apps.common.models import RateLimitCounter
 
 EPOCH = datetime.fromtimestamp(0, UTC)
+IPV6_SUBSCRIBER_PREFIX_LENGTH = 56
 
 
 @dataclass(frozen=True)
@@ -46,3 +48,12 @@ class RateLimit:
 def get_client_ip_address(request: HttpRequest | Request) -> str:
     """Return the caller's address, trusting the last PROXY_COUNT entries of X-Forwarded-For."""
     return str(BaseThrottle().get_ident(request))  # type: ignore[arg-type]
+
+
+def get_subscriber_network(ip_address: str) -> str:
+    """Return the prefix of an IPv6 address, which one subscriber controls in full, and any other value unchanged."""
+    try:
+        address = ipaddress.IPv6Address(ip_address)
+    except ValueError:
+        return ip_address
+    return str(address.ipv4_mapped or ipaddress.IPv6Network((address, IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False))

@@ -7,6 +7,11 @@ from apps.accounts.services.notices import notify_account
 from apps.accounts.signals import identifier_removed
 
 
+def find_account(email: str) -> User | None:
+    """Return the account that signs in with `email`, even if it is suspended."""
+    return User.objects.filter(identifiers__value=email, identifiers__is_primary=True).first()
+
+
 def lock_user(user: User) -> None:
     User.objects.select_for_update(no_key=True).get(id=user.id)
 

@@ -7,7 +7,7 @@ from django.utils import timezone
 from apps.accounts.errors import AccountSuspendedError, CodeLockedError, SecondaryEmailError, SignInCodeVoidedError
 from apps.accounts.models import Identifier, IdentifierType, User
 from apps.accounts.services.notices import notify_account
-from apps.accounts.services.ownership import lock_verified_identifier, release_identifier
+from apps.accounts.services.ownership import find_account, lock_verified_identifier, release_identifier
 from apps.accounts.services.sessions import DeviceDescription, SessionTokens, create_device_session, issue_tokens
 from apps.accounts.services.verification import (
     CodeScope,
@@ -18,12 +18,19 @@ from apps.accounts.services.verification import (
 )
 from apps.accounts.signals import identifier_verified
 from apps.common.emails import send_email_now
-from apps.common.rate_limits import RateLimit
+from apps.common.rate_limits import RateLimit, get_subscriber_network
 
-CODE_REQUESTS_PER_ADDRESS = RateLimit("code_requests_per_address", max_count=10, window=timedelta(hours=1))
 CODE_REQUESTS_PER_IP_ADDRESS = RateLimit("code_requests_per_ip_address", max_count=600, window=timedelta(hours=1))
-CODE_ATTEMPTS_PER_ADDRESS = RateLimit("code_attempts_per_address", max_count=20, window=timedelta(hours=1))
 CODE_ATTEMPTS_PER_IP_ADDRESS = RateLimit("code_attempts_per_ip_address", max_count=1000, window=timedelta(hours=1))
+CODE_REQUESTS_PER_EMAIL = RateLimit("code_requests_per_email", max_count=15, window=timedelta(hours=1))
+CODE_ATTEMPTS_PER_EMAIL = RateLimit("code_attempts_per_email", max_count=30, window=timedelta(hours=1))
+# Lower than the limits per e-mail address, so that a caller on another network cannot exhaust those.
+CODE_REQUESTS_PER_EMAIL_AND_NETWORK = RateLimit(
+    "code_requests_per_email_and_network", max_count=5, window=timedelta(hours=1)
+)
+CODE_ATTEMPTS_PER_EMAIL_AND_NETWORK = RateLimit(
+    "code_attempts_per_email_and_network", max_count=10, window=timedelta(hours=1)
+)
 
 
 def get_sign_in_scope(*, email: str, challenge_id: UUID) -> CodeScope:
@@ -31,20 +38,24 @@ def get_sign_in_scope(*, email: str, challenge_id: UUID) -> CodeScope:
     return CodeScope(purpose="sign_in", subject=f"{email}:{challenge_id}")
 
 
-@transaction.atomic
+def void_previous_code(*, email: str, challenge_id: UUID) -> None:
+    for challenge in get_sign_in_scope(email=email, challenge_id=challenge_id).get_challenges():
+        ensure_resend_is_due(challenge)
+        challenge.delete()
+
+
 def request_sign_in_code(*, email: str, language: str, ip_address: str, previous_challenge_id: UUID | None) -> UUID:
     """E-mail a code and return its challenge ID. The code of `previous_challenge_id` stops working."""
-    CODE_REQUESTS_PER_ADDRESS.consume(email)
-    if previous_challenge_id:
-        for challenge in get_sign_in_scope(email=email, challenge_id=previous_challenge_id).get_challenges():
-            ensure_resend_is_due(challenge)
-            challenge.delete()
+    # Many users can share this counter, so its row must not stay locked during SMTP.
     CODE_REQUESTS_PER_IP_ADDRESS.consume(ip_address)
-
     challenge_id = uuid4()
-    user = User.objects.filter(identifiers__value=email, identifiers__is_primary=True).first()
-    code = issue_code(scope=get_sign_in_scope(email=email, challenge_id=challenge_id), user=user)
-    send_email_now(recipient=email, language=language, template_name="sign_in_code", context={"code": code})
+    with transaction.atomic():
+        CODE_REQUESTS_PER_EMAIL_AND_NETWORK.consume(f"{email}:{get_subscriber_network(ip_address)}")
+        CODE_REQUESTS_PER_EMAIL.consume(email)
+        if previous_challenge_id:
+            void_previous_code(email=email, challenge_id=previous_challenge_id)
+        code = issue_code(scope=get_sign_in_scope(email=email, challenge_id=challenge_id), user=find_account(email))
+        send_email_now(recipient=email, language=language, template_name="sign_in_code", context={"code": code})
     return challenge_id
 
 
@@ -80,8 +91,9 @@ def sign_in(
     scope = get_sign_in_scope(email=email, challenge_id=challenge_id)
     # An unknown challenge_id tests no code. Counting it would let any caller lock the address out.
     if scope.get_challenges().exists():
-        # The counter's row lock also serializes concurrent first sign-ins of one address.
-        CODE_ATTEMPTS_PER_ADDRESS.consume(email)
+        CODE_ATTEMPTS_PER_EMAIL_AND_NETWORK.consume(f"{email}:{get_subscriber_network(ip_address)}")
+        # This counter's row lock also serializes concurrent first sign-ins of one address.
+        CODE_ATTEMPTS_PER_EMAIL.consume(email)
     CODE_ATTEMPTS_PER_IP_ADDRESS.consume(ip_address)
     try:
         consume_code(scope=scope, code=code)

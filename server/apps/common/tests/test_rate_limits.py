@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from apps.common.errors import RateLimitedError
-from apps.common.rate_limits import RateLimit, get_client_ip_address
+from apps.common.rate_limits import RateLimit, get_client_ip_address, get_subscriber_network
 from apps.common.tests.utilities import run_concurrently
 
 LIMIT = RateLimit("test", max_count=3, window=timedelta(days=1))
@@ -44,3 +44,11 @@ def test_address_comes_from_configured_proxy(rf, settings):
     request = rf.get("/", headers={"X-Forwarded-For": "198.51.100.1, 203.0.113.7"})
 
     assert get_client_ip_address(request) == "203.0.113.7"
+
+
+@pytest.mark.parametrize(
+    ("ip_address", "expected_network"),
+    [("203.0.113.7", "203.0.113.7"), ("::ffff:203.0.113.7", "203.0.113.7"), ("2001:db8:0:1::7", "2001:db8::/56")],
+)
+def test_network_is_one_ipv4_address_or_an_ipv6_prefix(ip_address, expected_network):
+    assert get_subscriber_network(ip_address) == expected_network

@@ -8,14 +8,14 @@ from django.db import transaction
 from apps.accounts.errors import CodeExpiredError
 from apps.accounts.models import User
 from apps.accounts.selectors import get_primary_email
+from apps.accounts.services.ownership import find_account
 from apps.accounts.services.verification import CodeScope, consume_code, issue_code, verification_transaction
 from apps.common.emails import send_email_now
 from apps.common.rate_limits import RateLimit
-from apps.privacy.selectors import find_account
 from apps.privacy.services.erasure import delete_account
 
 CODES_PER_USER = RateLimit("deletion_codes_per_user", max_count=10, window=timedelta(hours=1))
-PAGE_CODES_PER_ADDRESS = RateLimit("deletion_codes_per_address", max_count=3, window=timedelta(hours=1))
+PAGE_CODES_PER_EMAIL = RateLimit("deletion_codes_per_email", max_count=3, window=timedelta(hours=1))
 PAGE_CODES_PER_IP_ADDRESS = RateLimit("deletion_codes_per_ip_address", max_count=30, window=timedelta(hours=1))
 
 
@@ -43,20 +43,20 @@ def confirm_app_deletion(*, user: User, code: str, erases_messages: bool) -> Non
     delete_account(user=user, erases_messages=erases_messages)
 
 
-@transaction.atomic
 def send_page_deletion_code(*, email: str, language: str, ip_address: str) -> UUID:
     """Return a challenge ID. An unknown address gets one and an e-mail too, so the page reveals no account."""
-    PAGE_CODES_PER_ADDRESS.consume(email)
+    # Many users can share this counter, so its row must not stay locked during SMTP.
     PAGE_CODES_PER_IP_ADDRESS.consume(ip_address)
     user = find_account(email)
     challenge_id = uuid4()
-    code = issue_code(scope=get_page_scope(email=email, challenge_id=challenge_id), user=user)
-    send_email_now(
-        recipient=email,
-        language=user.language if user else language,
-        template_name="deletion_code" if user else "deletion_without_account",
-        context={"code": code},
-    )
+    with transaction.atomic():
+        PAGE_CODES_PER_EMAIL.consume(email)
+        send_email_now(
+            recipient=email,
+            language=user.language if user else language,
+            template_name="deletion_code" if user else "deletion_without_account",
+            context={"code": issue_code(scope=get_page_scope(email=email, challenge_id=challenge_id), user=user)},
+        )
     return challenge_id
 
 

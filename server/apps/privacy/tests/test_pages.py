@@ -6,7 +6,7 @@ from django.utils import timezone
 from apps.accounts.models import User
 from apps.chats.tests.factories import create_direct_chat, create_message
 from apps.common.tests.utilities import create_wrong_code, get_emailed_code
-from apps.privacy.services.deletion_codes import PAGE_CODES_PER_ADDRESS
+from apps.privacy.services.deletion_codes import PAGE_CODES_PER_EMAIL
 from apps.privacy.tests.utilities import is_deleted, post_deletion, request_deletion_code, sign_in
 
 EMAIL = "zq@xochitl.example"
@@ -118,7 +118,7 @@ def test_malformed_address_is_shown_back_as_text(client):
 
 
 def test_code_requests_are_rate_limited(client):
-    PAGE_CODES_PER_ADDRESS.consume(EMAIL, PAGE_CODES_PER_ADDRESS.max_count)
+    PAGE_CODES_PER_EMAIL.consume(EMAIL, PAGE_CODES_PER_EMAIL.max_count)
 
     assert client.post("/delete-account", {"email": EMAIL}).status_code == 429
 

@@ -4,8 +4,8 @@ from typing import Any
 
 from django.core.management import BaseCommand, CommandError
 
+from apps.accounts.services.ownership import find_account
 from apps.privacy.archive.contents import write_archive
-from apps.privacy.selectors import find_account
 
 
 class Command(BaseCommand):
