@@ -9,10 +9,9 @@ from io import StringIO
 from itertools import islice
 from statistics import median_high
 
-import charset_normalizer
-
 from apps.crm import errors
 from apps.crm.spreadsheets.columns import contains_contact_details, count_header_matches
+from apps.crm.spreadsheets.decoding import decode_text
 
 MAX_CSV_SIZE_BYTES = 10 * 1024 * 1024
 MAX_ROW_COUNT = 10_000
@@ -22,10 +21,6 @@ LEADING_ROW_COUNT = 20
 DELIMITER_SAMPLE_LENGTH = 128 * 1024
 SAMPLE_CELL_COUNT = 3
 DELIMITERS = ",;\t|"
-# In order of preference. Most UTF-8 is also valid Windows-1252, which the library sometimes ranks higher.
-ENCODINGS = ["utf_8", "utf_16", "cp1252"]
-# The ZIP container of .xlsx, .ods and .numbers, and the OLE container of .xls.
-WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
 # A ruled line, or the code fence around text that was copied from a chat.
 SEPARATOR_LINE_PATTERN = re.compile(r"[`~=_*-]{3,}")
 
@@ -50,17 +45,6 @@ class Table:
     def get_sample_cells(self, column_index: int) -> list[str]:
         cells = (row.cells[column_index] for row in self.rows if column_index < len(row.cells))
         return list(islice(filter(None, cells), SAMPLE_CELL_COUNT))
-
-
-def decode_text(content: bytes) -> str:
-    if content.startswith(WORKBOOK_SIGNATURES):
-        raise errors.CsvIsWorkbookError("Expected CSV text, got a workbook.")
-    matches = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS)
-    match = min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=None)
-    if match is None:
-        raise errors.CsvNotTextError(f"Expected CSV text in one of the encodings {ENCODINGS}.")
-    # Fixed-width exports pad values with NUL, which PostgreSQL cannot store.
-    return str(match).replace("\0", "")
 
 
 def iterate_rows(text: str, delimiter: str) -> Iterator[Row]:
