@@ -9,6 +9,7 @@ from apps.accounts.selectors import get_reachable_users
 from apps.chats.errors import ChatWithSelfError, GroupFullError
 from apps.chats.events import CHAT_REMOVED
 from apps.chats.models import MAX_GROUP_MEMBER_COUNT, Chat, ChatMember, ChatType, GroupEventType, Message
+from apps.chats.services.message_changes import erase_messages
 from apps.chats.services.messages import append_message, get_chat_for_update, store_message
 from apps.common.errors import PermissionDeniedError
 from apps.common.events import publish_event
@@ -85,6 +86,21 @@ def add_group_members(*, user: User, chat_id: UUID, user_ids: list[UUID]) -> Non
     append_message(chat=chat, message=last_event)
 
 
+def assign_next_administrator(chat: Chat) -> None:
+    """Choose the longest-standing member, and a suspended one only if no other is left."""
+    member_ids = chat.members.order_by("joined_at", "id").values_list("user_id", flat=True)
+    chat.administrator_id = member_ids.filter(user__suspended_at=None).first() or member_ids.first()
+    chat.save(update_fields=["administrator"])
+
+
+def erase_group(chat: Chat) -> None:
+    """Erase the titles, texts and files. The rows stay, because the foreign keys to a message have no index."""
+    erase_messages(chat.messages.all())
+    chat.messages.exclude(event_title="").update(event_title="")
+    chat.title = ""
+    chat.save(update_fields=["title"])
+
+
 @transaction.atomic
 def remove_group_member(*, user: User, chat_id: UUID, member_user_id: UUID) -> None:
     """Remove a member. Any member may remove themselves, and the administrator may remove anyone."""
@@ -97,9 +113,10 @@ def remove_group_member(*, user: User, chat_id: UUID, member_user_id: UUID) -> N
     member.delete()
     chat.member_ids.remove(member_user_id)
     if chat.administrator_id == member_user_id:
-        chat.administrator_id = chat.members.order_by("joined_at", "id").values_list("user_id", flat=True).first()
-        chat.save(update_fields=["administrator"])
+        assign_next_administrator(chat)
 
     event_type = GroupEventType.MEMBER_LEFT if is_leaving else GroupEventType.MEMBER_REMOVED
     append_message(chat=chat, message=build_group_event(actor=user, event_type=event_type, user=member.user))
     publish_event(event_type=CHAT_REMOVED, payload={"chat_id": chat.id}, user_ids=[member_user_id])
+    if not chat.member_ids:
+        erase_group(chat)

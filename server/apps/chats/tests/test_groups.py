@@ -2,11 +2,14 @@ from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
+from django.utils import timezone
 
 from apps.accounts.models import User
 from apps.accounts.tests.factories import BlockFactory, UserFactory
+from apps.attachments.models import Attachment
 from apps.attachments.tests.factories import create_attachment
-from apps.chats.tests.factories import create_group_chat, create_message
+from apps.chats.services.groups import remove_group_member
+from apps.chats.tests.factories import create_direct_chat, create_group_chat, create_message
 from apps.common.tests.utilities import run_concurrently
 
 
@@ -27,6 +30,12 @@ def post_group(api_client, users, **fields):
 
 def post_members(api_client, group, *users):
     return api_client.post(f"/chats/{group.id}/members", {"userIds": [user.id for user in users]}, format="json")
+
+
+def leave_group(group, *users):
+    for user in users:
+        remove_group_member(user=user, chat_id=group.id, member_user_id=user.id)
+    group.refresh_from_db()
 
 
 def create_users(count):
@@ -130,6 +139,50 @@ def test_longest_standing_member_takes_over(api_client, peer_client, group, user
     api_client.delete(f"/chats/{group.id}/members/{user.id}")
 
     assert peer_client.get(f"/chats/{group.id}").json()["administratorId"] == str(peer.id)
+
+
+def test_suspended_member_does_not_become_administrator(user, peer):
+    active_member = UserFactory()
+    group = create_group_chat(user, peer, active_member)
+    User.objects.filter(id=peer.id).update(suspended_at=timezone.now())
+
+    leave_group(group, user)
+
+    assert group.administrator == active_member
+
+
+def test_group_without_members_loses_its_texts(group, user, peer):
+    create_message(group, user, "confidential")
+
+    leave_group(group, user, peer)
+
+    assert set(group.messages.values_list("text", "search_text", "event_title", "chat__title")) == {("", "", "", "")}
+
+
+def test_group_without_members_loses_its_files(group, user, peer):
+    create_message(group, user, attachment_id=create_attachment(user, b"content").id)
+
+    leave_group(group, user, peer)
+
+    assert not Attachment.objects.exists()
+
+
+def test_file_that_another_chat_shows_outlives_the_group(group, user, peer):
+    attachment = create_attachment(user, b"content")
+    for chat in (group, create_direct_chat(user)):
+        create_message(chat, user, attachment_id=attachment.id)
+
+    leave_group(group, user, peer)
+
+    assert Attachment.objects.get() == attachment
+
+
+def test_last_remaining_member_keeps_the_history(peer_client, group, user):
+    create_message(group, user, "earlier")
+
+    leave_group(group, user)
+
+    assert "earlier" in peer_client.get(f"/chats/{group.id}/messages").text
 
 
 def test_new_member_can_read_history(create_api_client, api_client, group, user):

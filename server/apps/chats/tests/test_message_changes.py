@@ -1,19 +1,11 @@
 from datetime import timedelta
-from uuid import uuid4
 
-from apps.accounts.tests.factories import UserFactory
-from apps.attachments.tests.factories import create_attachment
 from apps.chats.services.departure import remove_user_from_chats
-from apps.chats.tests.factories import create_direct_chat, create_message
+from apps.chats.tests.factories import create_message
 
 
 def put_text(api_client, message, text="corrected"):
     return api_client.put(f"/messages/{message.id}", {"text": text}, format="json")
-
-
-def post_forward(api_client, message, *chats, client_key=None):
-    body = {"clientKey": client_key or uuid4(), "chatIds": [chat.id for chat in chats]}
-    return api_client.post(f"/messages/{message.id}/forward", body, format="json")
 
 
 def test_edit_sets_edited_at(api_client, chat, user):
@@ -42,33 +34,6 @@ def test_only_sender_can_edit(api_client, chat, peer):
 
 def test_edit_cannot_empty_text_message(api_client, chat, user):
     assert put_text(api_client, create_message(chat, user), " ").status_code == 400
-
-
-def test_forwarded_file_outlives_original_message(create_api_client, api_client, chat, user, peer):
-    recipient, attachment = UserFactory(), create_attachment(peer, b"content")
-    original = create_message(chat, peer, attachment_id=attachment.id)
-    post_forward(api_client, original, create_direct_chat(user, recipient))
-
-    create_api_client(peer).delete(f"/messages/{original.id}")
-
-    assert create_api_client(recipient).get(f"/attachments/{attachment.id}/content").status_code == 200
-
-
-def test_repeated_forward_sends_one_copy(api_client, chat, user):
-    message, target_chat, client_key = create_message(chat, user), create_direct_chat(user), uuid4()
-
-    post_forward(api_client, message, target_chat, client_key=client_key)
-    post_forward(api_client, message, target_chat, client_key=client_key)
-
-    assert target_chat.messages.count() == 1
-
-
-def test_forward_sends_nothing_when_one_chat_is_foreign(api_client, chat, user):
-    own_chat = create_direct_chat(user)
-
-    post_forward(api_client, create_message(chat, user), own_chat, create_direct_chat())
-
-    assert not own_chat.messages.exists()
 
 
 def test_departure_of_sender_makes_devices_reload_conversation(api_client, chat, peer):

@@ -9,8 +9,9 @@ from apps.attachments.tests.factories import create_attachment, create_photo
 from apps.chats.models import ReferenceType
 from apps.chats.pushes import ACKNOWLEDGEMENT_TIMEOUT
 from apps.chats.services.chats import mark_chat_read
+from apps.chats.services.forwarding import forward_message
 from apps.chats.services.message_changes import delete_message
-from apps.chats.services.messages import forward_message, post_message_reference
+from apps.chats.services.messages import post_message_reference
 from apps.chats.tests.factories import create_direct_chat, create_group_chat, create_message
 from apps.notifications.acknowledgements import record_acknowledgements
 from apps.notifications.models import QueuedPush

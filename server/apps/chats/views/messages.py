@@ -19,8 +19,8 @@ from apps.chats.serializers import (
     MessagePageSerializer,
     MessageSerializer,
 )
+from apps.chats.services.forwarding import forward_message
 from apps.chats.services.message_changes import delete_message, edit_message
-from apps.chats.services.messages import forward_message
 
 
 class MessagePageView(AuthenticatedView):
