@@ -1,5 +1,6 @@
 """The e-mail that tells a user whom no push can reach about their unread chats."""
 
+from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
@@ -51,10 +52,18 @@ def get_due_memberships() -> QuerySet[ChatMember]:
     )
 
 
-def describe_chat(membership: ChatMember) -> dict[str, str]:
+@dataclass(frozen=True)
+class UnreadChat:
+    title: str
+    # Set for a direct chat, which has no title.
+    peer: User | None
+    link: str
+
+
+def describe_chat(membership: ChatMember) -> UnreadChat:
     chat = membership.chat
-    name = chat.title or chat.members.exclude(id=membership.id).get().user.display_name
-    return {"name": name, "link": build_app_link(f"chats/{chat.id}")}
+    peer = None if chat.title else chat.members.exclude(id=membership.id).get().user
+    return UnreadChat(title=chat.title, peer=peer, link=build_app_link(f"chats/{chat.id}"))
 
 
 @transaction.atomic
@@ -66,6 +75,7 @@ def queue_unread_email(*, user_id: UUID) -> None:
 
     overdue_memberships = user.chat_memberships.filter(Exists(build_overdue_message_subquery()), is_muted=False)
     memberships = list(overdue_memberships.select_related("chat").order_by("-chat__last_message_at"))
+    named_chats = [describe_chat(membership) for membership in memberships[:MAX_NAMED_CHAT_COUNT]]
     UnreadEmailState.objects.update_or_create(user=user, defaults={"app_opened_at": None})
     queue_email(
         recipient=get_primary_email(user),
@@ -73,8 +83,9 @@ def queue_unread_email(*, user_id: UUID) -> None:
         template_name="unread_chats",
         context={
             "chat_count": len(memberships),
-            "chats": [describe_chat(membership) for membership in memberships[:MAX_NAMED_CHAT_COUNT]],
+            "chats": named_chats,
             "omitted_chat_count": len(memberships[MAX_NAMED_CHAT_COUNT:]),
             "settings_link": build_app_link("settings/notifications"),
         },
+        source_user_ids=[chat.peer.id for chat in named_chats if chat.peer],
     )

@@ -1,5 +1,6 @@
 from collections.abc import Mapping, Sequence
 from typing import TypedDict
+from uuid import UUID
 
 from django.core.mail import EmailMessage
 
@@ -22,11 +23,16 @@ def queue_email(
     template_name: str,
     context: Mapping[str, object],
     stored_files: Sequence[StoredFile] = (),
+    source_user_ids: Sequence[UUID] = (),
 ) -> None:
     """Write an e-mail to the outbox in the current transaction."""
     text = render_text_template(template_name=template_name, language=language, context=context)
     OutgoingEmail.objects.create(
-        recipient=recipient, subject=text.subject, body=text.body, stored_files=list(stored_files)
+        recipient=recipient,
+        subject=text.subject,
+        body=text.body,
+        stored_files=list(stored_files),
+        source_user_ids=list(source_user_ids),
     )
     run_after_commit(send_outgoing_emails)
 

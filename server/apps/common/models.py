@@ -1,5 +1,6 @@
 from uuid import uuid4
 
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.utils import timezone
 
@@ -27,6 +28,8 @@ class OutgoingEmail(OutboxEntry):
     body = models.TextField()
     # A list of `emails.StoredFile`.
     stored_files = models.JSONField(default=list)
+    # The accounts whose actions the e-mail reports. Deleting one of them drops it.
+    source_user_ids = ArrayField(models.UUIDField(), default=list)
 
 
 class RateLimitCounter(models.Model):

@@ -24,8 +24,8 @@ def schedule_retry(entry: OutboxEntry) -> None:
 
 def process_outbox(*, entries: QuerySet[Entry], process_entry: Callable[[Entry], None]) -> None:
     """Process each due entry under its row lock. Success deletes it, and an exception schedules a retry."""
-    due_entries = entries.filter(next_attempt_at__lte=timezone.now()).order_by("next_attempt_at")
     while True:
+        due_entries = entries.filter(next_attempt_at__lte=timezone.now()).order_by("next_attempt_at")
         with transaction.atomic():
             entry = due_entries.select_for_update(skip_locked=True, of=["self"]).first()
             if entry is None:

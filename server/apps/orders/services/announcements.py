@@ -53,4 +53,5 @@ def queue_new_order_email(*, order: Order) -> None:
             "buyer_email": get_primary_email(order.buyer),
             "link": build_app_link(f"orders/{order.id}"),
         },
+        source_user_ids=[order.buyer_id],
     )

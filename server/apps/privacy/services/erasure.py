@@ -41,9 +41,13 @@ def erase_profile(user: User) -> None:
     user.save(update_fields=[*PROFILE_FIELDS, "deleted_at"])
 
 
-def erase_credentials(user: User) -> None:
+def drop_queued_emails(user: User) -> None:
     # An unverified address may belong to another account, whose e-mails must still go out.
     OutgoingEmail.objects.filter(recipient__in=get_verified_emails(user=user).values("value")).delete()
+    OutgoingEmail.objects.filter(source_user_ids__contains=[user.id]).delete()
+
+
+def erase_credentials(user: User) -> None:
     user.identifiers.all().delete()
     user.verification_challenges.all().delete()
     revoke_device_sessions(sessions=user.device_sessions.all())
@@ -79,6 +83,7 @@ def erase_account_data(*, user: User, erases_messages: bool) -> None:
     Block.objects.filter(Q(blocker=user) | Q(blocked_user=user)).delete()
     user.filed_reports.update(details="")
 
+    drop_queued_emails(user)
     erase_credentials(user)
     delete_unreferenced_attachments(attachments=user.attachments.all())
     queue_directory_deletions(previous_directories - get_attachment_directories(user))

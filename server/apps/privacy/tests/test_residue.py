@@ -23,7 +23,7 @@ def _delete_account_that_used_every_feature(api_client, user, peer):
     api_client.post("/me/export")
     build_exports()
     run_deletion(user, erases_messages=True)
-    # E-mails to the other parties leave the outbox within seconds.
+    # The other party's e-mail with the signed copy is not dropped.
     send_outgoing_emails()
 
 

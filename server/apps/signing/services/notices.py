@@ -43,8 +43,7 @@ def get_signer_recipients(requests: Iterable[SignatureRequest]) -> list[Recipien
 
 
 def get_party_recipients(document: SignatureDocument) -> list[Recipient]:
-    recipients = get_owner_recipients(document) + get_signer_recipients(document.requests.all())
-    return list({recipient.email: recipient for recipient in recipients}.values())
+    return get_owner_recipients(document) + get_signer_recipients(document.requests.all())
 
 
 def get_current_requests(document: SignatureDocument) -> list[SignatureRequest]:
@@ -57,16 +56,19 @@ def queue_emails(
     recipients: Iterable[Recipient],
     template_name: str,
     stored_files: Sequence[StoredFile] = (),
+    source_user_ids: Sequence[UUID] = (),
     **context: object,
 ) -> None:
     link = build_app_link(get_document_path(document))
-    for recipient in recipients:
+    recipients_by_email = {recipient.email: recipient for recipient in recipients}
+    for recipient in recipients_by_email.values():
         queue_email(
             recipient=recipient.email,
             language=recipient.language,
             template_name=template_name,
             context={"document": document, "link": link, "email": recipient.email, "files": stored_files, **context},
             stored_files=stored_files,
+            source_user_ids=source_user_ids,
         )
 
 
@@ -82,7 +84,9 @@ def queue_pushes(
 def notify_current_signers(*, document: SignatureDocument) -> None:
     # An address gets the same e-mail whether or not it has an account.
     recipients = get_signer_recipients(get_current_requests(document))
-    queue_emails(document=document, recipients=recipients, template_name="signature_request")
+    queue_emails(
+        document=document, recipients=recipients, template_name="signature_request", source_user_ids=[document.owner_id]
+    )
     queue_pushes(document=document, recipients=recipients, event=PushEvent.REQUESTED, actor=document.owner)
 
 
@@ -92,7 +96,13 @@ def remind_current_signers(*, document: SignatureDocument) -> None:
         for request in get_current_requests(document)
         if not (request.signer and has_block(document.owner, request.signer))
     )
-    queue_emails(document=document, recipients=recipients, template_name="signature_request", is_reminder=True)
+    queue_emails(
+        document=document,
+        recipients=recipients,
+        template_name="signature_request",
+        source_user_ids=[document.owner_id],
+        is_reminder=True,
+    )
     queue_pushes(document=document, recipients=recipients, event=PushEvent.REMINDED, actor=document.owner)
 
 
