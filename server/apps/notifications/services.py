@@ -1,4 +1,4 @@
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from datetime import timedelta
 from uuid import UUID
 
@@ -47,6 +47,13 @@ def queue_push(
     )
     if delay is None:
         run_after_commit(send_pushes)
+
+
+def remove_push_recipients(*, subject_id: UUID, user_ids: Collection[UUID]) -> None:
+    """Take `user_ids` out of a push that the current transaction has queued."""
+    for push in QueuedPush.objects.filter(subject_id=subject_id):
+        push.user_ids = [user_id for user_id in push.user_ids if user_id not in user_ids]
+        push.save(update_fields=["user_ids"])
 
 
 @transaction.atomic

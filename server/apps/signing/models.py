@@ -37,7 +37,7 @@ class SealMode(models.TextChoices):
     STAMP = "stamp"
     # The file has a digital signature already, so it gets an invisible seal only.
     INVISIBLE = "invisible"
-    # A seal would break that signature or change the pages, so the certificate stands for the file.
+    # A seal fails, or would break a signature or change the pages, so the certificate stands for the file.
     UNTOUCHED = "untouched"
 
 

@@ -36,12 +36,11 @@ def stamp_signatures(*, document: SignatureDocument, original_path: str) -> tupl
     page_sizes = document.attachment.page_sizes
     requests = document.requests.prefetch_related("signature_fields")
     fields = [field for request in requests for field in request.signature_fields.all()]
-    placed_request_ids = {field.request_id for field in fields if field.type == FieldType.SIGNATURE}
+    placed_emails = {field.request.email for field in fields if field.type == FieldType.SIGNATURE}
+    unplaced_requests = {request.email: request for request in requests if request.email not in placed_emails}
     values = {
         "stamps": [describe_stamp(field, page_sizes) for field in fields],
-        "unplaced_signatures": [
-            describe_signature(request) for request in requests if request.id not in placed_request_ids
-        ],
+        "unplaced_signatures": [describe_signature(request) for request in unplaced_requests.values()],
         "title": convert_to_printable(document.title),
         "document_id": str(document.id),
         "original_sha256": document.sha256,

@@ -14,7 +14,8 @@ def get_verified_identifiers() -> QuerySet[Identifier]:
 
 
 def get_unclaimed_invitations() -> QuerySet[SignatureRequest]:
-    return SignatureRequest.objects.filter(document__status=DocumentStatus.PENDING, signer=None, is_suppressed=False)
+    statuses = [DocumentStatus.PENDING, DocumentStatus.DECLINED]
+    return SignatureRequest.objects.filter(document__status__in=statuses, signer=None, is_suppressed=False)
 
 
 def has_block(first_user: User, second_user: User) -> bool:

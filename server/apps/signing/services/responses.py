@@ -185,14 +185,22 @@ def sign_document(
             return document
         ensure_request_is_current(request)
         ensure_file_is_unchanged(document)
-        request.printed_name = resolve_printed_name(display_name=actor.user.display_name, printed_name=printed_name)
+        printed_name = resolve_printed_name(display_name=actor.user.display_name, printed_name=printed_name)
         consume_signing_code(actor=actor, request=request, code=code)
 
-        event = record_audit_event(
-            document=document, action=AuditAction.SIGNED, actor=actor, request=request, consent_version=consent_version
-        )
-        request.strokes = strokes
-        save_response(request=request, status=RequestStatus.SIGNED, actor=actor, event=event)
+        # An undiscoverable address has two requests if the owner typed it and also picked its account.
+        for own_request in document.requests.filter(
+            signer=actor.user, email=request.email, status=RequestStatus.WAITING
+        ):
+            event = record_audit_event(
+                document=document,
+                action=AuditAction.SIGNED,
+                actor=actor,
+                request=own_request,
+                consent_version=consent_version,
+            )
+            own_request.printed_name, own_request.strokes = printed_name, strokes
+            save_response(request=own_request, status=RequestStatus.SIGNED, actor=actor, event=event)
         advance_document(signed_request=request)
     return document
 

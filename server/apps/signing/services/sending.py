@@ -6,11 +6,13 @@ from django.db import transaction
 from django.utils import timezone
 
 from apps.accounts.base_views import Actor
+from apps.accounts.models import User
 from apps.accounts.selectors import get_primary_email, get_reachable_users
 from apps.attachments.storage import verify_stored_file
-from apps.chats.models import ChatType, ReferenceType
+from apps.chats.models import Chat, ChatType, ReferenceType
 from apps.chats.services.messages import post_message_reference
 from apps.common.rate_limits import RateLimit
+from apps.notifications.services import remove_push_recipients
 from apps.signing.audit import record_audit_event
 from apps.signing.errors import DeadlinePassedError, NoSignersError, ReminderTooEarlyError
 from apps.signing.models import AuditAction, DocumentStatus, SignatureDocument, SignatureRequest
@@ -18,7 +20,7 @@ from apps.signing.selectors import get_owned_document_for_update
 from apps.signing.services.changes import save_document
 from apps.signing.services.invitations import assign_address_holder, get_verified_identifiers
 from apps.signing.services.lifecycle import ensure_document_is_open
-from apps.signing.services.notices import notify_current_signers, remind_current_signers
+from apps.signing.services.notices import get_current_requests, notify_current_signers, remind_current_signers
 from apps.signing.services.signers import ensure_signers_are_reachable, get_picked_user_ids, get_signer_entry
 
 # Counts every signer but the owner, so that the limit says nothing about who has an account.
@@ -38,23 +40,27 @@ def freeze_address(request: SignatureRequest) -> None:
     request.save()
 
 
+def can_write_in_chat(*, user: User, chat: Chat) -> bool:
+    reachable_members = get_reachable_users(user=user).filter(chat_memberships__chat=chat)
+    is_peer_reachable = chat.type != ChatType.DIRECT or reachable_members.exclude(id=user.id).exists()
+    return is_peer_reachable and reachable_members.filter(id=user.id).exists()
+
+
 def post_to_chat(document: SignatureDocument) -> None:
     """Show the document in its chat, unless the owner can no longer write there."""
-    chat = document.chat
-    if chat is None:
-        return
-    writers = get_reachable_users(user=document.owner).filter(chat_memberships__chat=chat)
-    is_peer_reachable = chat.type != ChatType.DIRECT or writers.exclude(id=document.owner_id).exists()
-    if is_peer_reachable and writers.filter(id=document.owner_id).exists():
-        document.message = post_message_reference(
-            sender=document.owner,
-            chat_id=chat.id,
-            reference_type=ReferenceType.DOCUMENT,
-            reference_id=document.id,
-            title=document.title,
-        )
-    else:
+    if document.chat is None or not can_write_in_chat(user=document.owner, chat=document.chat):
         document.chat = None
+        return
+    document.message = post_message_reference(
+        sender=document.owner,
+        chat_id=document.chat.id,
+        reference_type=ReferenceType.DOCUMENT,
+        reference_id=document.id,
+        title=document.title,
+    )
+    # The first signers get the signature request's push instead.
+    signer_ids = [request.signer_id for request in get_current_requests(document) if request.signer_id]
+    remove_push_recipients(subject_id=document.message.id, user_ids=signer_ids)
 
 
 @transaction.atomic

@@ -8,7 +8,7 @@ from apps.accounts.tests.factories import BlockFactory, IdentifierFactory, UserF
 from apps.signing.models import SignatureDocument
 from apps.signing.services.accounts import close_account_documents
 from apps.signing.tasks import reconcile_invitations
-from apps.signing.tests.factories import create_draft, create_pending_document, sign_request
+from apps.signing.tests.factories import create_draft, create_pending_document, decline_request, sign_request
 from apps.signing.tests.utilities import get_detail, get_recipients, get_status, list_titles
 
 INVITED_ADDRESS = "lee@example.com"
@@ -40,6 +40,15 @@ def test_new_account_finds_its_invitation(create_api_client, invitation):
     user = create_account(email=INVITED_ADDRESS, language="en", time_zone="UTC")
 
     assert list_titles(create_api_client(user), filter="to_sign") == ["Supply agreement"]
+
+
+def test_new_account_opens_document_that_another_signer_declined(create_api_client, owner, first_signer):
+    document = create_pending_document(owner, [first_signer, INVITED_ADDRESS])
+    decline_request(document.requests.first())
+
+    user = create_account(email=INVITED_ADDRESS, language="en", time_zone="UTC")
+
+    assert list_titles(create_api_client(user), filter="declined") == ["Supply agreement"]
 
 
 def test_confirmed_secondary_address_brings_its_invitation(first_client, first_signer, invitation):

@@ -1,8 +1,10 @@
 import pytest
 
+from apps.chats.pushes import ACKNOWLEDGEMENT_TIMEOUT
+from apps.chats.tests.factories import create_group_chat
 from apps.notifications.tests.factories import PushTokenFactory
 from apps.notifications.tests.utilities import send_due_pushes
-from apps.signing.tests.factories import decline_request, sign_request
+from apps.signing.tests.factories import create_pending_document, decline_request, sign_request
 
 
 @pytest.fixture(autouse=True)
@@ -46,3 +48,13 @@ def test_cancelled_request_is_not_pushed(owner_client, document):
     owner_client.post(f"/documents/{document.id}/cancel")
 
     assert send_due_pushes() == []
+
+
+def test_document_in_a_chat_pushes_each_member_once(owner, first_signer, second_signer, time_machine):
+    group = create_group_chat(owner, first_signer, second_signer)
+
+    create_pending_document(owner, [first_signer, second_signer], chat=group)
+    time_machine.shift(ACKNOWLEDGEMENT_TIMEOUT)
+
+    pushes = sorted((push.token, push.data["category"]) for push in send_due_pushes())
+    assert pushes == [("first", "signing"), ("second", "messages")]
