@@ -12,7 +12,7 @@ from apps.attachments.fonts import SIGNATURE_FONT_PATH
 from apps.attachments.previews import create_preview, get_previewed_attachment, open_page_image, open_page_text
 from apps.attachments.selectors import get_visible_attachment
 from apps.attachments.serializers import PdfPreviewSerializer
-from apps.attachments.views import BINARY_RESPONSE
+from apps.attachments.transfers import BINARY_RESPONSE
 
 
 def create_preview_response(file: IO[bytes], *, content_type: str, cache_control: str = "no-store") -> HttpResponse:

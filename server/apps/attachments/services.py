@@ -1,6 +1,6 @@
 import mimetypes
 from datetime import timedelta
-from io import BytesIO
+from io import SEEK_END, BytesIO
 from pathlib import Path, PurePath
 from typing import IO
 from uuid import UUID, uuid4
@@ -27,7 +27,7 @@ UPLOADS_PER_USER = RateLimit("uploads_per_user", max_count=1000, window=timedelt
 
 def store_attachment(*, attachment: Attachment, file: IO[bytes]) -> Attachment:
     """Write the file, then its row, so that no row lacks a file. A repeated client_key returns the first row."""
-    attachment.size_bytes = file.seek(0, 2)
+    attachment.size_bytes = file.seek(0, SEEK_END)
     attachment.sha256 = compute_sha256(file)
     save_file(storage_key=attachment.storage_key, file=file)
     try:

@@ -2,17 +2,22 @@
 
 from collections.abc import AsyncIterator
 from contextlib import AbstractContextManager, ExitStack
+from io import SEEK_END
 from typing import IO, cast
 
 from asgiref.sync import sync_to_async
 from django.http import StreamingHttpResponse
 from django.utils.http import content_disposition_header
+from drf_spectacular.types import OpenApiTypes
 from rest_framework.request import Request
 
 from apps.attachments.errors import FileEmptyError, FileTooLargeError
 from apps.attachments.models import MAX_FILE_SIZE_BYTES
 
 CHUNK_SIZE_BYTES = 256 * 1024
+# For `extend_schema`.
+BINARY_REQUEST = {"application/octet-stream": OpenApiTypes.BINARY}
+BINARY_RESPONSE = {(200, "*/*"): OpenApiTypes.BINARY}
 
 
 def get_request_content(request: Request) -> IO[bytes]:
@@ -30,7 +35,7 @@ def create_file_response(
     """Stream a file as a download that no browser renders. An error in opening it precedes the response."""
     exit_stack = ExitStack()
     file = exit_stack.enter_context(file_context)
-    size_bytes = file.seek(0, 2)
+    size_bytes = file.seek(0, SEEK_END)
     file.seek(0)
 
     # Under ASGI, Django buffers a synchronous iterator in full.

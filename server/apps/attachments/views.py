@@ -2,7 +2,6 @@ from uuid import UUID
 
 from django.core.files.storage import default_storage
 from django.http import StreamingHttpResponse
-from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -15,11 +14,8 @@ from apps.attachments.selectors import get_visible_attachment
 from apps.attachments.serializers import AttachmentSerializer, AvatarSerializer, UploadQuerySerializer
 from apps.attachments.services import upload_file, upload_photo
 from apps.attachments.storage import open_verified_copy
-from apps.attachments.transfers import create_file_response, get_request_content
+from apps.attachments.transfers import BINARY_REQUEST, BINARY_RESPONSE, create_file_response, get_request_content
 from apps.common.errors import NotFoundError
-
-BINARY_REQUEST = {"application/octet-stream": OpenApiTypes.BINARY}
-BINARY_RESPONSE = {(200, "*/*"): OpenApiTypes.BINARY}
 
 
 class FileUploadView(AuthenticatedView):

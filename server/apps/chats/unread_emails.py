@@ -10,6 +10,7 @@ from django.utils import timezone
 
 from apps.accounts.models import Block, User
 from apps.accounts.selectors import get_primary_email
+from apps.accounts.services.locks import lock_user
 from apps.chats.models import ChatMember, Message
 from apps.common.emails import queue_email
 from apps.common.public_pages import build_app_link
@@ -68,7 +69,7 @@ def describe_chat(membership: ChatMember) -> UnreadChat:
 
 @transaction.atomic
 def queue_unread_email(*, user_id: UUID) -> None:
-    user = User.objects.select_for_update(no_key=True).get(id=user_id)
+    user = lock_user(user_id)
     # A concurrent run may have e-mailed the user while this one waited for the lock.
     if not get_due_memberships().filter(user=user).exists():
         return

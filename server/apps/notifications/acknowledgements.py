@@ -1,6 +1,6 @@
 """The messages that each device confirmed over its socket.
 
-They live in Redis, because all sockets of a process share one database thread and a message to a large group is
+They are stored in Redis, because all sockets of a process share one database thread and a message to a large group is
 acknowledged by every member. A lost acknowledgement costs one redundant push.
 """
 

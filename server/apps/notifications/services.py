@@ -79,6 +79,6 @@ def record_app_opening(*, user_id: UUID) -> None:
 
 
 def delete_notification_data(*, user: User) -> None:
-    """Delete the account's rows. Its push tokens go with its sessions."""
+    """Delete the account's rows. Its push tokens are deleted with its sessions."""
     NotificationSettings.objects.filter(user=user).delete()
     UnreadEmailState.objects.filter(user=user).delete()

@@ -3,13 +3,12 @@ from uuid import UUID
 
 from django.core.files.storage import default_storage
 from django.http import StreamingHttpResponse
-from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from apps.accounts.base_views import AuthenticatedView
-from apps.attachments.transfers import create_file_response
+from apps.attachments.transfers import BINARY_RESPONSE, create_file_response
 from apps.common.periodic_tasks import run_after_commit
 from apps.privacy.models import ExportStatus
 from apps.privacy.selectors import get_deletion_summary, get_visible_exports
@@ -38,7 +37,7 @@ class DataExportView(AuthenticatedView):
 
 
 class DataExportContentView(AuthenticatedView):
-    @extend_schema(operation_id="downloadDataExport", responses={(200, "*/*"): OpenApiTypes.BINARY})
+    @extend_schema(operation_id="downloadDataExport", responses=BINARY_RESPONSE)
     def get(self, request: Request, export_id: UUID) -> StreamingHttpResponse:
         data_export = get_visible_exports(user=self.user).get(id=export_id, status=ExportStatus.READY)
         return create_file_response(

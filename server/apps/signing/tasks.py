@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from apps.common.periodic_tasks import periodic_task
-from apps.signing.services.invitations import claim_overlooked_invitations
+from apps.signing.services.invitations import claim_invitations_of_verified_addresses
 from apps.signing.services.lifecycle import expire_overdue_documents
 
 
@@ -12,4 +12,4 @@ def expire_documents() -> None:
 
 @periodic_task(interval=timedelta(minutes=1))
 def reconcile_invitations() -> None:
-    claim_overlooked_invitations()
+    claim_invitations_of_verified_addresses()

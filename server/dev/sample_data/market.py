@@ -24,25 +24,13 @@ class Offer(NamedTuple):
 # By the name of each listing's picture, oldest first.
 OFFERS = {
     "machine": Offer(
-        "ana",
-        "Espresso machine, refurbished",
-        210_000,
-        "",
-        "equipment",
-        "Serviced, with a year’s warranty.",
+        "ana", "Espresso machine, refurbished", 210_000, "", "equipment", "Serviced, with a year’s warranty."
     ),
     "cake": Offer("daniel", "Celebration cake", 6500, "cake", "food", "Serves 16. Order three days ahead."),
     "cups": Offer("tom", "Compostable cups, 12 oz", 5800, "case", "packaging", "500 cups with lids, in three colours."),
     "filter-coffee": Offer("ana", "Ethiopia Guji filter, 1 kg", 2400, "bag", "food", "Washed. Peach and black tea."),
     "printer": Offer("tom", "Thermal label printer", 18_900, "", "equipment", "Prints 4 × 6 inch labels, with no ink."),
-    "brand": Offer(
-        "luca",
-        "Brand identity package",
-        150_000,
-        "project",
-        "services",
-        "Logo, colours and type.",
-    ),
+    "brand": Offer("luca", "Brand identity package", 150_000, "project", "services", "Logo, colours and type."),
     "boxes": Offer("tom", "Kraft shipping boxes", 4200, "pack", "packaging", "25 recycled double-wall boxes."),
     "espresso": Offer("ana", "House espresso, 1 kg", 1850, "bag", "food", "Cocoa and hazelnut. Roasted every Monday."),
 }

@@ -19,10 +19,10 @@ from apps.accounts.services.authorization import (
     consume_authorization,
     send_authorization_code,
 )
+from apps.accounts.services.locks import lock_user
 from apps.accounts.services.notices import notify_account
 from apps.accounts.services.ownership import (
     lock_own_identifier,
-    lock_user,
     lock_verified_identifier,
     release_identifier,
 )
@@ -75,7 +75,7 @@ def request_authorization_code(*, user: User, recipient_id: UUID, action: EmailA
 @verification_transaction()
 def add_email(*, user: User, email: str, is_discoverable: bool, authorization: Authorization) -> Identifier:
     """Add an unverified address. A repeat returns the same row."""
-    lock_user(user)
+    lock_user(user.id)
     if pending_identifier := user.identifiers.filter(value=email, verified_at=None).first():
         return pending_identifier
     ensure_can_add(user=user, identifier_type=IdentifierType.EMAIL, value=email)
@@ -87,7 +87,7 @@ def add_email(*, user: User, email: str, is_discoverable: bool, authorization: A
 def add_phone_number(*, user: User, phone_number: str, is_discoverable: bool) -> Identifier:
     """Add an unverified E.164 number. A repeat returns the same row."""
     ensure_sms_is_configured()
-    lock_user(user)
+    lock_user(user.id)
     if pending_identifier := user.identifiers.filter(value=phone_number, verified_at=None).first():
         return set_discoverability(user=user, identifier_id=pending_identifier.id, is_discoverable=is_discoverable)
     ensure_can_add(user=user, identifier_type=IdentifierType.PHONE, value=phone_number)

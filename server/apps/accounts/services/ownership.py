@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from apps.accounts.models import Identifier, User
+from apps.accounts.services.locks import lock_user
 from apps.accounts.services.notices import notify_account
 from apps.accounts.signals import identifier_removed
 
@@ -12,17 +13,13 @@ def find_account(email: str) -> User | None:
     return User.objects.filter(identifiers__value=email, identifiers__is_primary=True).first()
 
 
-def lock_user(user: User) -> None:
-    User.objects.select_for_update(no_key=True).get(id=user.id)
-
-
 def lock_value(value: str) -> None:
     """Lock every account's row for `value`, verified or not, so that concurrent verifications are serialized."""
     list(Identifier.objects.filter(value=value).order_by("id").select_for_update())
 
 
 def lock_own_identifier(*, user: User, identifier_id: UUID) -> Identifier:
-    lock_user(user)
+    lock_user(user.id)
     lock_value(user.identifiers.get(id=identifier_id).value)
     # The row can move to another account while this transaction waits for the lock.
     return user.identifiers.get(id=identifier_id)

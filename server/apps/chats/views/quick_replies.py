@@ -8,10 +8,7 @@ from rest_framework.response import Response
 
 from apps.accounts.base_views import AuthenticatedListView, AuthenticatedView
 from apps.chats.models import QuickReply
-from apps.chats.serializers import (
-    QuickReplySerializer,
-    QuickReplyTextSerializer,
-)
+from apps.chats.serializers import QuickReplySerializer, QuickReplyTextSerializer
 from apps.chats.services.quick_replies import save_quick_reply
 
 

@@ -4,9 +4,9 @@ from uuid import UUID
 from django.db import transaction
 
 from apps.accounts.models import User
+from apps.common.model_changes import apply_changes
 from apps.crm.models import Client
 from apps.crm.selectors.clients import get_clients
-from apps.crm.services.changes import apply_changes
 
 
 def get_client_for_update(*, owner: User, client_id: UUID) -> Client:

@@ -5,9 +5,9 @@ from django.db import transaction
 from django.utils import timezone
 
 from apps.accounts.models import User
+from apps.common.model_changes import apply_changes
 from apps.crm.models import Deal
 from apps.crm.selectors.deals import get_deals
-from apps.crm.services.changes import apply_changes
 from apps.crm.services.clients import get_client_for_update
 
 

@@ -10,6 +10,7 @@ from django.db import models, transaction
 from rest_framework.exceptions import ValidationError
 
 from apps.accounts.models import User
+from apps.accounts.services.locks import lock_user
 from apps.attachments.storage import open_verified_copy
 from apps.common.errors import InvalidInputError
 from apps.common.exception_handler import flatten_field_errors
@@ -18,7 +19,6 @@ from apps.crm.errors import CsvEmptyError, CsvTooLargeError
 from apps.crm.models import MAX_NAME_LENGTH, Client
 from apps.crm.phone_numbers import extract_phone_digits
 from apps.crm.serializers.clients import ClientFieldsSerializer
-from apps.crm.services.locks import lock_client_list
 from apps.crm.spreadsheets.columns import ColumnField, guess_column_fields
 from apps.crm.spreadsheets.reading import MAX_CSV_SIZE_BYTES, Table, read_table
 from apps.crm.spreadsheets.rows import combine_cells
@@ -145,7 +145,7 @@ def import_clients(
     """Add every new row or none. A repeat finds only duplicates."""
     table = read_uploaded_table(owner=owner, attachment_id=attachment_id, has_header=has_header)
     with transaction.atomic():
-        lock_client_list(owner)
+        lock_user(owner.id)
         plan = plan_import(owner=owner, table=table, column_fields=column_fields)
         for client in plan.new_clients:
             client.update_derived_fields()

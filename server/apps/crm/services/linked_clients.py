@@ -7,12 +7,12 @@ from django.db.models import Exists, OuterRef
 
 from apps.accounts.models import User
 from apps.accounts.selectors import get_primary_email, get_reachable_users
+from apps.accounts.services.locks import lock_user
 from apps.chats.selectors import get_visible_chats
 from apps.contacts.services import find_user_by_email
 from apps.crm.errors import ClientIsOwnerError
 from apps.crm.models import Client
 from apps.crm.services.clients import get_client_for_update
-from apps.crm.services.locks import lock_client_list
 
 
 def ensure_user_is_not_owner(*, owner: User, user_id: UUID) -> None:
@@ -23,7 +23,7 @@ def ensure_user_is_not_owner(*, owner: User, user_id: UUID) -> None:
 @transaction.atomic
 def ensure_client_for_buyer(*, seller: User, buyer: User) -> Client:
     """Return the seller's client for `buyer`. An existing client gains at most the link, and keeps its fields."""
-    lock_client_list(seller)
+    lock_user(seller.id)
     if linked_client := seller.clients.filter(linked_user=buyer).first():
         return linked_client
 
@@ -41,7 +41,7 @@ def ensure_client_for_buyer(*, seller: User, buyer: User) -> Client:
 def ensure_client_for_participant(*, owner: User, user_id: UUID) -> Client:
     """Return the client for a member of one of the owner's chats. A new one holds none of the member's identifiers."""
     ensure_user_is_not_owner(owner=owner, user_id=user_id)
-    lock_client_list(owner)
+    lock_user(owner.id)
     if linked_client := owner.clients.filter(linked_user_id=user_id).first():
         return linked_client
 
@@ -53,7 +53,7 @@ def ensure_client_for_participant(*, owner: User, user_id: UUID) -> Client:
 @transaction.atomic
 def link_client_by_email(*, owner: User, client_id: UUID) -> User | None:
     """Return the account at the client's e-mail address, and link it unless another client already has it."""
-    lock_client_list(owner)
+    lock_user(owner.id)
     client = get_client_for_update(owner=owner, client_id=client_id)
     if client.linked_user or not client.email:
         return client.linked_user

@@ -6,9 +6,9 @@ from django.db import transaction
 from django.utils import timezone
 
 from apps.accounts.models import User
+from apps.common.model_changes import apply_changes
 from apps.crm.models import Client, Deal, Task
 from apps.crm.selectors.tasks import get_tasks
-from apps.crm.services.changes import apply_changes
 from apps.crm.services.clients import get_client_for_update
 from apps.crm.services.deals import get_deal_for_update
 

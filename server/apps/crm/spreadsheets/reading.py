@@ -64,7 +64,7 @@ def iterate_rows(text: str, delimiter: str) -> Iterator[Row]:
         raise errors.CsvMalformedError(f"Row {row_number + 1} is not CSV: {error}.", {"row": row_number + 1}) from error
 
 
-def rate_delimiter(text: str, delimiter: str) -> tuple[int, int]:
+def score_delimiter(text: str, delimiter: str) -> tuple[int, int]:
     """Return the most fields that one leading row names, then the typical cell count."""
     rows: list[Row] = []
     # A wrong delimiter often fails at the first quoted cell. The rows before it still count.
@@ -81,17 +81,17 @@ def find_first_table_row(rows: Sequence[Row]) -> int:
     """Return the index of the header or, without one, of the first data row. Rows before it are a title."""
     leading_cells = [row.cells for row in rows[:LEADING_ROW_COUNT]]
     data_index = next((index for index, cells in enumerate(leading_cells) if contains_contact_details(cells)), None)
-    ratings = [(count_header_matches(cells), len(cells) > 1) for cells in leading_cells]
-    best_index = ratings.index(max(ratings))
+    scores = [(count_header_matches(cells), len(cells) > 1) for cells in leading_cells]
+    best_index = scores.index(max(scores))
     # One matching cell below the first contact details is a value, such as a company named "Client".
-    is_inside_data = data_index is not None and data_index < best_index and ratings[best_index][0] < 2
+    is_inside_data = data_index is not None and data_index < best_index and scores[best_index][0] < 2
     return data_index if data_index is not None and is_inside_data else best_index
 
 
 def read_table(content: bytes, *, has_header: bool | None) -> Table:
     """Parse `content`. With `has_header=None`, the first row is the header unless it holds contact details."""
     text = decode_text(content)
-    delimiter = max(DELIMITERS, key=lambda delimiter: rate_delimiter(text[:DELIMITER_SAMPLE_LENGTH], delimiter))
+    delimiter = max(DELIMITERS, key=lambda delimiter: score_delimiter(text[:DELIMITER_SAMPLE_LENGTH], delimiter))
     rows = list(islice(iterate_rows(text, delimiter), LEADING_ROW_COUNT + MAX_ROW_COUNT + 1))
     if not rows:
         raise errors.CsvEmptyError("The file has no rows.")

@@ -1,13 +1,12 @@
 from io import BytesIO
 
 from django.http import StreamingHttpResponse
-from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from apps.accounts.base_views import AuthenticatedView
-from apps.attachments.transfers import create_file_response
+from apps.attachments.transfers import BINARY_RESPONSE, create_file_response
 from apps.crm.selectors.clients import get_clients
 from apps.crm.serializers.imports import ClientImportSerializer, ImportPlanSerializer
 from apps.crm.services.imports import import_clients, preview_import
@@ -29,7 +28,7 @@ class ClientImportView(AuthenticatedView):
 
 
 class ClientExportView(AuthenticatedView):
-    @extend_schema(operation_id="exportClients", responses={(200, "*/*"): OpenApiTypes.BINARY})
+    @extend_schema(operation_id="exportClients", responses=BINARY_RESPONSE)
     def get(self, request: Request) -> StreamingHttpResponse:
         content = write_clients_csv(clients=get_clients(owner=self.user).iterator(), language=self.user.language)
         return create_file_response(BytesIO(content), mime_type="text/csv", file_name="clients.csv")

@@ -5,7 +5,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from apps.accounts.models import User
-from apps.accounts.services.ownership import lock_user
+from apps.accounts.services.locks import lock_user
 from apps.attachments.models import Attachment
 from apps.attachments.services import copy_attachment, delete_unreferenced_attachments
 from apps.common.errors import InvalidTransitionError
@@ -23,7 +23,7 @@ def create_report(
     *, reporter: User, client_key: UUID, target_type: str, target_id: UUID, reason: str, details: str
 ) -> Report:
     """Store a report with its own copy of the target. A repeated `client_key` returns the first report."""
-    lock_user(reporter)
+    lock_user(reporter.id)
     if first_report := reporter.filed_reports.filter(client_key=client_key).first():
         return first_report
 

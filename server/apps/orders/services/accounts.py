@@ -1,4 +1,4 @@
-"""Keeps orders in step with the accounts of their parties."""
+"""Updates orders when the account of a party changes."""
 
 from typing import Any
 

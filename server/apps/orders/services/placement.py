@@ -5,11 +5,11 @@ from django.db import transaction
 from django.db.models import Max
 
 from apps.accounts.models import User
+from apps.accounts.services.locks import lock_user
 from apps.attachments.services import copy_attachment
 from apps.common.rate_limits import RateLimit
 from apps.common.search_text import join_search_fields
 from apps.crm.services.linked_clients import ensure_client_for_buyer
-from apps.crm.services.locks import lock_client_list
 from apps.market.errors import OwnListingError
 from apps.market.models import Listing, build_name_search_text
 from apps.market.selectors import get_published_listings
@@ -71,7 +71,7 @@ def place_order(
     """Order a listing at the price that the buyer saw. A repeated `client_key` returns the first order."""
     # The seller's lock serializes order numbers and repeats. It precedes the listing's, as in a profile update.
     if seller := User.objects.filter(listings=listing_id).first():
-        lock_client_list(seller)
+        lock_user(seller.id)
     if first_order := buyer.bought_orders.filter(client_key=client_key).first():
         return first_order
 

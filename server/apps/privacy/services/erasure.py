@@ -8,6 +8,7 @@ from django.utils import timezone
 
 from apps.accounts.models import Block, User
 from apps.accounts.selectors import get_primary_email, get_verified_emails
+from apps.accounts.services.locks import lock_user
 from apps.accounts.services.notices import notify_account
 from apps.accounts.services.sessions import revoke_device_sessions
 from apps.attachments.services import delete_unreferenced_attachments
@@ -92,7 +93,7 @@ def erase_account_data(*, user: User, erases_messages: bool) -> None:
 @transaction.atomic
 def delete_account(*, user: User, erases_messages: bool) -> None:
     """Delete the account in one transaction. Files, events and e-mails follow its commit."""
-    user = User.objects.select_for_update(no_key=True).get(id=user.id)
+    user = lock_user(user.id)
     if user.is_deleted:
         return
     email, language = get_primary_email(user), user.language

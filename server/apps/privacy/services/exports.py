@@ -5,8 +5,8 @@ from django.db import transaction
 from django.db.models import QuerySet
 
 from apps.accounts.models import User
+from apps.accounts.services.locks import lock_user
 from apps.accounts.services.notices import notify_account
-from apps.accounts.services.ownership import lock_user
 from apps.attachments.storage import save_file
 from apps.common.events import publish_event
 from apps.common.public_pages import build_app_link
@@ -31,7 +31,7 @@ def delete_exports(*, exports: QuerySet[DataExport]) -> None:
 @transaction.atomic
 def request_export(*, user: User) -> DataExport:
     """Replace the user's export with a pending one. While one is pending, return it."""
-    lock_user(user)
+    lock_user(user.id)
     if pending_export := get_visible_exports(user=user).filter(status=ExportStatus.PENDING).first():
         return pending_export
 

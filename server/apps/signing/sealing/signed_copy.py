@@ -4,13 +4,13 @@ from tempfile import TemporaryDirectory
 
 from pyhanko.sign import SimpleSigner
 
-from apps.attachments.errors import FileChangedError
 from apps.attachments.pdf_subprocess import run_pdf_script
 from apps.attachments.storage import open_verified_copy
 from apps.signing.models import FieldType, SealMode, SignatureDocument, SignatureField
 from apps.signing.sealing.keys import seal_pdf
 from apps.signing.sealing.printable_text import convert_to_printable
 from apps.signing.sealing.typesetting import describe_signature, typeset_pdf
+from apps.signing.services.hash_checks import ensure_attachment_has_frozen_hash
 
 
 @dataclass(frozen=True)
@@ -62,9 +62,8 @@ def stamp_signatures(*, document: SignatureDocument, original_path: str) -> tupl
 
 def create_signed_copy(*, document: SignatureDocument, signer: SimpleSigner) -> SealedPdf | None:
     """Check the frozen hash, and return the signed copy of a completed document unless its file stays untouched."""
+    ensure_attachment_has_frozen_hash(document)
     original = document.attachment
-    if original.sha256 != document.sha256:
-        raise FileChangedError(f"The file of document_id={document.id} differs from its frozen SHA-256.")
 
     with open_verified_copy(original) as file:
         match document.seal_mode:

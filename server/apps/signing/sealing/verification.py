@@ -1,3 +1,5 @@
+"""What the public verification page looks up."""
+
 import ssl
 from collections.abc import Iterator
 from dataclasses import dataclass
@@ -6,22 +8,10 @@ from datetime import datetime, timedelta
 from cryptography import x509
 from django.db import models
 
-from apps.attachments.errors import FileChangedError
-from apps.attachments.models import Attachment
-from apps.attachments.storage import verify_stored_file
 from apps.common.rate_limits import RateLimit
-from apps.signing.audit import find_broken_event
-from apps.signing.models import AuditAction, DocumentStatus, SealCertificate, SignatureDocument
+from apps.signing.models import SealCertificate, SignatureDocument
 
 VERIFICATIONS_PER_IP_ADDRESS = RateLimit("verifications_per_ip_address", max_count=120, window=timedelta(hours=1))
-
-REQUIRED_ACTIONS: dict[str, set[str]] = {
-    DocumentStatus.DRAFT: {AuditAction.CREATED},
-    DocumentStatus.PENDING: {AuditAction.SENT},
-    DocumentStatus.COMPLETED: {AuditAction.COMPLETED},
-    DocumentStatus.DECLINED: {AuditAction.DECLINED},
-    DocumentStatus.CANCELLED: {AuditAction.CANCELLED, AuditAction.EXPIRED},
-}
 
 
 class SealedFileType(models.TextChoices):
@@ -64,24 +54,3 @@ def get_published_certificates() -> Iterator[PublishedCertificate]:
 
 def encode_certificate_as_pem(certificate: SealCertificate) -> str:
     return ssl.DER_cert_to_PEM_cert(bytes(certificate.der))
-
-
-def find_changed_files() -> Iterator[str]:
-    for attachment in Attachment.objects.iterator():
-        try:
-            verify_stored_file(attachment)
-        except FileChangedError as error:
-            yield error.detail
-
-
-def find_broken_documents() -> Iterator[str]:
-    documents = SignatureDocument.objects.select_related("attachment").prefetch_related("events")
-    for document in documents.iterator(chunk_size=200):
-        events = document.events.all()
-        if broken_event := find_broken_event(events):
-            yield f"The audit chain of document_id={document.id} breaks at sequence={broken_event.sequence}."
-        # A chain whose last events were removed is still consistent.
-        elif REQUIRED_ACTIONS[document.status].isdisjoint(event.action for event in events):
-            yield f"The audit chain of document_id={document.id} lacks the event for status={document.status}."
-        if any(event.doc_hash != document.attachment.sha256 for event in events):
-            yield f"The audit events of document_id={document.id} name another SHA-256 than its file has."

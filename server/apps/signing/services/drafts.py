@@ -9,6 +9,7 @@ from django.db import transaction
 from apps.accounts.base_views import Actor
 from apps.accounts.models import User
 from apps.accounts.selectors import get_reachable_users
+from apps.accounts.services.locks import lock_user
 from apps.attachments.errors import FileChangedError
 from apps.attachments.models import Attachment
 from apps.attachments.selectors import get_visible_attachment
@@ -16,6 +17,7 @@ from apps.attachments.services import copy_attachment, delete_unreferenced_attac
 from apps.chats.models import Chat, ChatType
 from apps.chats.selectors import get_visible_chats
 from apps.common.errors import NotFoundError
+from apps.common.model_changes import apply_changes
 from apps.common.rate_limits import RateLimit
 from apps.signing.audit import record_audit_event
 from apps.signing.errors import DocumentAlreadySentError, UnsignableFileError
@@ -45,7 +47,7 @@ def get_draft_for_update(*, owner: User, document_id: UUID) -> SignatureDocument
 @transaction.atomic
 def find_repeated_draft(*, owner: User, client_key: UUID) -> SignatureDocument | None:
     """Return the result of an earlier request with `client_key`. The lock makes a concurrent repeat wait for it."""
-    User.objects.select_for_update(no_key=True).get(id=owner.id)
+    lock_user(owner.id)
     return owner.signature_documents.filter(client_key=client_key).first()
 
 
@@ -148,8 +150,7 @@ def update_draft(
 ) -> SignatureDocument:
     """Apply `changes` to the title, note and deadline, and replace the signers if they are given."""
     draft = get_draft_for_update(owner=owner, document_id=document_id)
-    for field_name, value in changes.items():
-        setattr(draft, field_name, value)
+    apply_changes(draft, changes)
     if signers is not None:
         replace_signers(document=draft, entries=signers)
     save_document(draft)

@@ -42,7 +42,7 @@ def claim_invitations(*, identifier: Identifier) -> None:
         publish_event(event_type=DOCUMENT_UPDATED, payload={"document_id": document.id}, user_ids=[identifier.user_id])
 
 
-def claim_overlooked_invitations() -> None:
+def claim_invitations_of_verified_addresses() -> None:
     """Cover an address that was confirmed while the document was being sent, so neither transaction saw the other."""
     for identifier in get_verified_identifiers().filter(value__in=get_unclaimed_invitations().values("email")):
         claim_invitations(identifier=identifier)

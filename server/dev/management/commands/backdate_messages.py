@@ -9,7 +9,7 @@ from apps.chats.models import Message
 
 
 class Command(BaseCommand):
-    help = "Moves messages into the past."
+    help = "Subtract DAY_COUNT days from the sent_at of each message."
 
     def add_arguments(self, parser: ArgumentParser) -> None:
         parser.add_argument("ages", nargs="+", metavar="MESSAGE_ID=DAY_COUNT")

@@ -22,7 +22,7 @@ WHERE original.id = %(message_id)s
 
 
 class Command(BaseCommand):
-    help = "Gives a chat a long history, by appending copies of its last message."
+    help = "Append `count` copies of a chat's last message."
 
     def add_arguments(self, parser: ArgumentParser) -> None:
         parser.add_argument("chat_id")

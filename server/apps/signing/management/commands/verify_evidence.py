@@ -3,7 +3,7 @@ from typing import Any
 
 from django.core.management import BaseCommand, CommandError
 
-from apps.signing.sealing.verification import find_broken_documents, find_changed_files
+from apps.signing.evidence_checks import find_broken_documents, find_changed_files
 
 
 class Command(BaseCommand):
