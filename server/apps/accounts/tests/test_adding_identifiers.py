@@ -5,7 +5,7 @@ import pytest
 from apps.accounts.services.identifiers import CODES_PER_USER, CODES_PER_VALUE
 from apps.accounts.tasks import delete_expired_credentials
 from apps.accounts.tests.factories import IdentifierFactory
-from apps.common.tests.utilities import create_wrong_code, run_concurrently
+from apps.common.tests.utilities import create_wrong_code, get_recipients, run_concurrently
 
 EMAIL = "sales@example.com"
 PHONE_NUMBER = "+12025550143"
@@ -86,12 +86,12 @@ def test_code_verifies_identifier(ana, fields):
     assert ana.verify(identifier).json()["verifiedAt"] is not None
 
 
-def test_verification_tells_the_other_addresses(ana, get_notified_addresses):
+def test_verification_tells_the_other_addresses(ana):
     IdentifierFactory(user=ana.user, value="work@example.com")
 
     ana.verify(IdentifierFactory(user=ana.user, value=EMAIL, verified_at=None))
 
-    assert get_notified_addresses("was added") == ["ana@example.com", "work@example.com"]
+    assert get_recipients("was added") == ["ana@example.com", "work@example.com"]
 
 
 def test_repeated_verification_succeeds(ana):
@@ -136,7 +136,7 @@ def test_codes_are_limited_per_value(ana):
     assert ana.post(f"{identifier.id}/code").json()["code"] == "rate_limited"
 
 
-def test_one_account_cannot_use_up_the_codes_of_a_value(ana, tom, time_machine, create_identifier_client):
+def test_one_account_cannot_exhaust_the_codes_of_a_value(ana, tom, time_machine, create_identifier_client):
     other_identifier = IdentifierFactory(user=tom.user, value=EMAIL, verified_at=None)
     for _ in range(CODES_PER_VALUE.max_count):
         tom.post(f"{other_identifier.id}/code")

@@ -4,7 +4,7 @@ import pytest
 
 from apps.accounts.tests.factories import IdentifierFactory
 from apps.accounts.tests.sign_in_requests import post_code, request_code
-from apps.common.tests.utilities import create_wrong_code
+from apps.common.tests.utilities import create_wrong_code, get_recipients
 
 EMAIL = "sales@example.com"
 
@@ -80,10 +80,10 @@ def test_primary_can_change_without_access_to_the_former_mailbox(ana, secondary)
     assert ana.make_primary(secondary, recipient=secondary).json()["isPrimary"] is True
 
 
-def test_primary_change_tells_every_address(ana, secondary, get_notified_addresses):
+def test_primary_change_tells_every_address(ana, secondary):
     ana.make_primary(secondary)
 
-    assert get_notified_addresses("sign-in address changed") == ["ana@example.com", EMAIL]
+    assert get_recipients("sign-in address changed") == ["ana@example.com", EMAIL]
 
 
 @pytest.mark.parametrize("fields", [{"verified_at": None}, {"type": "phone", "value": "+12025550143"}])
@@ -101,10 +101,10 @@ def test_authorized_removal_deletes_the_address(ana, secondary):
     assert ana.get_values() == {"ana@example.com"}
 
 
-def test_removal_tells_the_other_addresses(ana, secondary, get_notified_addresses):
+def test_removal_tells_the_other_addresses(ana, secondary):
     ana.remove_email(secondary)
 
-    assert get_notified_addresses("was removed") == ["ana@example.com"]
+    assert get_recipients("was removed") == ["ana@example.com"]
 
 
 def test_verified_address_is_not_removed_without_authorization(ana, secondary):

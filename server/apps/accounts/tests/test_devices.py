@@ -8,6 +8,7 @@ from apps.accounts.services.sessions import issue_tokens
 from apps.accounts.tests.factories import DeviceSessionFactory, IdentifierFactory
 from apps.accounts.tests.sign_in_requests import post_code, request_code
 from apps.common.pagination import PAGE_SIZE
+from apps.common.tests.utilities import get_recipients
 
 
 @pytest.fixture
@@ -65,33 +66,33 @@ def test_revoking_others_keeps_only_the_current_session(ana, other_session):
     assert [session["isCurrent"] for session in list_sessions(ana)["results"]] == [True]
 
 
-def test_revoking_others_spares_other_accounts(ana, tom):
+def test_revoking_others_keeps_the_sessions_of_other_accounts(ana, tom):
     ana.api_client.delete("/device-sessions/others")
 
     assert tom.api_client.get("/me").status_code == 200
 
 
-def test_new_device_is_reported_to_every_verified_address(ana, get_notified_addresses):
+def test_new_device_is_reported_to_every_verified_address(ana):
     IdentifierFactory(user=ana.user, value="sales@example.com")
     IdentifierFactory(user=ana.user, value="unverified@example.com", verified_at=None)
 
     post_code(*request_code())
 
-    assert get_notified_addresses("New sign-in") == ["ana@example.com", "sales@example.com"]
+    assert get_recipients("New sign-in") == ["ana@example.com", "sales@example.com"]
 
 
-def test_signing_up_reports_no_new_device(get_notified_addresses):
+def test_signing_up_reports_no_new_device():
     post_code(*request_code())
 
-    assert get_notified_addresses("New sign-in") == []
+    assert get_recipients("New sign-in") == []
 
 
-def test_device_with_a_session_is_not_new(other_session, get_notified_addresses):
+def test_device_with_a_session_is_not_new(other_session):
     device = {"deviceId": other_session.device_id, "deviceName": "Pixel 9", "platform": "android"}
 
     post_code(*request_code(), device=device)
 
-    assert get_notified_addresses("New sign-in") == []
+    assert get_recipients("New sign-in") == []
 
 
 def test_summary_counts_identifiers_and_sessions(ana, other_session):

@@ -4,7 +4,7 @@ from apps.accounts.models import Identifier, User
 from apps.accounts.tests import sign_in_requests
 from apps.accounts.tests.factories import IdentifierFactory, UserFactory
 from apps.accounts.tests.sign_in_requests import post_code, post_code_request, request_code
-from apps.common.tests.utilities import create_wrong_code, run_concurrently
+from apps.common.tests.utilities import create_wrong_code, get_recipients, run_concurrently
 
 EMAIL = "sales@example.com"
 MOVABLE_IDENTIFIERS = [{"value": EMAIL}, {"type": "phone", "value": "+12025550143"}]
@@ -38,12 +38,12 @@ def test_identifier_moves_to_whoever_verifies_it(ana, tom, fields):
 
 
 @pytest.mark.parametrize("fields", MOVABLE_IDENTIFIERS)
-def test_former_holder_is_told_of_a_move(ana, tom, fields, get_notified_addresses):
+def test_former_holder_is_told_of_a_move(ana, tom, fields):
     IdentifierFactory(user=tom.user, **fields)
 
     ana.verify(IdentifierFactory(user=ana.user, verified_at=None, **fields))
 
-    assert get_notified_addresses("moved to another") == ["tom@example.com"]
+    assert get_recipients("moved to another") == ["tom@example.com"]
 
 
 def test_primary_address_never_moves(ana, tom):
@@ -112,10 +112,10 @@ class TestSignInWithSecondaryAddress:
 
         assert get_holders(sign_in_requests.EMAIL) == [User.objects.exclude(id=tom.user.id).get(id=new_user_id)]
 
-    def test_new_account_is_reported_to_the_former_holder(self, get_notified_addresses):
+    def test_new_account_is_reported_to_the_former_holder(self):
         post_code(*request_code(), startsNewAccount=True)
 
-        assert get_notified_addresses("moved to another") == ["tom@example.com"]
+        assert get_recipients("moved to another") == ["tom@example.com"]
 
     def test_wrong_code_cannot_take_the_address(self, tom):
         challenge_id, code = request_code()

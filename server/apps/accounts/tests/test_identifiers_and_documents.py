@@ -5,6 +5,7 @@ import pytest
 from apps.accounts.tests import sign_in_requests
 from apps.accounts.tests.factories import IdentifierFactory, UserFactory
 from apps.accounts.tests.sign_in_requests import post_code, request_code
+from apps.common.tests.utilities import get_recipients
 from apps.signing.tests.factories import create_completed_document, create_pending_document
 
 EMAIL = "sales@example.com"
@@ -49,15 +50,15 @@ def test_removal_is_recorded_in_the_audit_trail(ana, tom, secondary):
     assert document.events.filter(action="cancelled").count() == 1
 
 
-def test_removal_is_reported_to_the_document_owner(ana, tom, secondary, get_notified_addresses):
+def test_removal_is_reported_to_the_document_owner(ana, tom, secondary):
     create_pending_document(tom.user, [EMAIL])
 
     ana.remove_email(secondary)
 
-    assert "tom@example.com" in get_notified_addresses("ancelled")
+    assert "tom@example.com" in get_recipients("was cancelled")
 
 
-def test_removal_spares_the_documents_that_await_another_address(ana, tom, secondary):
+def test_removal_keeps_the_documents_that_await_another_address(ana, tom, secondary):
     document = create_pending_document(tom.user, [ana.user])
 
     ana.remove_email(secondary)

@@ -1,3 +1,4 @@
+from functools import cache
 from io import BytesIO
 from uuid import uuid4
 
@@ -7,6 +8,7 @@ from PIL import Image
 from apps.attachments.services import upload_file, upload_photo
 
 
+@cache
 def create_pdf(page_count=1):
     pages = [f"= Supply agreement\nPage {page_number}" for page_number in range(1, page_count + 1)]
     return typst.compile("\n#pagebreak()\n".join(pages).encode(), ignore_system_fonts=True)

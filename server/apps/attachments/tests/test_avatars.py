@@ -5,11 +5,6 @@ from apps.attachments.tests.factories import create_attachment, create_photo
 
 
 @pytest.fixture
-def user():
-    return UserFactory()
-
-
-@pytest.fixture
 def put_avatar(create_api_client, user):
     api_client = create_api_client(user)
     return lambda attachment_id: api_client.put("/me/avatar", {"attachmentId": attachment_id}, format="json")

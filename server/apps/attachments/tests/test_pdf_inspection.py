@@ -52,8 +52,9 @@ def test_pdf_with_1001_pages_has_too_many():
 
 def test_pdf_that_exceeds_timeout_is_damaged(monkeypatch):
     monkeypatch.setattr(pdf_subprocess, "SCRIPT_TIMEOUT_SECONDS", 0.001)
+    uncached_content = create_pdf() + b"% timeout"
 
-    assert get_pdf_problem(create_pdf()) == "damaged"
+    assert get_pdf_problem(uncached_content) == "damaged"
 
 
 def test_page_sizes_follow_rotation_and_crop():

@@ -19,16 +19,6 @@ UNEMBEDDED_JAPANESE_FONT = """<< /Type /Font /Subtype /Type0 /BaseFont /HeiseiKa
 
 
 @pytest.fixture
-def user():
-    return UserFactory()
-
-
-@pytest.fixture
-def api_client(create_api_client, user):
-    return create_api_client(user)
-
-
-@pytest.fixture
 def attachment(user):
     return create_attachment(user, create_pdf(page_count=2))
 

@@ -30,11 +30,6 @@ def user():
 
 
 @pytest.fixture
-def api_client(create_api_client, user):
-    return create_api_client(user)
-
-
-@pytest.fixture
 def orphaned_key(storage_backend, user):
     with transaction.atomic():
         storage_key = create_attachment(user, b"content").storage_key

@@ -18,11 +18,6 @@ def group(user, peer):
     return create_group_chat(user, peer)
 
 
-@pytest.fixture
-def peer_client(create_api_client, peer):
-    return create_api_client(peer)
-
-
 def post_group(api_client, users, **fields):
     body = {"clientKey": uuid4(), "title": "Harbor Café team", "userIds": [user.id for user in users], **fields}
     return api_client.post("/chats/groups", body, format="json")

@@ -1,7 +1,7 @@
 import unicodedata
 
 import pytest
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from apps.common.search_text import join_search_fields, normalize_search_text, parse_search_terms, split_into_clusters
@@ -35,7 +35,6 @@ def test_marks_of_other_scripts_are_kept(text):
     assert normalize_search_text(text) == text
 
 
-@settings(derandomize=True, database=None, deadline=None)
 @given(st.text())
 def test_clusters_partition_the_text(text):
     assert "".join(split_into_clusters(text)) == text

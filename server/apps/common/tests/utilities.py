@@ -6,6 +6,8 @@ from asgiref.sync import async_to_sync
 from django.core import mail
 from django.db import connection, transaction
 
+from apps.common.models import OutgoingEmail
+
 
 def run_and_close_connection(function):
     try:
@@ -41,6 +43,11 @@ def run_during_transaction(*, transaction_body, function):
             while not future.done() and not is_blocking_another_connection():
                 wait([future], timeout=0.01)
         return future.result()
+
+
+def get_recipients(subject_text):
+    """Return the addresses of the queued e-mails whose subject contains `subject_text`."""
+    return sorted(OutgoingEmail.objects.filter(subject__contains=subject_text).values_list("recipient", flat=True))
 
 
 def get_emailed_code(recipient):

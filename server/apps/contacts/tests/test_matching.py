@@ -10,22 +10,7 @@ from apps.common.tests.utilities import run_concurrently
 from apps.contacts.services import MATCHED_HASHES_PER_USER
 
 EMAIL = "maya@example.com"
-NOW = datetime(2027, 1, 10, 9, tzinfo=UTC)
-
-
-@pytest.fixture(autouse=True)
-def _start_quota_window(time_machine):
-    time_machine.move_to(NOW)
-
-
-@pytest.fixture
-def user():
-    return UserFactory()
-
-
-@pytest.fixture
-def api_client(user, create_api_client):
-    return create_api_client(user)
+PAST_TIME = datetime(2026, 1, 1, tzinfo=UTC)
 
 
 def hash_value(value):
@@ -64,7 +49,7 @@ def test_unverified_or_undiscoverable_identifier_matches_nothing(api_client, fie
     assert get_matches(api_client, EMAIL) == []
 
 
-@pytest.mark.parametrize("fields", [{"suspended_at": NOW}, {"deleted_at": NOW}, {"display_name": ""}])
+@pytest.mark.parametrize("fields", [{"suspended_at": PAST_TIME}, {"deleted_at": PAST_TIME}, {"display_name": ""}])
 def test_inactive_account_matches_nothing(api_client, fields):
     UserFactory(email__value=EMAIL, **fields)
 

@@ -57,7 +57,7 @@ def test_list_ignores_case_and_accents_in_order(api_client, owner):
     assert list_values(api_client, "/clients", "name") == ["Ángel", "Bea", "zoe"]
 
 
-def test_pages_contain_each_namesake_once(api_client, owner):
+def test_pages_contain_each_client_of_equal_name_once(api_client, owner):
     clients = ClientFactory.create_batch(120, owner=owner, name="Ana García")
 
     assert sorted(list_values(api_client, "/clients", "id")) == sorted(str(client.id) for client in clients)

@@ -11,8 +11,3 @@ def user():
 @pytest.fixture
 def peer():
     return UserFactory(display_name="Tom Becker", company="Becker Packaging")
-
-
-@pytest.fixture
-def api_client(create_api_client, user):
-    return create_api_client(user)

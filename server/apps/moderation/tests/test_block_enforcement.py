@@ -27,11 +27,6 @@ def block_peer(user, peer):
     return lambda: BlockFactory(blocker=user, blocked_user=peer)
 
 
-@pytest.fixture
-def peer_client(create_api_client, peer):
-    return create_api_client(peer)
-
-
 def test_blocked_user_cannot_send_a_direct_message(block_peer, user, peer):
     chat = create_direct_chat(user, peer)
     block_peer()

@@ -16,11 +16,11 @@ from apps.moderation.tests.factories import file_report
 
 @pytest.fixture
 def post_report(api_client):
-    def post(target_type, target, **overrides):
+    def post_target(target_type, target, **overrides):
         body = {"clientKey": str(uuid4()), "targetType": target_type, "targetId": str(target.id), "reason": "spam"}
         return api_client.post("/reports", {**body, **overrides}, format="json")
 
-    return post
+    return post_target
 
 
 def test_message_report_keeps_its_copy_after_the_message_is_deleted(post_report, create_api_client, user, peer):

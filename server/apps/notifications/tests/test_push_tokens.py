@@ -8,11 +8,6 @@ from apps.notifications.services import register_push_token
 from apps.notifications.tests.factories import PushTokenFactory
 
 
-@pytest.fixture
-def api_client(create_api_client, user):
-    return create_api_client(user)
-
-
 def put_token(api_client, token="apns:0a1b"):
     return api_client.put("/me/push-token", {"token": token}, format="json")
 
@@ -74,7 +69,9 @@ def test_revoking_session_deletes_its_token(api_client, user):
     assert get_token_owners() == []
 
 
-@pytest.mark.parametrize("token", ["", "two words", "a" * 1025, "null\0byte", None], ids=range(5))
+@pytest.mark.parametrize(
+    "token", ["", "two words", "a" * 1025, "null\0byte", None], ids=["empty", "space", "too long", "NUL", "null"]
+)
 def test_malformed_token_is_refused(api_client, token):
     assert "token" in put_token(api_client, token).json()["fieldErrors"]
 

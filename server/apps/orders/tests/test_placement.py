@@ -86,7 +86,7 @@ def test_retry_returns_the_first_order_after_the_listing_is_deleted(buyer_client
     assert buyer_client.post("/orders", request, format="json").json()["id"] == first_id
 
 
-def test_double_tap_makes_one_order(transactional_db, create_api_client, buyer):
+def test_concurrent_repeats_create_one_order(transactional_db, create_api_client, buyer):
     request = build_order_request(ListingFactory())
     clients = [create_api_client(buyer) for _ in range(3)]
 

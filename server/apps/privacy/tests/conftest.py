@@ -11,13 +11,3 @@ def user():
 @pytest.fixture
 def peer():
     return UserFactory(display_name="Tom Becker", email__value="tom@example.com")
-
-
-@pytest.fixture
-def api_client(create_api_client, user):
-    return create_api_client(user)
-
-
-@pytest.fixture
-def peer_client(create_api_client, peer):
-    return create_api_client(peer)

@@ -6,12 +6,12 @@ from apps.chats.tests.factories import create_direct_chat, create_message
 from apps.chats.unread_emails import UNREAD_DELAY
 from apps.common.emails import queue_email
 from apps.common.models import OutgoingEmail
+from apps.common.tests.utilities import get_recipients
 from apps.market.tests.factories import ListingFactory
 from apps.privacy.tests.factories import order_listing
 from apps.privacy.tests.utilities import run_deletion
 from apps.signing.tests.factories import create_pending_document
 from apps.signing.tests.sealing.utilities import create_sealed_document
-from apps.signing.tests.utilities import get_recipients
 
 
 def has_email_with_name(user):

@@ -1,14 +1,7 @@
 import pytest
 
 from apps.accounts.tests.factories import UserFactory
-from apps.signing.models import SealMode
 from apps.signing.tests.factories import create_draft, create_pending_document
-
-
-@pytest.fixture(autouse=True)
-def _skip_trial_seal(monkeypatch):
-    """The trial costs each draft a subprocess, and `tests/sealing` covers it."""
-    monkeypatch.setattr("apps.signing.services.drafts.determine_seal_mode", lambda attachment: SealMode.STAMP)
 
 
 @pytest.fixture

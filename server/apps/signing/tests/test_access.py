@@ -9,7 +9,7 @@ from apps.signing.tests.factories import create_draft, create_pending_document, 
 from apps.signing.tests.utilities import get_detail, list_titles
 
 
-def cancel(owner_client, document):
+def post_cancellation(owner_client, document):
     owner_client.post(f"/documents/{document.id}/cancel")
 
 
@@ -41,7 +41,7 @@ def test_later_signer_can_read_file(second_client, document):
 
 
 def test_cancelling_ends_access_for_signer_who_has_not_signed(owner_client, first_client, document):
-    cancel(owner_client, document)
+    post_cancellation(owner_client, document)
 
     assert get_detail(first_client, document)["code"] == "not_found"
     assert get_file_status_code(first_client, document) == 404
@@ -50,7 +50,7 @@ def test_cancelling_ends_access_for_signer_who_has_not_signed(owner_client, firs
 def test_signer_who_signed_keeps_access_after_cancelling(owner_client, first_client, document, first_request):
     sign_request(first_request)
 
-    cancel(owner_client, document)
+    post_cancellation(owner_client, document)
 
     assert get_detail(first_client, document)["status"] == "cancelled"
 
@@ -86,7 +86,7 @@ def test_chat_member_loses_file_when_reference_is_deleted(second_client, owner, 
 
 
 def test_chat_member_loses_file_when_document_is_cancelled(owner_client, second_client, chat_document):
-    cancel(owner_client, chat_document)
+    post_cancellation(owner_client, chat_document)
 
     assert get_file_status_code(second_client, chat_document) == 404
 
@@ -101,7 +101,7 @@ def test_each_filter_lists_its_documents(owner_client, owner, first_signer):
     create_pending_document(owner, [first_signer, owner], title="waiting")
     sign_request(create_pending_document(owner, title="completed").requests.get())
     decline_request(create_pending_document(owner, title="declined").requests.get())
-    cancel(owner_client, create_pending_document(owner, title="cancelled"))
+    post_cancellation(owner_client, create_pending_document(owner, title="cancelled"))
     filters = ["draft", "to_sign", "waiting", "completed", "declined", "cancelled"]
 
     assert [list_titles(owner_client, filter=name) for name in filters] == [[name] for name in filters]

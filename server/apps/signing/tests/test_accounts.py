@@ -5,11 +5,12 @@ from apps.accounts.models import Identifier, User
 from apps.accounts.services.sign_in import create_account
 from apps.accounts.signals import identifier_removed, identifier_verified, profile_updated
 from apps.accounts.tests.factories import BlockFactory, IdentifierFactory, UserFactory
+from apps.common.tests.utilities import get_recipients
 from apps.signing.models import SignatureDocument
 from apps.signing.services.accounts import close_account_documents
 from apps.signing.tasks import reconcile_invitations
 from apps.signing.tests.factories import create_draft, create_pending_document, decline_request, sign_request
-from apps.signing.tests.utilities import get_detail, get_recipients, get_status, list_titles
+from apps.signing.tests.utilities import get_detail, get_status, list_titles
 
 INVITED_ADDRESS = "lee@example.com"
 

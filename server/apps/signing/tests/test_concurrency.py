@@ -6,12 +6,12 @@ import pytest
 from django.db import connection
 
 from apps.attachments.tests.factories import create_attachment
-from apps.common.tests.utilities import create_wrong_code, run_concurrently, run_during_transaction
+from apps.common.tests.utilities import create_wrong_code, get_recipients, run_concurrently, run_during_transaction
 from apps.signing.audit import find_broken_event
 from apps.signing.models import SealMode, SignatureDocument
 from apps.signing.services.accounts import close_account_documents
 from apps.signing.tests.factories import create_draft, create_pending_document, request_code, send_draft
-from apps.signing.tests.utilities import get_actions, get_recipients, get_status, post_decline, post_signature
+from apps.signing.tests.utilities import get_actions, get_status, post_decline, post_signature
 
 pytestmark = pytest.mark.usefixtures("transactional_db")
 

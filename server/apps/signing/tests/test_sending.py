@@ -5,13 +5,13 @@ import pytest
 from apps.accounts.models import User
 from apps.accounts.tests.factories import BlockFactory
 from apps.common.models import OutgoingEmail
+from apps.common.tests.utilities import get_recipients
 from apps.signing.services.sending import INVITATIONS_PER_USER
 from apps.signing.tasks import expire_documents
 from apps.signing.tests.factories import create_draft, create_pending_document, request_code, sign_request
 from apps.signing.tests.utilities import (
     alter_stored_file,
     get_actions,
-    get_recipients,
     get_status,
     post_decline,
     post_signature,
@@ -204,4 +204,11 @@ def test_overdue_document_is_cancelled_with_expiry_event(expiring_document, time
     expire_documents()
 
     assert (get_status(expiring_document), get_actions(expiring_document)[-1]) == ("cancelled", "expired")
+
+
+def test_all_parties_are_emailed_about_expiry(expiring_document, time_machine):
+    time_machine.move_to(DEADLINE_END)
+
+    expire_documents()
+
     assert get_recipients("was cancelled") == ALL_PARTIES

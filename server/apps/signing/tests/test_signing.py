@@ -6,13 +6,12 @@ from django.core import mail
 from django.core.files.storage import default_storage
 
 from apps.accounts.tests.factories import IdentifierFactory
-from apps.common.tests.utilities import create_wrong_code
+from apps.common.tests.utilities import create_wrong_code, get_recipients
 from apps.signing.tests.factories import create_pending_document, request_code, sign_request
 from apps.signing.tests.utilities import (
     alter_stored_file,
     get_actions,
     get_detail,
-    get_recipients,
     get_status,
     post_decline,
     post_signature,

@@ -2,8 +2,6 @@ from pathlib import Path
 
 from django.core.files.storage import default_storage
 
-from apps.common.models import OutgoingEmail
-
 
 def post_signature(client, request, code):
     return client.post(f"/signature-requests/{request.id}/sign", {"code": code, "consentVersion": "1"}, format="json")
@@ -32,11 +30,6 @@ def get_status(document):
 
 def get_actions(document):
     return list(document.events.values_list("action", flat=True))
-
-
-def get_recipients(subject_text):
-    """Return the addresses of the queued e-mails whose subject contains `subject_text`."""
-    return sorted(OutgoingEmail.objects.filter(subject__contains=subject_text).values_list("recipient", flat=True))
 
 
 def alter_stored_file(document):

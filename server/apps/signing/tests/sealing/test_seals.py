@@ -2,6 +2,7 @@ import hashlib
 from datetime import timedelta
 from io import BytesIO
 from pathlib import Path
+from unittest.mock import Mock
 
 import pytest
 from asn1crypto import keys, x509
@@ -19,7 +20,7 @@ from apps.attachments.tests.pdf_samples import create_sample_pdf, encrypt_pdf, r
 from apps.common.models import OutgoingEmail
 from apps.common.tests.utilities import run_concurrently
 from apps.signing.models import SealJob
-from apps.signing.sealing import services
+from apps.signing.sealing import services, trial_script
 from apps.signing.sealing.services import seal_document
 from apps.signing.tests.factories import create_completed_document, create_draft
 from apps.signing.tests.sealing.utilities import (
@@ -132,6 +133,14 @@ def test_signed_form_that_needs_appearances_stays_untouched(monkeypatch):
     form = create_sample_pdf(catalog_entries="/AcroForm << /Fields [] /NeedAppearances true >>")
 
     assert create_draft(content=add_signature(form, create_foreign_signer())).seal_mode == "untouched"
+
+
+def test_unsigned_file_that_fails_the_trial_stays_untouched(monkeypatch, tmp_path):
+    monkeypatch.setattr(trial_script, "apply_seal", Mock(side_effect=KeyError("/Root")))
+    path = tmp_path / "agreement.pdf"
+    path.write_bytes(create_pdf())
+
+    assert trial_script.find_seal_mode(str(path)) == "untouched"
 
 
 def test_repeated_sealing_keeps_first_files(completed_document):

@@ -1,8 +1,0 @@
-import pytest
-
-from apps.accounts.tests.factories import UserFactory
-
-
-@pytest.fixture
-def user():
-    return UserFactory()
