@@ -5,8 +5,8 @@ from smtplib import SMTPDataError, SMTPException, SMTPRecipientsRefused, SMTPSen
 from threading import BoundedSemaphore
 
 from django.core.files.storage import default_storage
-from django.core.mail import EmailMessage
 
+from apps.common.email_messages import build_email_message
 from apps.common.models import OutgoingEmail
 from apps.common.outbox import process_outbox
 
@@ -39,7 +39,9 @@ def attempt_delivery(email: OutgoingEmail) -> None:
     if email.attempt_count >= MAX_ATTEMPT_COUNT:
         logger.error("Dropped OutgoingEmail id=%s after attempt_count=%s.", email.id, email.attempt_count)
         return
-    message = EmailMessage(subject=email.subject, body=email.body, to=[email.recipient])
+    message = build_email_message(
+        recipient=email.recipient, language=email.language, subject=email.subject, body=email.body
+    )
     for stored_file in email.stored_files:
         with default_storage.open(stored_file["storage_key"]) as file:
             message.attach(stored_file["file_name"], file.read())

@@ -2,8 +2,7 @@ from collections.abc import Mapping, Sequence
 from typing import TypedDict
 from uuid import UUID
 
-from django.core.mail import EmailMessage
-
+from apps.common.email_messages import build_email_message
 from apps.common.errors import EmailUnavailableError
 from apps.common.models import OutgoingEmail
 from apps.common.periodic_tasks import run_after_commit
@@ -29,6 +28,7 @@ def queue_email(
     text = render_text_template(template_name=template_name, language=language, context=context)
     OutgoingEmail.objects.create(
         recipient=recipient,
+        language=language,
         subject=text.subject,
         body=text.body,
         stored_files=list(stored_files),
@@ -40,7 +40,8 @@ def queue_email(
 def send_email_now(*, recipient: str, language: str, template_name: str, context: Mapping[str, object]) -> None:
     """Send an e-mail without storing it. Verification codes use this, so that no table holds one in clear text."""
     text = render_text_template(template_name=template_name, language=language, context=context)
+    message = build_email_message(recipient=recipient, language=language, subject=text.subject, body=text.body)
     try:
-        EmailMessage(subject=text.subject, body=text.body, to=[recipient]).send()
+        message.send()
     except OSError as error:
         raise EmailUnavailableError(f"The SMTP server failed with {type(error).__name__}.") from error

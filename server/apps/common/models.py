@@ -1,5 +1,6 @@
 from uuid import uuid4
 
+from django.conf import settings
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.utils import timezone
@@ -24,6 +25,7 @@ class OutboxEntry(UuidModel):
 
 class OutgoingEmail(OutboxEntry):
     recipient = models.EmailField()
+    language = models.CharField(max_length=2, choices=settings.LANGUAGES, default="en")
     subject = models.TextField()
     body = models.TextField()
     # A list of `emails.StoredFile`.

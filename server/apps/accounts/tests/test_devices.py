@@ -1,12 +1,13 @@
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 import pytest
 from django.utils import timezone
 from rest_framework.test import APIClient
 
 from apps.accounts.services.sessions import issue_tokens
-from apps.accounts.tests.factories import DeviceSessionFactory, IdentifierFactory
+from apps.accounts.tests.factories import DeviceSessionFactory, IdentifierFactory, UserFactory
 from apps.accounts.tests.sign_in_requests import post_code, request_code
+from apps.common.models import OutgoingEmail
 from apps.common.pagination import PAGE_SIZE
 from apps.common.tests.utilities import get_recipients
 
@@ -79,6 +80,18 @@ def test_new_device_is_reported_to_every_verified_address(ana):
     post_code(*request_code())
 
     assert get_recipients("New sign-in") == ["ana@example.com", "sales@example.com"]
+
+
+@pytest.mark.parametrize(
+    ("language", "expected_text"), [("en", "10 January 2027 at 10:30 CET"), ("es", "10 de enero de 2027, 10:30 CET")]
+)
+def test_notice_states_the_local_time(time_machine, language, expected_text):
+    time_machine.move_to(datetime(2027, 1, 10, 9, 30, tzinfo=UTC), tick=False)
+    UserFactory(email__value="ana@example.com", language=language, time_zone="Europe/Madrid")
+
+    post_code(*request_code())
+
+    assert expected_text in OutgoingEmail.objects.get().body
 
 
 def test_signing_up_reports_no_new_device():

@@ -5,8 +5,8 @@ from apps.common.models import OutgoingEmail
 from apps.common.tasks import send_outgoing_emails
 
 
-def queue_code_email(code="123456"):
-    queue_email(recipient="ana@example.com", language="en", template_name="sign_in_code", context={"code": code})
+def queue_code_email(code="123456", language="en"):
+    queue_email(recipient="ana@example.com", language=language, template_name="sign_in_code", context={"code": code})
 
 
 def test_queued_email_leaves_after_commit(django_capture_on_commit_callbacks, mailoutbox):
@@ -42,3 +42,11 @@ def test_template_values_are_not_escaped():
     queue_code_email(code="O'Brien <b>")
 
     assert "O'Brien <b>" in OutgoingEmail.objects.get().body
+
+
+def test_html_alternative_has_the_language_of_the_email(mailoutbox):
+    queue_code_email(language="es")
+
+    send_outgoing_emails()
+
+    assert '<html lang="es">' in mailoutbox[0].alternatives[0].content

@@ -15,9 +15,16 @@
     main { padding: 24px; border: 1px solid var(--border); border-radius: 16px; background: var(--surface); }
     h1 { margin: 0 0 8px; font-size: 26px; line-height: 32px; }
     h2 { margin: 32px 0 8px; font-size: 17px; }
+    h2 + p { margin-top: 0; }
+    main > :last-child { margin-bottom: 0; }
+    footer { display: flex; flex-wrap: wrap; justify-content: center; margin-top: 16px; font-size: 14px; }
+    footer a { padding: 12px 10px; color: var(--muted); }
     a { color: var(--primary); }
     label { display: block; margin: 16px 0 4px; font-size: 14px; font-weight: 600; }
     input[type="email"], input[type="text"] { width: 100%; min-height: 52px; padding: 0 16px; border: 1px solid var(--muted); border-radius: 12px; background: none; color: inherit; font: inherit; }
+    .steps { margin: 0 0 20px; padding: 0; list-style: none; }
+    .steps li { display: flex; gap: 12px; margin-top: 12px; }
+    .steps li::before { flex: none; width: 28px; height: 28px; border-radius: 50%; background: var(--tint); color: var(--primary); font-size: 14px; font-weight: 700; line-height: 28px; text-align: center; content: counter(list-item); }
     .muted { color: var(--muted); }
     .error { color: var(--danger); }
     .button { display: block; width: 100%; margin-top: 12px; padding: 14px 16px; border: 0; border-radius: 14px; background: var(--fill); color: #fff; font: inherit; font-weight: 600; text-align: center; text-decoration: none; cursor: pointer; }
@@ -31,5 +38,14 @@
     Handsel
   </header>
   <main>{% block content %}{% endblock %}</main>
+  <footer>
+    {% if LANGUAGE_CODE == "es" %}
+    <a href="/app">Descargar la app</a><a href="/verify">Verificar un documento</a><a href="/support">Soporte</a>
+    <a href="/terms">Condiciones</a><a href="/privacy">Privacidad</a><a href="/delete-account">Eliminar una cuenta</a>
+    {% else %}
+    <a href="/app">Get the app</a><a href="/verify">Verify a document</a><a href="/support">Support</a>
+    <a href="/terms">Terms</a><a href="/privacy">Privacy</a><a href="/delete-account">Delete an account</a>
+    {% endif %}
+  </footer>
 </body>
 </html>

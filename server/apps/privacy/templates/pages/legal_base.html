@@ -1,7 +1,6 @@
 {% extends "pages/base.html" %}
 {% block head %}
 <style>
-  h2 + p { margin-top: 0; }
   li { margin: 6px 0; }
   ul, ol { padding-left: 20px; }
   table { width: 100%; border-collapse: collapse; font-size: 15px; overflow-wrap: normal; }
@@ -12,20 +11,8 @@
     th { padding-bottom: 0; }
     td { padding-top: 2px; border-top: 0; }
   }
-  nav { display: flex; flex-wrap: wrap; gap: 0 20px; margin-top: 32px; padding-top: 8px; border-top: 1px solid var(--border); font-size: 14px; }
-  nav a { padding: 12px 0; }
   .option { display: flex; align-items: center; gap: 12px; min-height: 44px; font-size: 16px; font-weight: 400; }
   .option input { flex: none; width: 22px; height: 22px; margin: 0; accent-color: var(--fill); }
   .button.danger { background: #bd2222; }
 </style>
-{% endblock %}
-{% block content %}
-{% block article %}{% endblock %}
-<nav>
-  {% if LANGUAGE_CODE == "es" %}
-  <a href="/terms">Condiciones</a><a href="/privacy">Privacidad</a><a href="/support">Soporte</a><a href="/delete-account">Eliminar una cuenta</a>
-  {% else %}
-  <a href="/terms">Terms</a><a href="/privacy">Privacy</a><a href="/support">Support</a><a href="/delete-account">Delete an account</a>
-  {% endif %}
-</nav>
 {% endblock %}

@@ -5,9 +5,9 @@
 <p class="muted">Handsel is a phone app where small businesses chat, sign contracts, sell and keep track of clients.</p>
 <a class="button" href="handsel://{{ deep_link_path }}">Open in Handsel</a>
 <h2>New to Handsel?</h2>
-<ol>
+<ol class="steps">
   <li>Install the app on your phone.</li>
-  <li>Sign in with the e-mail address where you got the invitation. No password is needed.</li>
+  <li>Sign in with a code sent to your e-mail. If you were invited, use the address that got the invitation.</li>
   <li>Anything sent to that address for signing is in the Documents tab.</li>
 </ol>
 {% if app_store_url %}<a class="button secondary" href="{{ app_store_url }}">Get it for iPhone</a>{% endif %}

@@ -1,6 +1,6 @@
 {% extends "pages/legal_base.html" %}
 {% block title %}Delete your account{% endblock %}
-{% block article %}
+{% block content %}
 {% if step == "done" %}
 <h1>Your account was deleted</h1>
 <p class="muted">Every device is signed out. You can sign up again with the same address, and you will start with an empty account.</p>
@@ -9,7 +9,7 @@
 <form method="post">
   {% csrf_token %}
   {% if step == "code" %}
-  <p class="muted">We sent an e-mail to {{ form.email.value }}. If that address has an account, it holds a 6-digit code that works for 10 minutes.</p>
+  <p class="muted">We sent an e-mail to {{ form.email.value }}. If an account signs in with that address, the e-mail has a 6-digit code that works for 10 minutes.</p>
   {{ form.email.as_hidden }}{{ form.challenge_id.as_hidden }}
   <label for="code">Code</label>
   <input id="code" name="code" type="text" inputmode="numeric" autocomplete="one-time-code" required autofocus>

@@ -1,6 +1,6 @@
 {% extends "pages/legal_base.html" %}
 {% block title %}Privacy policy{% endblock %}
-{% block article %}
+{% block content %}
 <h1>Privacy policy</h1>
 <p class="muted">We store what Handsel needs in order to work. The app has no advertising, analytics or tracking, and we don’t sell your data.</p>
 <h2>What we store</h2>

@@ -1,6 +1,6 @@
 {% extends "pages/legal_base.html" %}
 {% block title %}Terms{% endblock %}
-{% block article %}
+{% block content %}
 <h1>Terms</h1>
 <p class="muted">You accept these terms when you create an account. “We” means the operator of this Handsel service.</p>
 <h2>Your account</h2>

@@ -1,6 +1,6 @@
 {% extends "pages/legal_base.html" %}
 {% block title %}Eliminar tu cuenta{% endblock %}
-{% block article %}
+{% block content %}
 {% if step == "done" %}
 <h1>Tu cuenta se ha eliminado</h1>
 <p class="muted">Se han cerrado todas tus sesiones. Puedes registrarte de nuevo con el mismo correo, y empezarás con una cuenta vacía.</p>

@@ -1,6 +1,6 @@
 {% extends "pages/legal_base.html" %}
 {% block title %}Política de privacidad{% endblock %}
-{% block article %}
+{% block content %}
 <h1>Política de privacidad</h1>
 <p class="muted">Guardamos lo que Handsel necesita para funcionar. La app no tiene publicidad, analítica ni rastreo, y no vendemos tus datos.</p>
 <h2>Qué guardamos</h2>

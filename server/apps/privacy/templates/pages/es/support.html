@@ -1,13 +1,13 @@
 {% extends "pages/legal_base.html" %}
 {% block title %}Soporte{% endblock %}
-{% block article %}
+{% block content %}
 <h1>Ayuda y soporte</h1>
 <p class="muted">Escríbenos desde el correo con el que inicias sesión, y no nos envíes nunca un código.</p>
 <a class="button" href="mailto:{{ support_email }}">{{ support_email }}</a>
 <h2>No me llega el código</h2>
 <p>Mira en la carpeta de spam. Puedes pedir otro código pasado un minuto, y cada uno vale 10 minutos.</p>
 <h2>He perdido el teléfono</h2>
-<p>Inicia sesión en otro teléfono, abre Perfil, luego Dispositivos, y cierra la sesión del que perdiste.</p>
+<p>Inicia sesión en otro teléfono, abre Perfil › Dispositivos y cierra la sesión del que perdiste.</p>
 <h2>Alguien me molesta</h2>
 <p>Abre el chat con esa persona y toca su nombre para bloquearla o denunciarla. Mantén pulsado un mensaje para denunciarlo.</p>
 <h2>Quiero mis datos, o quiero irme</h2>

@@ -1,6 +1,6 @@
 {% extends "pages/legal_base.html" %}
 {% block title %}Condiciones{% endblock %}
-{% block article %}
+{% block content %}
 <h1>Condiciones</h1>
 <p class="muted">Aceptas estas condiciones al crear una cuenta. «Nosotros» es el operador de este servicio Handsel.</p>
 <h2>Tu cuenta</h2>
