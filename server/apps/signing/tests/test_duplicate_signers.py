@@ -6,7 +6,7 @@ from apps.accounts.tests.factories import IdentifierFactory
 from apps.common.tests.utilities import get_recipients
 from apps.signing.tests.factories import create_pending_document, sign_request
 from apps.signing.tests.sealing.utilities import extract_text, process_seal_job
-from apps.signing.tests.utilities import get_detail, get_recipients
+from apps.signing.tests.utilities import get_detail
 
 
 @pytest.fixture(autouse=True)

@@ -22,9 +22,9 @@
     a { color: var(--primary); }
     label { display: block; margin: 16px 0 4px; font-size: 14px; font-weight: 600; }
     input[type="email"], input[type="text"] { width: 100%; min-height: 52px; padding: 0 16px; border: 1px solid var(--muted); border-radius: 12px; background: none; color: inherit; font: inherit; }
-    .steps { margin: 0 0 20px; padding: 0; list-style: none; }
-    .steps li { display: flex; gap: 12px; margin-top: 12px; }
-    .steps li::before { flex: none; width: 28px; height: 28px; border-radius: 50%; background: var(--tint); color: var(--primary); font-size: 14px; font-weight: 700; line-height: 28px; text-align: center; content: counter(list-item); }
+    .steps { margin: 0 0 20px; padding: 0; list-style: none; counter-reset: step; }
+    .steps li { display: flex; gap: 12px; margin-top: 12px; counter-increment: step; }
+    .steps li::before { flex: none; width: 28px; height: 28px; border-radius: 50%; background: var(--tint); color: var(--primary); font-size: 14px; font-weight: 700; line-height: 28px; text-align: center; content: counter(step); }
     .muted { color: var(--muted); }
     .error { color: var(--danger); }
     .button { display: block; width: 100%; margin-top: 12px; padding: 14px 16px; border: 0; border-radius: 14px; background: var(--fill); color: #fff; font: inherit; font-weight: 600; text-align: center; text-decoration: none; cursor: pointer; }

@@ -30,7 +30,7 @@
 {% for certificate in certificates %}
 <div class="certificate">
   <strong>{{ certificate.subject }}</strong> · {% if forloop.first %}Current{% else %}Retired{% endif %}
-  <p class="muted">First used {{ certificate.first_used_at|date:"Y-m-d" }} · Expires {{ certificate.expires_at|date:"Y-m-d" }}</p>
+  <p class="muted">First used {{ certificate.first_used_at|date:"Y-m-d" }}<br>Expires {{ certificate.expires_at|date:"Y-m-d" }}</p>
   <p class="muted"><code>SHA-256 {{ certificate.fingerprint }}</code></p>
   <a href="/verify/certificates/{{ certificate.fingerprint }}.pem">Download the certificate</a>
 </div>

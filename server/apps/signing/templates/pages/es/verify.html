@@ -30,7 +30,7 @@
 {% for certificate in certificates %}
 <div class="certificate">
   <strong>{{ certificate.subject }}</strong> · {% if forloop.first %}Actual{% else %}Retirado{% endif %}
-  <p class="muted">Primer uso: {{ certificate.first_used_at|date:"Y-m-d" }} · Vence: {{ certificate.expires_at|date:"Y-m-d" }}</p>
+  <p class="muted">Primer uso: {{ certificate.first_used_at|date:"Y-m-d" }}<br>Vence: {{ certificate.expires_at|date:"Y-m-d" }}</p>
   <p class="muted"><code>SHA-256 {{ certificate.fingerprint }}</code></p>
   <a href="/verify/certificates/{{ certificate.fingerprint }}.pem">Descargar el certificado</a>
 </div>
