@@ -17,9 +17,16 @@ AMBIGUOUS_TEXT_PATTERN = re.compile(
     rf"[^\x00-\x7f{WESTERN_LETTERS}{WESTERN_SYMBOLS}]"
     # A word of another script.
     rf"|[{WESTERN_LETTERS}]{{3}}"
-    # A letter that became a symbol, such as the Ł of Łukasz or the ż of Bożena.
-    r"|[£ºª][a-z]|\w[¿¡]"
+    # A letter that became a symbol, such as the Ł of Łukasz, the ż of Bożena, or the í of García from a Mac.
+    r"|[£ºª][a-z]|\w[¿¡]|[a-z]’a\b"
 )
+UTF_16_WITHOUT_BYTE_ORDER_MARK_PATTERN = re.compile(r"(?:\w\x00){3}")
+
+
+def may_be_misread(*, text: str, encoding: str) -> bool:
+    if UTF_16_WITHOUT_BYTE_ORDER_MARK_PATTERN.search(text):
+        return True
+    return encoding == "cp1252" and bool(AMBIGUOUS_TEXT_PATTERN.search(text))
 
 
 def decode_text(content: bytes) -> str:
@@ -27,7 +34,7 @@ def decode_text(content: bytes) -> str:
         raise errors.CsvIsWorkbookError("Expected CSV text, got a workbook.")
     matches = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS)
     match = min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=None)
-    if match is None or (match.encoding == "cp1252" and AMBIGUOUS_TEXT_PATTERN.search(str(match))):
+    if match is None or may_be_misread(text=str(match), encoding=match.encoding):
         raise errors.CsvNotTextError(f"Expected CSV text that is unambiguously in one of the encodings {ENCODINGS}.")
     # Fixed-width exports pad values with NUL, which PostgreSQL cannot store.
     return str(match).replace("\0", "")

@@ -34,9 +34,11 @@ def test_windows_1252_file_keeps_its_accents(name):
         ("Ayşe Yılmaz", "cp1254"),
         ("李明", "gbk"),
         ("José Peña", "mac_roman"),
+        ("María García", "mac_roman"),
         ("José Peña", "cp850"),
+        ("Paweł Wałęsa", "utf-16-le"),
     ],
 )
-def test_file_in_another_code_page_is_refused(name, encoding):
+def test_file_in_another_encoding_is_refused(name, encoding):
     with pytest.raises(CsvNotTextError):
         read_name(name, encoding)
