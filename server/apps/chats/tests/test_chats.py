@@ -88,6 +88,14 @@ def test_reading_leaves_later_messages_unread(api_client, chat, peer):
     assert api_client.get(f"/chats/{chat.id}").json()["unreadCount"] == 1
 
 
+def test_read_sequence_past_the_end_does_not_cover_later_messages(api_client, chat, peer):
+    api_client.post(f"/chats/{chat.id}/read", {"sequence": 100}, format="json")
+
+    create_message(chat, peer)
+
+    assert api_client.get(f"/chats/{chat.id}").json()["unreadCount"] == 1
+
+
 @pytest.mark.parametrize("path_suffix", ["", "/messages", "/changes?after=0"])
 def test_outsider_cannot_read_chat(create_api_client, chat, path_suffix):
     assert create_api_client(UserFactory()).get(f"/chats/{chat.id}{path_suffix}").status_code == 404

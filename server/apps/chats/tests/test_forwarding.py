@@ -24,6 +24,21 @@ def test_forwarded_file_outlives_original_message(create_api_client, api_client,
     assert create_api_client(recipient).get(f"/attachments/{attachment.id}/content").status_code == 200
 
 
+def test_forward_adds_nothing_to_the_source_chat(api_client, chat, user):
+    post_forward(api_client, create_message(chat, user), create_direct_chat(user))
+
+    assert chat.messages.count() == 1
+
+
+def test_copy_cannot_be_edited(api_client, chat, user, peer):
+    target_chat = create_direct_chat(user)
+    post_forward(api_client, create_message(chat, peer), target_chat)
+
+    response = api_client.put(f"/messages/{target_chat.messages.get().id}", {"text": "changed"}, format="json")
+
+    assert response.status_code == 403
+
+
 def test_repeated_forward_sends_one_copy(api_client, chat, user):
     message, target_chat, client_key = create_message(chat, user), create_direct_chat(user), uuid4()
 

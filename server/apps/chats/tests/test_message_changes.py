@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+from apps.accounts.tests.factories import BlockFactory
 from apps.chats.services.departure import remove_user_from_chats
 from apps.chats.tests.factories import create_message
 
@@ -30,6 +31,20 @@ def test_edit_is_refused_after_fifteen_minutes(create_api_client, chat, user, ti
 
 def test_only_sender_can_edit(api_client, chat, peer):
     assert put_text(api_client, create_message(chat, peer)).status_code == 403
+
+
+def test_deleted_message_cannot_be_edited(api_client, chat, user):
+    message = create_message(chat, user)
+    api_client.delete(f"/messages/{message.id}")
+
+    assert put_text(api_client, message).status_code == 403
+
+
+def test_blocked_user_cannot_edit(api_client, chat, user, peer):
+    message = create_message(chat, user)
+    BlockFactory(blocker=peer, blocked_user=user)
+
+    assert put_text(api_client, message).json()["code"] == "user_unavailable"
 
 
 def test_edit_cannot_empty_text_message(api_client, chat, user):

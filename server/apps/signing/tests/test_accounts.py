@@ -126,6 +126,17 @@ def test_removed_address_leaves_document_that_it_signed(owner, first_signer, sec
     assert get_status(document) == "pending"
 
 
+def test_notice_goes_to_primary_address_once_the_signing_address_is_removed(owner, first_signer, second_signer):
+    identifier = verify_address(first_signer)
+    document = create_pending_document(owner, [INVITED_ADDRESS, second_signer])
+    sign_request(document.requests.first())
+    remove_address(identifier)
+
+    decline_request(document.requests.last())
+
+    assert get_recipients("declined to sign") == ["ana@example.com", "maya@example.com", "tom@example.com"]
+
+
 def test_search_follows_new_name_of_waiting_signer(owner_client, first_signer, document):
     User.objects.filter(id=first_signer.id).update(display_name="Ana Ferri")
 

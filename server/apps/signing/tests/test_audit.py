@@ -69,9 +69,23 @@ def test_stored_chain_verifies(document, first_request):
     assert find_broken_event(document.events.all()) is None
 
 
-def test_altered_event_breaks_chain(document):
+@pytest.mark.parametrize(
+    "field_name",
+    [
+        "action",
+        "actor_email",
+        "actor_name",
+        "consent_version",
+        "device_id",
+        "device_name",
+        "doc_hash",
+        "ip_address",
+        "reason",
+    ],
+)
+def test_altered_event_breaks_chain(document, field_name):
     with pgtrigger.ignore("signing.AuditEvent:forbid_event_update"):
-        document.events.filter(sequence=1).update(actor_name="Someone else")
+        document.events.filter(sequence=1).update(**{field_name: "altered"})
 
     assert find_broken_event(document.events.all()).sequence == 1
 

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from hashlib import sha256
 from pathlib import Path
 
 import pytest
@@ -6,6 +7,7 @@ from django.core import mail
 from django.core.files.storage import default_storage
 
 from apps.accounts.tests.factories import IdentifierFactory
+from apps.attachments.models import Attachment
 from apps.common.tests.utilities import create_wrong_code, get_recipients
 from apps.signing.tests.factories import create_pending_document, request_code, sign_request
 from apps.signing.tests.utilities import (
@@ -177,6 +179,14 @@ def test_changed_file_is_refused_and_status_stays(first_client, document, first_
 
     assert response.json()["code"] == "document_changed"
     assert get_status(document) == "pending"
+
+
+def test_file_changed_together_with_its_stored_hash_is_refused(first_client, document, first_request):
+    code = request_code(first_request)
+    Path(default_storage.path(document.attachment.storage_key)).write_bytes(b"replaced")
+    Attachment.objects.update(sha256=sha256(b"replaced").hexdigest())
+
+    assert post_signature(first_client, first_request, code).json()["code"] == "document_changed"
 
 
 def test_changed_file_costs_no_attempt(first_client, document, first_request):
