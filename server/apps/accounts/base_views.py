@@ -1,20 +1,11 @@
-from dataclasses import dataclass
 from typing import Any, cast
 
 from rest_framework.generics import ListAPIView
 from rest_framework.views import APIView
 
+from apps.accounts.actor import Actor
 from apps.accounts.models import DeviceSession, User
 from apps.common.rate_limits import get_client_ip_address
-
-
-@dataclass(frozen=True)
-class Actor:
-    """Who makes a request, on which device and from where."""
-
-    user: User
-    device_session: DeviceSession
-    ip_address: str
 
 
 class PublicView(APIView):

@@ -5,7 +5,7 @@ import json
 from collections.abc import Iterable
 from datetime import UTC
 
-from apps.accounts.base_views import Actor
+from apps.accounts.actor import Actor
 from apps.accounts.selectors import get_primary_email
 from apps.signing.models import AuditAction, AuditEvent, SignatureDocument, SignatureRequest
 

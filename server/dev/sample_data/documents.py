@@ -3,7 +3,7 @@ from uuid import uuid4
 
 from django.core import mail
 
-from apps.accounts.base_views import Actor
+from apps.accounts.actor import Actor
 from apps.chats.services.chats import get_or_create_direct_chat
 from apps.signing.models import SignatureDocument
 from apps.signing.sealing.fields import replace_fields

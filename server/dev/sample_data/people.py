@@ -4,7 +4,7 @@ from uuid import uuid4
 from django.db.models import QuerySet
 from django.utils import timezone
 
-from apps.accounts.base_views import Actor
+from apps.accounts.actor import Actor
 from apps.accounts.models import IdentifierType, User
 from apps.accounts.services.profile import update_profile
 from apps.accounts.services.sign_in import create_account

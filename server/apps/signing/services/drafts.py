@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 
 from django.db import transaction
 
-from apps.accounts.base_views import Actor
+from apps.accounts.actor import Actor
 from apps.accounts.models import User
 from apps.accounts.selectors import get_reachable_users
 from apps.accounts.services.locks import lock_user

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from django.db import transaction
 
-from apps.accounts.base_views import Actor
+from apps.accounts.actor import Actor
 from apps.attachments.errors import FileChangedError
 from apps.attachments.storage import verify_stored_file
 from apps.signing.audit import record_audit_event

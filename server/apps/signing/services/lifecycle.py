@@ -5,7 +5,7 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
-from apps.accounts.base_views import Actor
+from apps.accounts.actor import Actor
 from apps.signing.audit import record_audit_event
 from apps.signing.errors import DeadlinePassedError, DocumentNotPendingError
 from apps.signing.models import AuditAction, CancellationReason, DocumentStatus, SignatureDocument, SignatureRequest

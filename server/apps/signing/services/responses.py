@@ -7,7 +7,7 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
-from apps.accounts.base_views import Actor
+from apps.accounts.actor import Actor
 from apps.accounts.errors import LockoutStartedError
 from apps.accounts.models import VerificationChallenge
 from apps.accounts.services.verification import (

@@ -5,7 +5,7 @@ from zoneinfo import ZoneInfo
 from django.db import transaction
 from django.utils import timezone
 
-from apps.accounts.base_views import Actor
+from apps.accounts.actor import Actor
 from apps.accounts.models import User
 from apps.accounts.selectors import get_primary_email, get_reachable_users
 from apps.attachments.storage import verify_stored_file

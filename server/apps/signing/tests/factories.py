@@ -1,6 +1,6 @@
 from uuid import uuid4
 
-from apps.accounts.base_views import Actor
+from apps.accounts.actor import Actor
 from apps.accounts.models import User
 from apps.accounts.tests.factories import DeviceSessionFactory, UserFactory
 from apps.attachments.tests.factories import create_attachment
