@@ -21,11 +21,7 @@ from apps.accounts.services.authorization import (
 )
 from apps.accounts.services.locks import lock_user
 from apps.accounts.services.notices import notify_account
-from apps.accounts.services.ownership import (
-    lock_own_identifier,
-    lock_verified_identifier,
-    release_identifier,
-)
+from apps.accounts.services.ownership import lock_own_identifier, lock_verified_identifier, release_identifier
 from apps.accounts.services.verification import CodeScope, consume_code, issue_code, verification_transaction
 from apps.accounts.signals import identifier_verified
 from apps.accounts.sms import ensure_sms_is_configured, get_sms_sender

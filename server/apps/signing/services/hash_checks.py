@@ -10,16 +10,10 @@ from apps.accounts.actor import Actor
 from apps.attachments.errors import FileChangedError
 from apps.attachments.storage import verify_stored_file
 from apps.signing.audit import record_audit_event
-from apps.signing.models import (
-    AuditAction,
-    DocumentStatus,
-    SignatureDocument,
-)
+from apps.signing.models import AuditAction, DocumentStatus, SignatureDocument
 from apps.signing.selectors import get_own_request_for_update
 from apps.signing.services.changes import publish_document_update
-from apps.signing.services.notices import (
-    notify_changed_file,
-)
+from apps.signing.services.notices import notify_changed_file
 
 
 def ensure_attachment_has_frozen_hash(document: SignatureDocument) -> None:

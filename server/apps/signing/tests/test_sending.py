@@ -9,13 +9,7 @@ from apps.common.tests.utilities import get_recipients
 from apps.signing.services.sending import INVITATIONS_PER_USER
 from apps.signing.tasks import expire_documents
 from apps.signing.tests.factories import create_draft, create_pending_document, request_code, sign_request
-from apps.signing.tests.utilities import (
-    alter_stored_file,
-    get_actions,
-    get_status,
-    post_decline,
-    post_signature,
-)
+from apps.signing.tests.utilities import alter_stored_file, get_actions, get_status, post_decline, post_signature
 
 ALL_PARTIES = ["ana@example.com", "maya@example.com", "tom@example.com"]
 # The end of 15 March 2030 in Tokyo.
