@@ -3,6 +3,7 @@ from uuid import uuid4
 
 from apps.accounts.models import User
 from apps.accounts.tests.factories import DeviceSessionFactory, IdentifierFactory, UserFactory
+from apps.attachments.previews import create_preview
 from apps.attachments.tests.factories import create_attachment, create_photo
 from apps.chats.services.groups import remove_group_member
 from apps.chats.services.quick_replies import save_quick_reply
@@ -23,6 +24,11 @@ class PrivateRecords:
     owner: User
     former_member: User
     ids: dict
+
+
+def create_preview_token(attachment, user):
+    preview = create_preview(attachment=attachment, device_session=DeviceSessionFactory(user=user))
+    return preview.pages_path.removeprefix("/previews/").removesuffix("/pages")
 
 
 def create_private_records():
@@ -49,6 +55,7 @@ def create_private_records():
         "listingId": listing.id,
         "messageId": create_message(group, owner, MARKER, attachment_id=attachment.id).id,
         "orderId": OrderFactory(listing=listing, buyer=peer, note=MARKER).id,
+        "pageNumber": 1,
         "photoId": create_photo(owner).id,
         "primaryIdentifierId": owner.identifiers.get(is_primary=True).id,
         "receivedMessageId": create_message(group, peer, MARKER).id,
@@ -56,6 +63,7 @@ def create_private_records():
         "sellerId": owner.id,
         "sessionId": DeviceSessionFactory(user=owner, device_name=MARKER).id,
         "taskId": TaskFactory(owner=owner, deal=deal, title=MARKER).id,
+        "token": create_preview_token(attachment, owner),
         "userId": peer.id,
     }
     build_exports()

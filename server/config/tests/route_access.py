@@ -1,21 +1,25 @@
 """Who may call each operation of openapi.yaml, with a well-formed request for it.
 
 A path parameter, and a "$name" in a request, stand for the ID of that name in `create_private_records`.
+The API benchmark sends these requests too.
 """
 
 KEY = "0b6f1c1e-6f0b-4c57-9d3e-0d1a5b7e9c11"
-AUTHORIZATION = {"recipientId": "$primaryIdentifierId", "code": "000000"}
+CODE = "000000"
+NEW_EMAIL = "new@example.com"
+AUTHORIZATION = {"recipientId": "$primaryIdentifierId", "code": CODE}
 
 # Anyone may call these. They check a code, a token or a hash themselves.
 PUBLIC_OPERATIONS = [
-    "downloadPageImage",
-    "downloadPageText",
     "refreshSession",
     "requestSignInCode",
     "signIn",
     "signOut",
     "verifyFile",
 ]
+
+# These take no bearer token. Their path holds a token that names a session and a file.
+PAGE_OPERATIONS = {"downloadPageImage": {}, "downloadPageText": {}}
 
 # These name a private record, and refuse everyone outside it.
 PRIVATE_OPERATIONS = {
@@ -72,26 +76,26 @@ PRIVATE_OPERATIONS = {
     "removeIdentifier": {"authorization": AUTHORIZATION},
     "renameGroup": {"title": "Renamed"},
     "replaceFields": {"placements": []},
-    "requestAuthorizationCode": {"action": "add", "email": "new@example.com", "recipientId": "$primaryIdentifierId"},
+    "requestAuthorizationCode": {"action": "add", "email": NEW_EMAIL, "recipientId": "$primaryIdentifierId"},
     "requestIdentifierCode": {},
     "revokeDeviceSession": {},
     "sendDocument": {},
     "sendSigningCode": {},
     "setAvatar": {"attachmentId": "$photoId"},
     "setChatMuted": {"isMuted": True},
-    "signDocument": {"code": "000000", "consentVersion": "1"},
+    "signDocument": {"code": CODE, "consentVersion": "1"},
     "updateClient": {"name": "Renamed"},
     "updateDeal": {"title": "Renamed"},
     "updateDraft": {"title": "Renamed"},
     "updateIdentifier": {"isDiscoverable": False},
     "updateListing": {"title": "Renamed"},
     "updateTask": {"title": "Renamed"},
-    "verifyIdentifier": {"code": "000000"},
+    "verifyIdentifier": {"code": CODE},
 }
 
 # Any signed-in member may call these. They return only the caller's own records, and published ones.
 MEMBER_OPERATIONS = {
-    "addEmail": {"email": "new@example.com", "authorization": AUTHORIZATION},
+    "addEmail": {"email": NEW_EMAIL, "authorization": AUTHORIZATION},
     "addPhoneNumber": {"phoneNumber": "+12025550143"},
     "blockUser": {},
     "checkName": {"name": "Ana"},
@@ -100,7 +104,7 @@ MEMBER_OPERATIONS = {
     "createClient": {"clientKey": KEY, "name": "Maya"},
     "createGroup": {"clientKey": KEY, "title": "Team", "userIds": ["$sellerId"]},
     "createListing": {"clientKey": KEY, "title": "Beans", "priceMinor": 1, "currency": "USD", "category": "food"},
-    "deleteAccount": {"code": "000000"},
+    "deleteAccount": {"code": CODE},
     "deleteQuickReply": {},
     "ensureClientForParticipant": {"userId": "$sellerId"},
     "exportClients": {},
