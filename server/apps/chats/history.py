@@ -5,7 +5,7 @@ from uuid import UUID
 
 from apps.accounts.models import User
 from apps.chats.models import Message
-from apps.chats.selectors import get_visible_chats, get_visible_messages
+from apps.chats.selectors import get_chat_messages, get_visible_chats
 from apps.common.pagination import PAGE_SIZE
 
 MAX_CHANGE_COUNT = 200
@@ -24,8 +24,9 @@ def get_message_page(
 ) -> MessagePage:
     """Return consecutive messages, oldest first: next to the given sequence, or else the latest."""
     # Read before the messages, so that the page reflects every change up to this change_sequence.
-    change_sequence = get_visible_chats(user=user).get(id=chat_id).change_sequence
-    messages = get_visible_messages(user=user).filter(chat_id=chat_id)
+    chat = get_visible_chats(user=user).get(id=chat_id)
+    change_sequence = chat.change_sequence
+    messages = get_chat_messages(chat)
     oldest_first, newest_first = messages.order_by("sequence"), messages.order_by("-sequence")
 
     if around is not None:
@@ -55,7 +56,7 @@ class MessageChanges:
 def get_message_changes(*, user: User, chat_id: UUID, after: int) -> MessageChanges:
     """Return the current state of the messages that changed after the change_sequence `after`."""
     chat = get_visible_chats(user=user).get(id=chat_id)
-    changed_messages = get_visible_messages(user=user).filter(chat=chat, change_sequence__gt=after)
+    changed_messages = get_chat_messages(chat).filter(change_sequence__gt=after)
     messages = list(changed_messages.order_by("change_sequence")[: MAX_CHANGE_COUNT + 1])
     # A device is ahead of the chat after the database was restored from a backup.
     if len(messages) > MAX_CHANGE_COUNT or not chat.reset_sequence <= after <= chat.change_sequence:

@@ -69,8 +69,9 @@ def get_chat_members(*, user: User, chat_id: UUID) -> QuerySet[ChatMember]:
 
 def count_unread_messages(*, user: User) -> int:
     """Count the unread messages of the chats that are not muted."""
-    unmuted_chats = annotate_unread_count(user=user).filter(UNMUTED_CHATS)
-    total: int = unmuted_chats.aggregate(total=Sum("unread_count", default=0))["total"]
+    # The comparison of sequences spares the subquery for each chat that is read to its end.
+    chats = annotate_unread_count(user=user).filter(UNMUTED_CHATS, change_sequence__gt=F("last_read_sequence"))
+    total: int = chats.aggregate(total=Sum("unread_count", default=0))["total"]
     return total
 
 
@@ -85,9 +86,14 @@ def get_visible_messages(*, user: User) -> QuerySet[Message]:
     return Message.objects.filter(chat__members__user=user).select_related(*MESSAGE_RELATIONS)
 
 
+def get_chat_messages(chat: Chat) -> QuerySet[Message]:
+    """Like `get_visible_messages` for a chat known to be visible. PostgreSQL plans it faster, with two joins fewer."""
+    return Message.objects.filter(chat=chat).select_related(*MESSAGE_RELATIONS)
+
+
 def get_messages_with_files(*, user: User, chat_id: UUID) -> QuerySet[Message]:
     """Return the chat's messages that have an attachment or refer to a document, newest first."""
-    messages = get_visible_messages(user=user).filter(chat=get_visible_chats(user=user).get(id=chat_id))
+    messages = get_chat_messages(get_visible_chats(user=user).get(id=chat_id))
     has_file = Q(attachment__isnull=False) | Q(reference__type=ReferenceType.DOCUMENT)
     return messages.filter(has_file).order_by("-sequence")
 

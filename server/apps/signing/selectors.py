@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from django.db import models
-from django.db.models import Exists, OuterRef, Prefetch, Q, QuerySet
+from django.db.models import Exists, F, OuterRef, Prefetch, Q, QuerySet
 
 from apps.accounts.models import User
 from apps.attachments.models import Attachment
@@ -110,7 +110,9 @@ def get_listed_documents(
 
 
 def count_documents_to_sign(*, user: User) -> int:
-    return get_visible_documents(user=user).filter(build_turn_filter(user)).count()
+    # Only a pending document has a current order, and its signers can see it.
+    current_requests = user.signature_requests.filter(status=RequestStatus.WAITING, order=F("document__current_order"))
+    return current_requests.values("document_id").distinct().count()
 
 
 @dataclass(frozen=True)

@@ -50,6 +50,11 @@ class AuditActorSerializer(PartySerializer):
     device_name = serializers.CharField()
 
 
+# One instance serves every row, because building its fields costs more than using them.
+PARTY_SERIALIZER = PartySerializer()
+AUDIT_ACTOR_SERIALIZER = AuditActorSerializer()
+
+
 class SignatureFieldSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     request_id = serializers.UUIDField()
@@ -74,7 +79,7 @@ class SignerSummarySerializer(ViewerSerializer):
 
     @extend_schema_field(PartySerializer)
     def get_party(self, request: SignatureRequest) -> dict[str, Any]:
-        return PartySerializer(get_signer_identity(request, viewer=self.viewer)).data
+        return PARTY_SERIALIZER.to_representation(get_signer_identity(request, viewer=self.viewer))
 
     def get_is_viewer(self, request: SignatureRequest) -> bool:
         return request.signer_id == self.viewer.id
@@ -106,7 +111,7 @@ class AuditEventSerializer(ViewerSerializer):
 
     @extend_schema_field(AuditActorSerializer)
     def get_actor(self, event: AuditEvent) -> dict[str, Any]:
-        return AuditActorSerializer(get_event_actor(event, viewer=self.viewer)).data
+        return AUDIT_ACTOR_SERIALIZER.to_representation(get_event_actor(event, viewer=self.viewer))
 
 
 class SigningTurnSerializer(CamelCaseSerializer):
