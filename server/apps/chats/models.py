@@ -111,7 +111,11 @@ class Message(UuidModel, SearchColumns):
     deleted = models.BooleanField(default=False)
 
     class Meta:
-        indexes = SEARCH_INDEXES
+        indexes = [
+            *SEARCH_INDEXES,
+            # Counts a user's messages without reading the table.
+            models.Index(name="message_authored", fields=["sender"], condition=Q(deleted=False, event_type="")),
+        ]
         constraints = [
             models.UniqueConstraint(fields=["sender", "client_key"], name="unique_message_client_key"),
             models.UniqueConstraint(fields=["chat", "sequence"], name="unique_message_sequence"),
