@@ -4,7 +4,7 @@ from django.db.models import F, Q, Value
 from django.db.models.functions import Lower, Replace
 from django.utils import timezone
 
-from apps.common.models import UuidModel
+from apps.common.models import OutboxEntry, UuidModel
 
 MAX_DISPLAY_NAME_LENGTH = 60
 MAX_COMPANY_LENGTH = 80
@@ -37,6 +37,12 @@ class User(UuidModel):
     def is_active(self) -> bool:
         """The rule of `get_active_users`, for a loaded row."""
         return self.deleted_at is None and self.suspended_at is None and self.display_name != ""
+
+
+class NameChangeJob(OutboxEntry):
+    """A new name or company, which the search text of the user's listings, orders and documents has yet to follow."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+", db_index=False)
 
 
 class IdentifierType(models.TextChoices):

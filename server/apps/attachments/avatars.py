@@ -3,7 +3,6 @@ from uuid import UUID
 from django.db import transaction
 
 from apps.accounts.models import User
-from apps.accounts.signals import profile_updated
 from apps.attachments.services import delete_unreferenced_attachments
 
 
@@ -17,5 +16,4 @@ def set_avatar(*, user: User, attachment_id: UUID | None) -> User:
 
     if previous_attachment_id:
         delete_unreferenced_attachments(attachments=photos.filter(id=previous_attachment_id))
-    profile_updated.send(sender=User, user=user)
     return user

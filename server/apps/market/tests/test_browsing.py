@@ -3,6 +3,7 @@ from django.db import connection
 from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
+from apps.accounts.tasks import propagate_name_changes
 from apps.accounts.tests.factories import BlockFactory, UserFactory
 from apps.market import selectors
 from apps.market.tests.factories import ListingFactory
@@ -107,6 +108,7 @@ def test_search_follows_a_change_of_the_seller_company(create_api_client, buyer_
     listing = ListingFactory(seller__company="Alpha")
 
     create_api_client(listing.seller).patch("/me", {"company": "Bravo"}, format="json")
+    propagate_name_changes()
 
     assert len(get_titles(buyer_client, query=query)) == expected_count
 

@@ -2,6 +2,7 @@ import pytest
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
+from apps.accounts.tasks import propagate_name_changes
 from apps.accounts.tests.factories import UserFactory
 from apps.orders.models import OrderStatus
 from apps.orders.services.accounts import close_orders_of_deleted_user
@@ -61,6 +62,7 @@ def test_search_follows_a_change_of_name(create_api_client, user, api_client):
     order = OrderFactory(buyer=user)
 
     create_api_client(order.seller).patch("/me", {"displayName": "Luca Ferri"}, format="json")
+    propagate_name_changes()
 
     assert get_order_ids(api_client, query="ferri") == [str(order.id)]
 
