@@ -8,6 +8,7 @@ from apps.attachments.models import Attachment
 from apps.chats.models import Chat, ChatMember, ChatType, Message, ReferenceType, parse_direct_key
 
 CHAT_CATEGORY_FILTERS = {"all": Q(), "unread": Q(unread_count__gt=0), "groups": Q(type=ChatType.GROUP)}
+CHAT_ORDERING = ("-last_message_at", "-id")
 UNMUTED_CHATS = Q(is_muted=False)
 MESSAGE_RELATIONS = ("sender", "attachment", "event_user", "reply_to__sender", "reply_to__attachment")
 
@@ -53,14 +54,21 @@ def get_chat_summaries(*, user: User) -> QuerySet[Chat]:
         )
         .select_related(*(f"last_message__{relation}" for relation in MESSAGE_RELATIONS))
         .prefetch_related(Prefetch("members", queryset=peers, to_attr="peer_members"))
-        .order_by("-last_message_at", "-id")
+        .order_by(*CHAT_ORDERING)
     )
 
 
-def get_listed_chats(*, user: User, category: str = "all") -> QuerySet[Chat]:
+def build_listed_filter(user: User) -> Q:
     """Leave out a chat that someone else has opened but not yet written in."""
-    chats = get_chat_summaries(user=user).filter(Q(last_message__isnull=False) | Q(created_by=user))
-    return chats.filter(CHAT_CATEGORY_FILTERS[category])
+    return Q(last_message__isnull=False) | Q(created_by=user)
+
+
+def get_listed_chats(*, user: User) -> QuerySet[Chat]:
+    return get_visible_chats(user=user).filter(build_listed_filter(user)).order_by(*CHAT_ORDERING)
+
+
+def get_listed_chat_summaries(*, user: User, category: str) -> QuerySet[Chat]:
+    return get_chat_summaries(user=user).filter(build_listed_filter(user), CHAT_CATEGORY_FILTERS[category])
 
 
 def get_chat_members(*, user: User, chat_id: UUID) -> QuerySet[ChatMember]:

@@ -25,7 +25,7 @@ class ChatListView(AuthenticatedListView):
     serializer_class = ChatSerializer
 
     def get_queryset(self) -> QuerySet[Chat]:
-        return selectors.get_listed_chats(
+        return selectors.get_listed_chat_summaries(
             user=self.user, **ChatListQuerySerializer.parse_input(self.request.query_params)
         )
 
