@@ -13,11 +13,6 @@ from apps.signing.selectors import get_visible_documents
 from apps.signing.services.accounts import get_documents_cancelled_by_deletion
 
 
-def find_account(email: str) -> User | None:
-    """Return the account that signs in with `email`, even if it is suspended."""
-    return User.objects.filter(identifiers__value=email, identifiers__is_primary=True).first()
-
-
 def get_visible_exports(*, user: User) -> QuerySet[DataExport]:
     return DataExport.objects.filter(user=user, expires_at__gt=timezone.now())
 
