@@ -12,6 +12,7 @@ from apps.attachments.services import delete_unreferenced_attachments
 from apps.chats.models import Chat, ReferenceType
 from apps.chats.services.chats import get_or_create_direct_chat
 from apps.chats.services.messages import get_chat_for_update, post_message_reference
+from apps.common.model_changes import apply_changes
 from apps.common.rate_limits import RateLimit
 from apps.market.errors import ListingPhotoUnavailableError, OwnListingError
 from apps.market.models import Listing, ListingPhoto, build_name_search_text
@@ -51,8 +52,7 @@ def update_listing(
     *, seller: User, listing_id: UUID, image_keys: Sequence[UUID] | None = None, **changes: Any
 ) -> Listing:
     listing = seller.listings.select_for_update(no_key=True).get(id=listing_id)
-    for field_name, value in changes.items():
-        setattr(listing, field_name, value)
+    apply_changes(listing, changes)
     listing.save()
     if image_keys is not None:
         replace_photos(listing=listing, image_keys=image_keys)

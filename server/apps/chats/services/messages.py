@@ -1,5 +1,5 @@
 from typing import TypedDict
-from uuid import UUID, uuid4, uuid5
+from uuid import UUID, uuid4
 
 from django.core.exceptions import ObjectDoesNotExist
 from django.db import IntegrityError, transaction
@@ -9,7 +9,7 @@ from apps.accounts.selectors import ensure_user_is_reachable
 from apps.chats.events import MESSAGE_NEW
 from apps.chats.models import Chat, ChatType, Message, ReferenceType
 from apps.chats.pushes import queue_message_push
-from apps.chats.selectors import get_member_ids, get_visible_messages
+from apps.chats.selectors import get_member_ids
 from apps.common.errors import ApiError, NotFoundError
 from apps.common.events import publish_event
 
@@ -94,25 +94,3 @@ def post_message_reference(
     reference = MessageReference(type=reference_type, id=str(reference_id), title=title)
     message = Message(sender=sender, client_key=uuid4(), reference=reference)
     return append_message(chat=get_chat_for_update(user=sender, chat_id=chat_id), message=message)
-
-
-@transaction.atomic
-def forward_message(*, sender: User, message_id: UUID, chat_ids: list[UUID], client_key: UUID) -> None:
-    """Send a copy of the message to each chat, or to none. The copies share the original's attachment."""
-    original = get_visible_messages(user=sender).get(id=message_id, deleted=False, event_type="")
-    # A fixed lock order prevents deadlocks between concurrent forwards.
-    for chat_id in sorted(set(chat_ids)):
-        chat = get_chat_for_update(user=sender, chat_id=chat_id)
-        copy_key = uuid5(client_key, str(chat_id))
-        if sender.messages.filter(client_key=copy_key).exists():
-            continue
-        ensure_peer_is_reachable(chat=chat, sender=sender)
-        copy = Message(
-            sender=sender,
-            client_key=copy_key,
-            text=original.text,
-            attachment=original.attachment,
-            reference=original.reference,
-            is_forwarded=True,
-        )
-        append_message(chat=chat, message=copy)

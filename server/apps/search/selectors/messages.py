@@ -10,6 +10,7 @@ from django.db.models import F, Q, QuerySet
 
 from apps.accounts.models import User
 from apps.chats.models import ChatMember, Message
+from apps.common.dates import get_end_of_day
 from apps.common.pagination import PAGE_SIZE, decode_cursor, encode_cursor
 from apps.common.search_text import filter_by_search_terms
 from apps.search.criteria import SearchCriteria
@@ -64,8 +65,7 @@ def build_filter_conditions(*, user: User, criteria: SearchCriteria, cursor: str
     if criteria.from_date:
         yield Q(sent_at__gte=datetime.combine(criteria.from_date, time.min, time_zone))
     if criteria.to_date:
-        # Where daylight saving time ends at midnight, the day's last hour occurs twice. fold=1 is the second one.
-        yield Q(sent_at__lte=datetime.combine(criteria.to_date, time.max.replace(fold=1), time_zone))
+        yield Q(sent_at__lte=get_end_of_day(day=criteria.to_date, time_zone=time_zone))
     if criteria.has_file:
         yield Q(has_file=True)
     if criteria.has_link:

@@ -1,8 +1,8 @@
 import pytest
 
-from apps.chats.tests.conftest import api_client, chat, peer, user
+from apps.chats.tests.conftest import chat
 
-__all__ = ["api_client", "chat", "peer", "user"]
+__all__ = ["chat"]
 
 
 @pytest.fixture

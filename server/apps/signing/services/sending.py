@@ -1,4 +1,4 @@
-from datetime import date, datetime, time, timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -11,6 +11,7 @@ from apps.accounts.selectors import get_primary_email, get_reachable_users
 from apps.attachments.storage import verify_stored_file
 from apps.chats.models import Chat, ChatType, ReferenceType
 from apps.chats.services.messages import post_message_reference
+from apps.common.dates import get_end_of_day
 from apps.common.rate_limits import RateLimit
 from apps.notifications.services import remove_push_recipients
 from apps.signing.audit import record_audit_event
@@ -26,10 +27,6 @@ from apps.signing.services.signers import ensure_signers_are_reachable, get_pick
 # Counts every signer but the owner, so that the limit says nothing about who has an account.
 INVITATIONS_PER_USER = RateLimit("invitations_per_user", max_count=200, window=timedelta(days=1))
 REMINDER_INTERVAL = timedelta(days=1)
-
-
-def get_end_of_day(*, day: date, time_zone: str) -> datetime:
-    return datetime.combine(day, time.max.replace(fold=1), ZoneInfo(time_zone))
 
 
 def freeze_address(request: SignatureRequest) -> None:
@@ -74,7 +71,7 @@ def send_document(*, actor: Actor, document_id: UUID) -> SignatureDocument:
     if not requests:
         raise NoSignersError(f"Expected at least one signer for document_id={document.id}.")
     if document.deadline:
-        document.expires_at = get_end_of_day(day=document.deadline, time_zone=owner.time_zone)
+        document.expires_at = get_end_of_day(day=document.deadline, time_zone=ZoneInfo(owner.time_zone))
         if document.expires_at <= timezone.now():
             raise DeadlinePassedError(f"deadline={document.deadline} has ended in time_zone={owner.time_zone}.")
     ensure_signers_are_reachable(owner=owner, user_ids=get_picked_user_ids([*map(get_signer_entry, requests)]))
