@@ -1,7 +1,7 @@
 export function createDeal(overrides = {}) {
   return {
     id: 'lobby',
-    client: { id: 'maya', name: 'Maya Okafor', company: '', email: '', phone: '', linkedUser: null },
+    client: createClient(),
     title: 'Lobby coffee supply',
     amountMinor: 888_000,
     currency: 'USD',
@@ -22,4 +22,8 @@ export function createTask(overrides = {}) {
     done: false,
     ...overrides,
   };
+}
+
+export function createClient(overrides = {}) {
+  return { id: 'maya', name: 'Maya Okafor', company: '', email: '', phone: '', linkedUser: null, ...overrides };
 }

@@ -29,3 +29,7 @@ export function installFakeApi(routes) {
   };
   return requests;
 }
+
+export function createPage(results, nextCursor = null) {
+  return { results, nextCursor };
+}

@@ -1,7 +1,8 @@
-import { type RefObject, useEffect, useEffectEvent, useState } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import type { View } from 'react-native';
 import { useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
 
 import type { Deal } from '@/infrastructure/api/generated/schema';
 import { playImpactHaptic } from '@/infrastructure/device/haptics';
@@ -32,7 +33,7 @@ interface DealDragOptions {
   onDrop: (deal: Deal, stage: DealStage) => void;
 }
 
-/** The state of dragging a deal. A card's gesture writes the shared values and calls `startDrag` and `endDrag`. */
+/** The state of dragging a deal. A card's gesture drives it through `controls`, whose identity is stable. */
 export function useDealDrag({ boardRef, layout, columnIndex, onScrollToColumn, onDrop }: DealDragOptions) {
   const { motionDurationMs } = useTheme();
   const [lift, setLift] = useState<{ deal: Deal; origin: Point }>();
@@ -73,16 +74,16 @@ export function useDealDrag({ boardRef, layout, columnIndex, onScrollToColumn, o
     if (targetStage) playImpactHaptic();
   }, [targetStage]);
 
-  function startDrag(deal: Deal, card: View) {
+  const startDrag = useLatestCallback((deal: Deal, card: View) => {
     boardRef.current?.measureInWindow((boardX, boardY) =>
       card.measureInWindow((x, y) => {
         if (pointerX.get() !== null) setLift({ deal, origin: { x: x - boardX, y: y - boardY } });
       }),
     );
-  }
+  });
 
   /** `dropX` is null when the system interrupted the gesture. */
-  function endDrag(dropX: number | null) {
+  const endDrag = useLatestCallback((dropX: number | null) => {
     // A release can precede the render of the lift.
     if (!lift) return setLift(undefined);
     const { deal, origin } = lift;
@@ -95,9 +96,13 @@ export function useDealDrag({ boardRef, layout, columnIndex, onScrollToColumn, o
     onDrop(deal, stage);
     translation.set(withTiming(destination, { duration: motionDurationMs }));
     setTimeout(() => setLift((currentLift) => (currentLift === lift ? undefined : currentLift)), motionDurationMs);
-  }
+  });
 
-  return { lift, targetStage, pointerX, translation, startDrag, endDrag };
+  const controls = useMemo(
+    () => ({ pointerX, translation, startDrag, endDrag }),
+    [pointerX, translation, startDrag, endDrag],
+  );
+  return { lift, targetStage, controls };
 }
 
 export type DealDrag = ReturnType<typeof useDealDrag>;

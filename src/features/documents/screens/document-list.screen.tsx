@@ -107,12 +107,7 @@ export function DocumentListScreen() {
         query={query}
         skeleton="cards"
         emptyState={emptyState}
-        renderItem={({ item }) => (
-          <DocumentListCard
-            document={item}
-            onPress={() => navigation.navigate('DocumentDetail', { documentId: item.id })}
-          />
-        )}
+        renderItem={({ item }) => <DocumentListCard document={item} />}
       />
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 
 import { Chip, ChipRow } from '@/components/chip/chip';
 import { IconTile } from '@/components/icon-tile/icon-tile';
@@ -44,14 +45,14 @@ export function ContactPicker({
   const email = emailSchema.safeParse(searchText).data;
   const isTyping = useDebouncedValue(searchText) !== searchText;
 
-  function pickUser(user: User) {
+  const pickUser = useLatestCallback((user: User) => {
     onPickUser(user);
     if (selectedUsers) setSearchText('');
-  }
+  });
 
   function renderUser(user: User, subtitle: string) {
     const isSelected = selectedUsers?.some(({ id }) => id === user.id);
-    return <ContactRow user={user} subtitle={subtitle} isSelected={isSelected} onPress={() => pickUser(user)} />;
+    return <ContactRow user={user} subtitle={subtitle} isSelected={isSelected} onPress={pickUser} />;
   }
 
   function renderResults() {

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/icon/icon';
 import { ListRow } from '@/components/list-row/list-row';
+import { memoizeRow } from '@/components/memoize-row/memoize-row';
 import { UserAvatar } from '@/domains/users/components/user-avatar/user-avatar';
 import type { User } from '@/infrastructure/api/generated/schema';
 import { useThemedStyles } from '@/styles/theme.context';
@@ -13,10 +14,10 @@ interface ContactRowProps {
   subtitle: string;
   /** Undefined in single selection. */
   isSelected?: boolean;
-  onPress: () => void;
+  onPress: (user: User) => void;
 }
 
-export function ContactRow({ user, subtitle, isSelected, onPress }: ContactRowProps) {
+export const ContactRow = memoizeRow(function ContactRow({ user, subtitle, isSelected, onPress }: ContactRowProps) {
   const styles = useThemedStyles(createContactRowStyles);
   const isSelectable = isSelected !== undefined;
 
@@ -36,9 +37,9 @@ export function ContactRow({ user, subtitle, isSelected, onPress }: ContactRowPr
           )
         }
         selection={isSelectable ? { role: 'checkbox', isChecked: isSelected } : undefined}
-        onPress={onPress}
+        onPress={() => onPress(user)}
       />
       <View style={styles.divider} />
     </View>
   );
-}
+});

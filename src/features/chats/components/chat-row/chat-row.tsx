@@ -1,10 +1,10 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text/app-text';
 import { CountBadge } from '@/components/count-badge/count-badge';
 import { Icon } from '@/components/icon/icon';
+import { memoizeRow } from '@/components/memoize-row/memoize-row';
 import { Touchable } from '@/components/touchable/touchable';
 import { getChatTitle } from '@/domains/chats/chat-title';
 import { ChatAvatar } from '@/domains/chats/components/chat-avatar/chat-avatar';
@@ -32,7 +32,7 @@ function getDeliveryStatus(
   return lastMessage.sequence <= (peerReadSequence ?? 0) ? 'read' : 'sent';
 }
 
-export const ChatRow = memo(function ChatRow({ chat }: { chat: Chat }) {
+export const ChatRow = memoizeRow(function ChatRow({ chat }: { chat: Chat }) {
   const styles = useThemedStyles(createChatRowStyles);
   const { t } = useTranslation();
   const navigation = useAppNavigation();

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 
 import { PagedList } from '@/components/paged-list/paged-list';
 import { ScreenToolbar } from '@/components/screen/screen';
@@ -14,6 +15,7 @@ export function ClientList() {
   const navigation = useAppNavigation();
   const search = useSearchField();
   const query = useListClientsInfiniteQuery({ query: search.query });
+  const openClient = useLatestCallback((clientId: string) => navigation.navigate('ClientDetail', { clientId }));
 
   return (
     <>
@@ -35,9 +37,7 @@ export function ClientList() {
                 secondaryAction: { label: t('crm.import.title'), onPress: () => navigation.navigate('ClientImport') },
               }
         }
-        renderItem={({ item }) => (
-          <ClientRow client={item} onPress={() => navigation.navigate('ClientDetail', { clientId: item.id })} />
-        )}
+        renderItem={({ item }) => <ClientRow client={item} onPress={openClient} />}
       />
     </>
   );

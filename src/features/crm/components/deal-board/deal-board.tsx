@@ -92,7 +92,9 @@ function BoardColumns({ summaries, onRefresh }: { summaries: StageSummary[]; onR
             />
           ))}
         </ScrollView>
-        {drag.lift && <LiftedDealCard {...drag.lift} width={layout.columnWidth} translation={drag.translation} />}
+        {drag.lift && (
+          <LiftedDealCard {...drag.lift} width={layout.columnWidth} translation={drag.controls.translation} />
+        )}
       </View>
       <MoveDealSheet sheet={moveSheet} onMove={moveAndShowDeal} />
     </>

@@ -63,7 +63,14 @@ export function DealColumn({ summary, width, drag, onOpenMenu, onRefresh }: Deal
         skeleton="cards"
         emptyState={{ icon, title: label, description: t('crm.deals.emptyColumn') }}
         showsVerticalScrollIndicator={false}
-        renderItem={({ item }) => <DraggableDealCard deal={item} drag={drag} onOpenMenu={onOpenMenu} />}
+        renderItem={({ item }) => (
+          <DraggableDealCard
+            deal={item}
+            isLifted={drag.lift?.deal.id === item.id}
+            dragControls={drag.controls}
+            onOpenMenu={onOpenMenu}
+          />
+        )}
         ListHeaderComponent={<View />}
         ListEmptyComponent={
           <View style={styles.emptyColumn}>

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { memoizeRow } from '@/components/memoize-row/memoize-row';
 import type { Deal } from '@/infrastructure/api/generated/schema';
 import { useThemedStyles } from '@/styles/theme.context';
 
@@ -13,18 +14,24 @@ import { DealCard, HOLD_DURATION_MS } from '../deal-card/deal-card';
 
 interface DraggableDealCardProps {
   deal: Deal;
-  drag: DealDrag;
+  isLifted: boolean;
+  dragControls: DealDrag['controls'];
   onOpenMenu: (deal: Deal) => void;
 }
 
-export function DraggableDealCard({ deal, drag, onOpenMenu }: DraggableDealCardProps) {
+export const DraggableDealCard = memoizeRow(function DraggableDealCard({
+  deal,
+  isLifted,
+  dragControls,
+  onOpenMenu,
+}: DraggableDealCardProps) {
   const styles = useThemedStyles(createDealBoardStyles);
-  const { pointerX, translation, endDrag } = drag;
+  const { pointerX, translation, endDrag } = dragControls;
   const [cardView, setCardView] = useState<View | null>(null);
   const startPoint = useSharedValue({ x: 0, y: 0 });
 
   function startDrag() {
-    if (cardView) drag.startDrag(deal, cardView);
+    if (cardView) dragControls.startDrag(deal, cardView);
   }
 
   // The gesture fails if the finger moves before the hold ends, which leaves that movement to the scroll views.
@@ -50,10 +57,10 @@ export function DraggableDealCard({ deal, drag, onOpenMenu }: DraggableDealCardP
   return (
     <GestureDetector gesture={gesture}>
       <View ref={setCardView} collapsable={false} style={styles.cardSlot}>
-        <View style={drag.lift?.deal.id === deal.id && styles.hidden}>
+        <View style={isLifted && styles.hidden}>
           <DealCard deal={deal} onOpenMenu={() => onOpenMenu(deal)} />
         </View>
       </View>
     </GestureDetector>
   );
-}
+});

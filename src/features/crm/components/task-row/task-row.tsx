@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/app-text/app-text';
 import { Icon } from '@/components/icon/icon';
 import { IconButton } from '@/components/icon-button/icon-button';
+import { memoizeRow } from '@/components/memoize-row/memoize-row';
 import { useToast } from '@/components/toast/toast-provider';
 import { Touchable } from '@/components/touchable/touchable';
 import type { Task } from '@/infrastructure/api/generated/schema';
@@ -34,7 +35,7 @@ interface TaskRowProps {
   parentId?: string;
 }
 
-export function TaskRow({ task, group, onOpenMenu, onCompleted, parentId }: TaskRowProps) {
+export const TaskRow = memoizeRow(function TaskRow({ task, group, onOpenMenu, onCompleted, parentId }: TaskRowProps) {
   const styles = useThemedStyles(createTaskRowStyles);
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -93,4 +94,4 @@ export function TaskRow({ task, group, onOpenMenu, onCompleted, parentId }: Task
       />
     </View>
   );
-}
+});

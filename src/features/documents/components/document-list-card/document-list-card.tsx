@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text/app-text';
 import { Card } from '@/components/card/card';
+import { memoizeRow } from '@/components/memoize-row/memoize-row';
 import { StatusLabel } from '@/components/status-label/status-label';
 import { Touchable } from '@/components/touchable/touchable';
 import { PartyAvatar } from '@/domains/documents/components/party-avatar/party-avatar';
@@ -9,19 +10,21 @@ import { SigningProgress } from '@/domains/documents/components/signing-progress
 import { formatDocumentSubtitle, getDocumentStatusLabel } from '@/domains/documents/document-status';
 import { PdfThumbnail } from '@/domains/pdf/components/pdf-thumbnail/pdf-thumbnail';
 import type { DocumentSummary } from '@/infrastructure/api/generated/schema';
+import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
 import { useThemedStyles } from '@/styles/theme.context';
 
 import { createDocumentListCardStyles } from './document-list-card.styles';
 
 const MAX_AVATAR_COUNT = 3;
 
-export function DocumentListCard({ document, onPress }: { document: DocumentSummary; onPress: () => void }) {
+export const DocumentListCard = memoizeRow(function DocumentListCard({ document }: { document: DocumentSummary }) {
   const styles = useThemedStyles(createDocumentListCardStyles);
+  const navigation = useAppNavigation();
   const { signers } = document;
   const hiddenAvatarCount = signers.length - MAX_AVATAR_COUNT;
 
   return (
-    <Touchable onPress={onPress} style={styles.target}>
+    <Touchable onPress={() => navigation.navigate('DocumentDetail', { documentId: document.id })} style={styles.target}>
       <Card style={styles.card}>
         <View style={styles.heading}>
           <PdfThumbnail attachment={document.attachment} width={44} />
@@ -55,4 +58,4 @@ export function DocumentListCard({ document, onPress }: { document: DocumentSumm
       </Card>
     </Touchable>
   );
-}
+});

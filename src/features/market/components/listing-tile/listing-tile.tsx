@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text/app-text';
+import { memoizeRow } from '@/components/memoize-row/memoize-row';
 import { StatusLabel } from '@/components/status-label/status-label';
 import { Touchable } from '@/components/touchable/touchable';
 import { ListingCover } from '@/domains/listings/components/listing-cover/listing-cover';
@@ -13,7 +14,13 @@ import { useThemedStyles } from '@/styles/theme.context';
 
 import { createListingTileStyles } from './listing-tile.styles';
 
-export function ListingTile({ listing, showsSeller }: { listing: ListingSummary; showsSeller?: boolean }) {
+export const ListingTile = memoizeRow(function ListingTile({
+  listing,
+  showsSeller,
+}: {
+  listing: ListingSummary;
+  showsSeller?: boolean;
+}) {
   const styles = useThemedStyles(createListingTileStyles);
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -60,4 +67,4 @@ export function ListingTile({ listing, showsSeller }: { listing: ListingSummary;
       )}
     </Touchable>
   );
-}
+});

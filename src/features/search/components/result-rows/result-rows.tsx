@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text/app-text';
+import { memoizeRow } from '@/components/memoize-row/memoize-row';
 import { Touchable } from '@/components/touchable/touchable';
 import { getChatTitle } from '@/domains/chats/chat-title';
 import { ChatAvatar } from '@/domains/chats/components/chat-avatar/chat-avatar';
@@ -59,7 +60,12 @@ export function ChatResultRow({ result, onPress }: { result: ChatSearchResult; o
   );
 }
 
-export function MessageResultRow({ result, onPress }: { result: MessageSearchResult; onPress: () => void }) {
+interface MessageResultRowProps {
+  result: MessageSearchResult;
+  onOpen: (chatId: string, sequence: number) => void;
+}
+
+export const MessageResultRow = memoizeRow(function MessageResultRow({ result, onOpen }: MessageResultRowProps) {
   const { t } = useTranslation();
   const { chat, sender, sentAt, textSegments, file } = result;
   const senderName = sender.id === useCurrentUser().id ? t('common.you') : getShortUserName(sender);
@@ -72,7 +78,7 @@ export function MessageResultRow({ result, onPress }: { result: MessageSearchRes
       chat={chat}
       title={getChatTitle(chat)}
       time={formatListTime(sentAt)}
-      onPress={onPress}
+      onPress={() => onOpen(chat.id, result.sequence)}
     >
       {hasText && (
         <AppText numberOfLines={textSegments.some((segment) => segment.isMatch) ? 4 : 1}>
@@ -91,4 +97,4 @@ export function MessageResultRow({ result, onPress }: { result: MessageSearchRes
       )}
     </ResultRow>
   );
-}
+});

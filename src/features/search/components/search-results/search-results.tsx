@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { AppText } from '@/components/app-text/app-text';
 import { EmptyState, type EmptyStateProps } from '@/components/empty-state/empty-state';
@@ -36,6 +37,7 @@ export function SearchResults({ query, filters, onClearFilters, onOpenResult }: 
   const params = createSearchParams(query, filters);
   const request = useSearchMessagesInfiniteQuery(params);
   const isAwaitingConnection = useIsAwaitingConnection(request);
+  const openResult = useLatestCallback(onOpenResult);
 
   if (isAwaitingConnection) {
     return (
@@ -68,7 +70,7 @@ export function SearchResults({ query, filters, onClearFilters, onOpenResult }: 
         <View style={styles.chats}>
           <ResultsHeading title={t('search.results.chats')} />
           {chats.map((result) => (
-            <ChatResultRow key={result.chat.id} result={result} onPress={() => onOpenResult(result.chat.id)} />
+            <ChatResultRow key={result.chat.id} result={result} onPress={() => openResult(result.chat.id)} />
           ))}
         </View>
       )}
@@ -85,9 +87,7 @@ export function SearchResults({ query, filters, onClearFilters, onOpenResult }: 
       skeleton="rows"
       emptyState={emptyState}
       ListHeaderComponent={hasMessages || chats.length > 0 ? header : undefined}
-      renderItem={({ item }) => (
-        <MessageResultRow result={item} onPress={() => onOpenResult(item.chat.id, item.sequence)} />
-      )}
+      renderItem={({ item }) => <MessageResultRow result={item} onOpen={openResult} />}
     />
   );
 }
