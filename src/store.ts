@@ -19,7 +19,8 @@ import { registerConnectionListeners } from '@/infrastructure/realtime/connectio
 import { connectionChanged, connectionSlice } from '@/infrastructure/realtime/connection.slice';
 import { RealtimeClient } from '@/infrastructure/realtime/realtime-client';
 import { serverEventReceived, socketConnected } from '@/infrastructure/realtime/realtime.actions';
-import { registerStorageListeners } from '@/infrastructure/session/account-storage';
+import { registerSliceStorageListeners } from '@/infrastructure/session/account-storage';
+import { registerCacheStorageListener } from '@/infrastructure/session/cache-storage';
 import { sessionEnded, sessionSlice, sessionStarted } from '@/infrastructure/session/session.slice';
 import { closeAccount } from '@/infrastructure/session/session.thunks';
 import { TokenManager } from '@/infrastructure/session/token-manager';
@@ -54,7 +55,8 @@ function rootReducer(state: RootState | undefined, action: UnknownAction): RootS
 }
 
 function registerListeners(startListening: StartListening): void {
-  registerStorageListeners(startListening, ACCOUNT_SLICE_NAMES);
+  registerSliceStorageListeners(startListening, ACCOUNT_SLICE_NAMES);
+  registerCacheStorageListener(startListening);
   registerPreferenceListeners(startListening);
   registerConnectionListeners(startListening);
   registerNotificationListeners(startListening);

@@ -1,6 +1,6 @@
 // Apart from `render-app`, so that a test of the store does not load and transform the UI libraries.
 import { usersApi } from '@/domains/users/users.service';
-import { startSession } from '@/infrastructure/session/session.thunks';
+import { restoreSession, startSession } from '@/infrastructure/session/session.thunks';
 import { createAppStore } from '@/store';
 
 import { API_URL } from './fake-api';
@@ -23,4 +23,12 @@ export async function createSignedInApp({ device = createFakeDevice(), user = CU
   await store.dispatch(startSession({ userId: user.id, accessToken: 'access', refreshToken: 'refresh' }));
   await store.dispatch(usersApi.util.upsertQueryData('getCurrentUser', undefined, user));
   return { store, services, device };
+}
+
+/** Lets the running app write its cache, and resolves to the store of a new app on the same device. */
+export async function restartApp(device) {
+  await jest.advanceTimersByTimeAsync(1000);
+  const { store } = createAppStore({ apiUrl: API_URL, device });
+  await store.dispatch(restoreSession());
+  return store;
 }

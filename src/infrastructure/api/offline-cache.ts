@@ -7,6 +7,8 @@ interface OfflinePolicy {
   maxEntryCount: number;
   /** Takes the endpoint's data and bounds its size. */
   trimData?: (data: never) => unknown;
+  /** Takes a query's argument. Without it, every argument is stored. */
+  shouldPersist?: (arg: never) => boolean;
 }
 
 export interface CacheEntry {
@@ -22,15 +24,16 @@ export function persistEndpoint(endpoint: { name: string }, policy: OfflinePolic
   offlinePolicies.set(endpoint.name, policy);
 }
 
+/** Returns the entries by priority: the newest of every endpoint, then the second newest of every endpoint, and so on. */
 export function selectOfflineEntries(state: RootState): CacheEntry[] {
   const newestFirst = Object.values(state.api.queries)
     // RTK Query keeps the earlier data of a record that the user has since lost access to.
     .filter((query) => query?.data !== undefined && !hasErrorCode(query.error, 'not_found'))
     .sort((first, second) => (second?.fulfilledTimeStamp ?? 0) - (first?.fulfilledTimeStamp ?? 0));
 
-  return [...offlinePolicies].flatMap(([endpointName, { maxEntryCount, trimData }]) =>
+  const entriesByEndpoint = [...offlinePolicies].map(([endpointName, { maxEntryCount, trimData, shouldPersist }]) =>
     newestFirst
-      .filter((query) => query?.endpointName === endpointName)
+      .filter((query) => query?.endpointName === endpointName && (shouldPersist?.(query.originalArgs as never) ?? true))
       .slice(0, maxEntryCount)
       .map((query) => ({
         endpointName,
@@ -38,6 +41,11 @@ export function selectOfflineEntries(state: RootState): CacheEntry[] {
         value: trimData ? trimData(query?.data as never) : query?.data,
       })),
   );
+
+  return entriesByEndpoint
+    .flatMap((entries) => entries.map((entry, index) => ({ entry, index })))
+    .sort((first, second) => first.index - second.index)
+    .map(({ entry }) => entry);
 }
 
 export function restoreOfflineEntries(entries: CacheEntry[]): AppThunk {

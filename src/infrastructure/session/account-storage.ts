@@ -1,18 +1,6 @@
-import { selectCurrentUserId } from './session.slice';
-import { type CacheEntry, selectOfflineEntries } from '../api/offline-cache';
+import { isSameSession, selectCurrentUserId } from './session.slice';
 import type { KeyValueStorage } from '../device/device-adapters.types';
 import type { RootState, StartListening } from '../store/store.types';
-
-const CACHE_KEY = 'offlineCache';
-/** Increase it when a cached response changes shape. The account's slices are stored apart and stay. */
-const CACHE_VERSION = 1;
-const CACHE_WRITE_INTERVAL_MS = 500;
-
-interface StoredCache {
-  version: number;
-  userId: string;
-  entries: CacheEntry[];
-}
 
 function getSliceKeyPrefix(userId: string): string {
   return `account/${userId}/`;
@@ -40,21 +28,8 @@ export async function deleteAccountSlices(
   await Promise.all(keys.map((key) => storage.removeItem(key)));
 }
 
-export async function readOfflineCache(storage: KeyValueStorage, userId: string): Promise<CacheEntry[]> {
-  const cache: StoredCache | null = JSON.parse((await storage.getItem(CACHE_KEY)) ?? 'null');
-  return cache?.version === CACHE_VERSION && cache.userId === userId ? cache.entries : [];
-}
-
-export function deleteOfflineCache(storage: KeyValueStorage): Promise<void> {
-  return storage.removeItem(CACHE_KEY);
-}
-
-function isSameSession(state: RootState, previousState: RootState): boolean {
-  return state.session === previousState.session && selectCurrentUserId(state) !== null;
-}
-
-/** Writes each of `sliceNames` as soon as it changes, and the offline cache at intervals. */
-export function registerStorageListeners(startListening: StartListening, sliceNames: (keyof RootState)[]): void {
+/** Writes each of `sliceNames` as soon as it changes. */
+export function registerSliceStorageListeners(startListening: StartListening, sliceNames: (keyof RootState)[]): void {
   for (const sliceName of sliceNames) {
     startListening({
       predicate: (_action, state, previousState) =>
@@ -69,19 +44,4 @@ export function registerStorageListeners(startListening: StartListening, sliceNa
       },
     });
   }
-
-  startListening({
-    predicate: (_action, state, previousState) =>
-      isSameSession(state, previousState) && state.api.queries !== previousState.api.queries,
-    effect: async (_action, { getState, extra, delay, subscribe, unsubscribe }) => {
-      unsubscribe();
-      await delay(CACHE_WRITE_INTERVAL_MS);
-      subscribe();
-
-      const userId = selectCurrentUserId(getState());
-      if (!userId) return;
-      const cache: StoredCache = { version: CACHE_VERSION, userId, entries: selectOfflineEntries(getState()) };
-      await extra.device.storage.setItem(CACHE_KEY, JSON.stringify(cache));
-    },
-  });
 }

@@ -30,3 +30,8 @@ export const sessionSlice = createSlice({
 });
 
 export const { selectIsSessionRestored, selectCurrentUserId } = sessionSlice.selectors;
+
+/** Whether one session was open both before and after an action. */
+export function isSameSession(state: { session: SessionState }, previousState: { session: SessionState }): boolean {
+  return state.session === previousState.session && state.session.userId !== null;
+}

@@ -1,11 +1,11 @@
 import { messageQueued, selectOutbox } from '@/domains/chats/outbox.slice';
 import { usersApi } from '@/domains/users/users.service';
-import { createAppStore } from '@/store';
-import { API_URL, createErrorResponse, installFakeApi } from '@/testing/fake-api';
-import { createSignedInApp, createUser, CURRENT_USER } from '@/testing/signed-in-app';
+import { createErrorResponse, installFakeApi } from '@/testing/fake-api';
+import { createFakeDevice } from '@/testing/fake-device';
+import { createSignedInApp, createUser, CURRENT_USER, restartApp } from '@/testing/signed-in-app';
 
 import { selectCurrentUserId } from './session.slice';
-import { closeAccount, restoreSession, signOut } from './session.thunks';
+import { closeAccount, signOut } from './session.thunks';
 import { connectionChanged } from '../realtime/connection.slice';
 
 const UNSENT_MESSAGE = { clientKey: 'key', chatId: 'chat', text: 'hello', attachment: null, replyTo: null };
@@ -13,13 +13,6 @@ const rejectToken = () => createErrorResponse(401, 'not_authenticated');
 
 function fetchCurrentUser(store) {
   return store.dispatch(usersApi.endpoints.getCurrentUser.initiate(undefined, { forceRefetch: true }));
-}
-
-async function restartApp(device) {
-  await jest.advanceTimersByTimeAsync(1000);
-  const { store } = createAppStore({ apiUrl: API_URL, device });
-  await store.dispatch(restoreSession());
-  return store;
 }
 
 beforeEach(() => installFakeApi({}));
@@ -61,12 +54,27 @@ test('ends the session when the server refuses the refresh token', async () => {
   expect(selectCurrentUserId(store.getState())).toBeNull();
 });
 
-test('restores cached data on an offline start', async () => {
-  const { device } = await createSignedInApp();
+describe('after a reinstall that kept the keychain', () => {
+  let device;
 
-  const store = await restartApp(device);
+  beforeEach(async () => {
+    device = createFakeDevice({ secureStorage: (await createSignedInApp()).device.secureStorage });
+  });
 
-  expect(usersApi.endpoints.getCurrentUser.select()(store.getState()).data).toEqual(CURRENT_USER);
+  test('the app starts signed out', async () => {
+    const store = await restartApp(device);
+
+    expect(selectCurrentUserId(store.getState())).toBeNull();
+  });
+
+  test('the app revokes the previous session on the server', async () => {
+    const requests = installFakeApi({ 'POST /auth/sign-out': {} });
+
+    await restartApp(device);
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(requests.at(-1)).toMatchObject({ route: 'POST /auth/sign-out', body: { refreshToken: 'refresh' } });
+  });
 });
 
 test('sends an offline sign-out after reconnecting', async () => {
