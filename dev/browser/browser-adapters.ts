@@ -20,6 +20,7 @@ export const browserAdapters: DeviceAdapters = {
   secureStorage: tabStorage,
   // The development server turns these subprotocols into the Authorization header.
   openSocket: (url, accessToken) => new WebSocket(url, ['bearer', accessToken]),
+  setNativeTheme: () => undefined,
   files: browserFiles,
   addressBook: browserAddressBook,
   notifications: browserNotifications,

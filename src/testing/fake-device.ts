@@ -43,6 +43,7 @@ export function createFakeDevice(overrides = {}) {
     storage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
     openSocket: () => sockets[sockets.push(new FakeSocket()) - 1],
+    setNativeTheme: jest.fn(),
     files: { retain: async (file) => file, release: jest.fn(), upload: jest.fn(), clear: jest.fn() },
     addressBook: { getPermission: async () => 'undetermined' },
     // Every notification call resolves to undefined unless a test overrides the adapter.

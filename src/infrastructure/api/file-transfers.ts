@@ -1,5 +1,6 @@
 import { createApiError, isApiError } from './api-error';
 import type { DownloadRequest, UploadRequest } from '../device/files/files.types';
+import { selectIsOffline } from '../realtime/connection.slice';
 import type { AppThunk } from '../store/store.types';
 
 export const MAX_FILE_SIZE_BYTES = 26_214_400;
@@ -16,13 +17,15 @@ function parseJson(text: string): unknown {
 
 /**
  * Uploads a file and resolves to the JSON response, or rejects with an `ApiError`.
- * It is no RTK Query mutation, because a pending mutation delays every tag invalidation.
+ * It is not an RTK Query mutation, because a pending mutation delays every tag invalidation.
  */
 export function putFile<Result>({ path, ...request }: PutFileOptions): AppThunk<Promise<Result>> {
-  return async (_dispatch, _getState, { apiUrl, device, tokens }) => {
+  return async (_dispatch, getState, { apiUrl, device, tokens }) => {
     if (request.file.sizeBytes > MAX_FILE_SIZE_BYTES) {
       throw createApiError('file_too_large', `sizeBytes=${request.file.sizeBytes} exceeds ${MAX_FILE_SIZE_BYTES}.`);
     }
+    // iOS uploads in a background session, which waits for a connection instead of failing.
+    if (selectIsOffline(getState())) throw createApiError('network_error', `The upload to ${path} started offline.`);
 
     const url = `${apiUrl}${path}`;
     const response = await tokens

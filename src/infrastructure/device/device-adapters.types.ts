@@ -6,6 +6,7 @@ import type { FileAdapter } from './files/files.types';
 import type { NotificationAdapter } from './notifications/notifications.types';
 import type { WebViewProps } from './web-view/web-view.types';
 import type { DeviceDescriptionRequest } from '../api/generated/schema';
+import type { Preferences } from '../preferences/preferences.slice';
 
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
@@ -23,6 +24,8 @@ export interface DeviceAdapters {
   storage: KeyValueStorage;
   secureStorage: SecureStorage;
   openSocket(url: string, accessToken: string): WebSocket;
+  /** Themes what the system draws: pickers, share sheets, scroll indicators and Android's navigation bar. */
+  setNativeTheme(theme: Preferences['theme']): void;
   files: FileAdapter;
   addressBook: AddressBookAdapter;
   notifications: NotificationAdapter;

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Device from 'expo-device';
 import * as SecureStore from 'expo-secure-store';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { nativeAddressBook } from './address-book/native-address-book';
 import { NativeDateTimePicker } from './date-time-picker/native-date-time-picker';
@@ -35,6 +35,7 @@ export const nativeAdapters: DeviceAdapters = {
     new (WebSocket as unknown as NativeWebSocketConstructor)(url, null, {
       headers: { Authorization: `Bearer ${accessToken}` },
     }),
+  setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   files: nativeFiles,
   addressBook: nativeAddressBook,
   notifications: nativeNotifications,

@@ -34,7 +34,10 @@ export function restorePreferences(): AppThunk<Promise<void>> {
 export function registerPreferenceListeners(startListening: StartListening): void {
   startListening({
     actionCreator: preferencesChanged,
-    effect: (_action, { getState, extra }) =>
-      extra.device.storage.setItem(STORAGE_KEY, JSON.stringify(selectPreferences(getState()))),
+    effect: async (_action, { getState, extra: { device } }) => {
+      const preferences = selectPreferences(getState());
+      device.setNativeTheme(preferences.theme);
+      await device.storage.setItem(STORAGE_KEY, JSON.stringify(preferences));
+    },
   });
 }

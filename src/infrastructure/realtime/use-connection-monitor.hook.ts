@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { connectionChanged } from './connection.slice';
 import { useAppServices } from '../app-services';
@@ -20,9 +20,13 @@ export function useConnectionMonitor(): void {
   }, [apiUrl, dispatch]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
+    function handleAppState(appState: AppStateStatus) {
       dispatch(connectionChanged({ isForeground: appState !== 'background' }));
-    });
+    }
+
+    // iOS launches the app in the background when an upload finishes there.
+    handleAppState(AppState.currentState);
+    const subscription = AppState.addEventListener('change', handleAppState);
     return () => subscription.remove();
   }, [dispatch]);
 }

@@ -33,6 +33,6 @@ export interface FileAdapter {
   /** Downloads a file and opens the system's share sheet with it. */
   downloadAndShare(request: DownloadRequest): Promise<void>;
   shareText(text: string): Promise<void>;
-  /** Deletes every downloaded file and cached image. */
+  /** Deletes every downloaded file, copy of a picked file, and cached image. */
   clear(): Promise<void>;
 }

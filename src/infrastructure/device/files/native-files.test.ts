@@ -1,16 +1,18 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { nativeFiles } from './native-files';
 
-jest.mock('expo-image', () => ({}));
+jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() } }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => {
   class Entry {
+    exists = true;
     constructor(...segments) {
       this.uri = segments.map((segment) => segment.uri ?? segment).join('/');
     }
     create() {}
+    delete() {}
     async copy() {}
     async upload() {}
     static downloadFileAsync = async (_url, destination) => destination;
@@ -76,4 +78,12 @@ test('replaces the characters of a file name that Android refuses in a URI', asy
   await nativeFiles.downloadAndShare({ url: 'https://api.test/file', headers: {}, fileName: 'Lease [v2|^].pdf' });
 
   expect(shareAsync.mock.lastCall[0]).toMatch(/\/Lease _v2___\.pdf$/);
+});
+
+test.each(['downloads', 'DocumentPicker', 'ImagePicker'])('clearing deletes the cache directory %s', async (name) => {
+  const deleteDirectory = jest.spyOn(Directory.prototype, 'delete');
+
+  await nativeFiles.clear();
+
+  expect(deleteDirectory.mock.contexts.map(({ uri }) => uri)).toContain(`file:///cache/${name}`);
 });

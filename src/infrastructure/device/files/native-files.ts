@@ -7,6 +7,8 @@ import { Share } from 'react-native';
 import type { FileAdapter, LocalFile } from './files.types';
 
 const DOWNLOAD_DIRECTORY_NAME = 'downloads';
+// The pickers copy each picked file into these cache directories, and never delete it.
+const PICKER_DIRECTORY_NAMES = ['DocumentPicker', 'ImagePicker'];
 // expo-file-system leaves these characters unescaped in a file URI, which Android then refuses to parse.
 const UNESCAPED_URI_CHARACTER_PATTERN = /[[\]|^]/g;
 
@@ -50,8 +52,10 @@ export const nativeFiles: FileAdapter = {
   },
 
   async clear() {
-    const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME);
-    if (directory.exists) directory.delete();
+    for (const name of [DOWNLOAD_DIRECTORY_NAME, ...PICKER_DIRECTORY_NAMES]) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 };
