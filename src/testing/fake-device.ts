@@ -1,4 +1,4 @@
-export function createMemoryStorage() {
+function createMemoryStorage() {
   const values = new Map();
   return {
     getItem: async (key) => values.get(key) ?? null,
@@ -8,8 +8,8 @@ export function createMemoryStorage() {
   };
 }
 
-/** An in-process WebSocket. The test plays the server through `open`, `receive` and `drop`. */
-export class FakeSocket {
+/** An in-process WebSocket. The test acts as the server through `open`, `receive` and `drop`. */
+class FakeSocket {
   sentEvents = [];
   isClosed = false;
 

@@ -3,7 +3,7 @@ import { type BaseQueryFn, type FetchArgs, fetchBaseQuery, type FetchBaseQueryEr
 import { type ApiError, createApiError, isApiError } from './api-error';
 import type { AppServices } from '../app-services';
 
-export const REQUEST_TIMEOUT_MS = 30_000;
+const REQUEST_TIMEOUT_MS = 30_000;
 
 function convertFetchError(error: FetchBaseQueryError): ApiError {
   if (isApiError(error.data)) return error.data;

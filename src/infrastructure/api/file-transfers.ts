@@ -42,7 +42,7 @@ export function putFile<Result>({ path, ...request }: PutFileOptions): AppThunk<
   };
 }
 
-export type ShareFileOptions = Pick<DownloadRequest, 'fileName' | 'mimeType'> & { path: string };
+type ShareFileOptions = Pick<DownloadRequest, 'fileName' | 'mimeType'> & { path: string };
 
 /** Downloads a file and opens the system's share sheet, or rejects with an `ApiError`. */
 export function shareRemoteFile({ path, ...request }: ShareFileOptions): AppThunk<Promise<void>> {

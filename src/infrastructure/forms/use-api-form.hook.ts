@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type DefaultValues, type FieldValues, type Path, useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
+import { createResolver } from './create-resolver';
 import { isApiError } from '../api/api-error';
 import { getErrorMessage, getFieldErrorMessage } from '../i18n/error-messages';
 
@@ -17,7 +17,7 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
   defaultValues,
   onSubmit,
 }: ApiFormOptions<Input, Output>) {
-  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm<Input, unknown, Output>({ resolver: createResolver(schema), defaultValues });
   const { errors, isSubmitting, isDirty } = form.formState;
 
   function showError(error: unknown) {

@@ -9,5 +9,3 @@ export const money = {
     unknownCurrency: 'Choose a currency.',
   },
 };
-
-export const moneyErrors = {};

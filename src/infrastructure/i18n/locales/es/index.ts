@@ -6,7 +6,7 @@ import { documents, documentsErrors } from './documents';
 import { identifiers, identifiersErrors } from './identifiers';
 import { market, marketErrors } from './market';
 import { moderation, moderationErrors } from './moderation';
-import { money, moneyErrors } from './money';
+import { money } from './money';
 import { notifications, notificationsErrors } from './notifications';
 import { orders, ordersErrors } from './orders';
 import { pdf, pdfErrors } from './pdf';
@@ -42,7 +42,6 @@ export const es = {
     ...identifiersErrors,
     ...marketErrors,
     ...moderationErrors,
-    ...moneyErrors,
     ...notificationsErrors,
     ...ordersErrors,
     ...pdfErrors,

@@ -12,5 +12,3 @@ export const money: Translation<typeof en.money> = {
     unknownCurrency: 'Elige una moneda.',
   },
 };
-
-export const moneyErrors: Translation<typeof en.moneyErrors> = {};
