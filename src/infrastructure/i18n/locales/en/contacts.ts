@@ -47,5 +47,3 @@ export const contacts = {
     },
   },
 };
-
-export const contactsErrors = {};

@@ -1,17 +1,17 @@
 import { auth, authErrors } from './auth';
 import { chats, chatsErrors } from './chats';
-import { contacts, contactsErrors } from './contacts';
+import { contacts } from './contacts';
 import { crm, crmErrors } from './crm';
 import { documents, documentsErrors } from './documents';
 import { identifiers, identifiersErrors } from './identifiers';
 import { market, marketErrors } from './market';
 import { moderation, moderationErrors } from './moderation';
 import { money } from './money';
-import { notifications, notificationsErrors } from './notifications';
+import { notifications } from './notifications';
 import { orders, ordersErrors } from './orders';
 import { pdf, pdfErrors } from './pdf';
-import { privacy, privacyErrors } from './privacy';
-import { profile, profileErrors } from './profile';
+import { privacy } from './privacy';
+import { profile } from './profile';
 import { search, searchErrors } from './search';
 import { shared, sharedErrors } from './shared';
 
@@ -36,17 +36,13 @@ export const en = {
     ...sharedErrors,
     ...authErrors,
     ...chatsErrors,
-    ...contactsErrors,
     ...crmErrors,
     ...documentsErrors,
     ...identifiersErrors,
     ...marketErrors,
     ...moderationErrors,
-    ...notificationsErrors,
     ...ordersErrors,
     ...pdfErrors,
-    ...privacyErrors,
-    ...profileErrors,
     ...searchErrors,
   },
 };

@@ -33,5 +33,3 @@ export const notifications = {
     },
   },
 };
-
-export const notificationsErrors = {};

@@ -92,5 +92,3 @@ export const privacy = {
     deleted: 'Your account was deleted',
   },
 };
-
-export const privacyErrors = {};

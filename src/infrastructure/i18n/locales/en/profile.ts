@@ -35,5 +35,3 @@ export const profile = {
     languageNote: 'E-mails and notifications use it too.',
   },
 };
-
-export const profileErrors = {};

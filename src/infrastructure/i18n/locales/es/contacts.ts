@@ -50,5 +50,3 @@ export const contacts: Translation<typeof en.contacts> = {
     },
   },
 };
-
-export const contactsErrors: Translation<typeof en.contactsErrors> = {};

@@ -40,5 +40,3 @@ export const notifications: Translation<typeof en.notifications> = {
     },
   },
 };
-
-export const notificationsErrors: Translation<typeof en.notificationsErrors> = {};

@@ -95,5 +95,3 @@ export const privacy: Translation<typeof en.privacy> = {
     deleted: 'Tu cuenta se ha eliminado',
   },
 };
-
-export const privacyErrors: Translation<typeof en.privacyErrors> = {};

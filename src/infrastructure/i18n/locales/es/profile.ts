@@ -38,5 +38,3 @@ export const profile: Translation<typeof en.profile> = {
     languageNote: 'Los correos y las notificaciones también lo usan.',
   },
 };
-
-export const profileErrors: Translation<typeof en.profileErrors> = {};
