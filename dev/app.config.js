@@ -8,5 +8,4 @@ const productionConfig = JSON.parse(
 module.exports = {
   ...productionConfig,
   platforms: ['ios', 'android', 'web'],
-  extra: { apiPort: process.env.API_PORT ?? '8000' },
 };

@@ -6,7 +6,8 @@ import { Platform } from 'react-native';
 
 import { TestLogins } from './test-logins';
 
-const apiPort: string = Constants.expoConfig?.extra?.apiPort;
+// The development server injects this on every run. On the web, Metro would cache a value from the app's config.
+const apiPort = process.env.EXPO_PUBLIC_API_PORT ?? '8000';
 
 /* eslint-disable @typescript-eslint/no-require-imports -- Each platform must not evaluate the other's modules. */
 function createBrowserEnvironment(): AppEnvironment {
