@@ -1,3 +1,5 @@
+import { createFakeNotifications } from './fake-notifications';
+
 function createMemoryStorage() {
   const values = new Map();
   return {
@@ -46,8 +48,7 @@ export function createFakeDevice(overrides = {}) {
     setNativeTheme: jest.fn(),
     files: { retain: async (file) => file, release: jest.fn(), upload: jest.fn(), clear: jest.fn() },
     addressBook: { getPermission: async () => 'undetermined' },
-    // Every notification call resolves to undefined unless a test overrides the adapter.
-    notifications: new Proxy({}, { get: () => async () => undefined }),
+    notifications: createFakeNotifications({ permission: 'denied' }),
     ...overrides,
   };
 }
