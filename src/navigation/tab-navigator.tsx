@@ -53,6 +53,8 @@ export function TabNavigator() {
         headerShown: false,
         tabBarInactiveTintColor: colors.mutedText,
         tabBarLabelPosition: 'below-icon',
+        // Five scaled labels would overlap.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: styles.badge,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
