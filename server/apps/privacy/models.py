@@ -47,7 +47,7 @@ class DirectoryDeletion(OutboxEntry):
 
 
 class ErasureJob(OutboxEntry):
-    """A second erasure of a deleted account, for what requests that ran during the deletion wrote after it."""
+    """An erasure of a deleted account's records."""
 
-    user = models.OneToOneField(User, on_delete=models.PROTECT, related_name="+")
+    user = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+")
     erases_messages = models.BooleanField()

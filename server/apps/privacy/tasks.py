@@ -29,7 +29,7 @@ def delete_queued_directories() -> None:
 
 
 @periodic_task(interval=timedelta(minutes=1))
-def repeat_erasures() -> None:
+def erase_deleted_accounts() -> None:
     process_outbox(
         entries=ErasureJob.objects.all(),
         process_entry=lambda job: erase_account_data(user=job.user, erases_messages=job.erases_messages),

@@ -6,7 +6,7 @@ from apps.chats.services.groups import remove_group_member, rename_group
 from apps.chats.services.message_changes import delete_message, edit_message
 from apps.moderation.services.blocks import block_user
 from apps.orders.services.status_changes import apply_order_action
-from apps.privacy.services.erasure import delete_account
+from apps.privacy.services.deletion import delete_account
 from apps.privacy.services.exports import request_export
 from apps.signing.services.lifecycle import cancel_document
 from apps.signing.tests.factories import create_actor

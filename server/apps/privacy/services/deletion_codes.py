@@ -12,7 +12,7 @@ from apps.accounts.services.ownership import find_account
 from apps.accounts.services.verification import CodeScope, consume_code, issue_code, verification_transaction
 from apps.common.emails import send_email_now
 from apps.common.rate_limits import RateLimit
-from apps.privacy.services.erasure import delete_account
+from apps.privacy.services.deletion import delete_account
 
 CODES_PER_USER = RateLimit("deletion_codes_per_user", max_count=10, window=timedelta(hours=1))
 PAGE_CODES_PER_EMAIL = RateLimit("deletion_codes_per_email", max_count=3, window=timedelta(hours=1))

@@ -1,20 +1,15 @@
 """What deleting an account does to each kind of record. Every step can be repeated."""
 
-from datetime import timedelta
-
 from django.db import transaction
 from django.db.models import Q
 from django.utils import timezone
 
 from apps.accounts.models import Block, User
-from apps.accounts.selectors import get_primary_email, get_verified_emails
-from apps.accounts.services.locks import lock_user
+from apps.accounts.selectors import get_verified_emails
 from apps.accounts.services.notices import notify_account
 from apps.accounts.services.sessions import revoke_device_sessions
 from apps.attachments.services import delete_unreferenced_attachments
 from apps.chats.services.departure import remove_user_from_chats
-from apps.common.emails import send_email_now
-from apps.common.events import publish_event
 from apps.common.models import OutgoingEmail
 from apps.common.public_pages import build_app_link
 from apps.crm.services.account_deletion import delete_crm_data
@@ -23,13 +18,11 @@ from apps.notifications.services import delete_notification_data
 from apps.orders.selectors import get_open_orders
 from apps.orders.services.accounts import close_orders_of_deleted_user
 from apps.orders.services.announcements import build_template_context
-from apps.privacy.events import ACCOUNT_DELETED
-from apps.privacy.models import DataExport, ErasureJob
+from apps.privacy.models import DataExport
 from apps.privacy.services.directories import queue_directory_deletions
 from apps.privacy.services.exports import delete_exports
 from apps.signing.services.accounts import close_account_documents
 
-SECOND_ERASURE_DELAY = timedelta(minutes=5)
 PROFILE_FIELDS = ["display_name", "company", "avatar_attachment_id", "language", "time_zone", "suspended_at"]
 
 
@@ -48,7 +41,11 @@ def drop_queued_emails(user: User) -> None:
     OutgoingEmail.objects.filter(source_user_ids__contains=[user.id]).delete()
 
 
-def erase_credentials(user: User) -> None:
+def erase_identity(user: User) -> None:
+    """After this, nobody can sign in as `user`, reach them, or see their name or listings."""
+    erase_profile(user)
+    delete_exports(exports=DataExport.objects.filter(user=user))
+    drop_queued_emails(user)
     user.identifiers.all().delete()
     user.verification_challenges.all().delete()
     revoke_device_sessions(sessions=user.device_sessions.all())
@@ -71,9 +68,8 @@ def get_attachment_directories(user: User) -> set[str]:
 @transaction.atomic
 def erase_account_data(*, user: User, erases_messages: bool) -> None:
     previous_directories = get_attachment_directories(user)
-    # The profile goes first, so that no notice or event of the later steps carries the name.
-    erase_profile(user)
-    delete_exports(exports=DataExport.objects.filter(user=user))
+    # A request that ran during the deletion can have restored the name, which no notice below may carry.
+    erase_identity(user)
 
     delete_listings_of_user(user=user)
     close_orders(user)
@@ -85,27 +81,5 @@ def erase_account_data(*, user: User, erases_messages: bool) -> None:
     user.filed_reports.update(details="")
 
     drop_queued_emails(user)
-    erase_credentials(user)
     delete_unreferenced_attachments(attachments=user.attachments.all())
     queue_directory_deletions(previous_directories - get_attachment_directories(user))
-
-
-@transaction.atomic
-def delete_account(*, user: User, erases_messages: bool) -> None:
-    """Delete the account in one transaction. Files, events and e-mails follow its commit."""
-    user = lock_user(user.id)
-    if user.is_deleted:
-        return
-    email, language = get_primary_email(user), user.language
-
-    # This event must precede the closing of the user's sockets.
-    publish_event(event_type=ACCOUNT_DELETED, payload=user, user_ids=[user.id])
-    erase_account_data(user=user, erases_messages=erases_messages)
-    ErasureJob.objects.create(
-        user=user, erases_messages=erases_messages, next_attempt_at=timezone.now() + SECOND_ERASURE_DELAY
-    )
-    # Not queued, so that no table holds the address.
-    transaction.on_commit(
-        lambda: send_email_now(recipient=email, language=language, template_name="account_deleted", context={}),
-        robust=True,
-    )

@@ -7,8 +7,8 @@ from apps.accounts.models import User
 from apps.common.tests.utilities import create_wrong_code, get_emailed_code, run_concurrently
 from apps.market.tests.factories import ListingFactory
 from apps.privacy.models import ErasureJob
-from apps.privacy.services.erasure import SECOND_ERASURE_DELAY, delete_account
-from apps.privacy.tasks import delete_queued_directories, repeat_erasures
+from apps.privacy.services.deletion import SECOND_ERASURE_DELAY, delete_account
+from apps.privacy.tasks import delete_queued_directories, erase_deleted_accounts
 from apps.privacy.tests.factories import use_every_feature
 from apps.privacy.tests.residue import dump_tables
 from apps.privacy.tests.utilities import (
@@ -18,6 +18,8 @@ from apps.privacy.tests.utilities import (
     request_deletion_code,
     run_deletion,
 )
+from apps.signing.errors import DocumentNotPendingError
+from apps.signing.tests.factories import create_pending_document, sign_request
 
 
 def test_summary_counts_what_will_happen(api_client, user, peer):
@@ -105,6 +107,34 @@ def test_concurrent_deletions_delete_once(transactional_db, user):
     assert [email.subject for email in mail.outbox] == ["Your Handsel account was deleted"]
 
 
+def test_listing_leaves_the_market_before_the_erasure(create_api_client, user, peer):
+    ListingFactory(seller=user)
+
+    delete_account(user=user, erases_messages=False)
+
+    assert create_api_client(peer).get("/listings").json()["results"] == []
+
+
+def test_document_of_a_deleted_owner_cannot_be_signed_before_the_erasure(user, peer):
+    document = create_pending_document(user, [peer])
+
+    delete_account(user=user, erases_messages=False)
+
+    with pytest.raises(DocumentNotPendingError):
+        sign_request(document.requests.get())
+
+
+def test_failed_erasure_is_retried(user, time_machine):
+    ListingFactory(seller=user)
+    with patch("apps.privacy.services.erasure.delete_crm_data", side_effect=RuntimeError):
+        run_deletion(user)
+    time_machine.shift(60)
+
+    erase_deleted_accounts()
+
+    assert not user.listings.exists()
+
+
 def test_files_are_deleted_once_the_storage_recovers(user, time_machine):
     ListingFactory(seller=user, photo_count=1)
     with patch("django.core.files.storage.FileSystemStorage.delete", side_effect=OSError):
@@ -122,7 +152,7 @@ def test_second_erasure_removes_what_a_concurrent_request_wrote(user, time_machi
     User.objects.filter(id=user.id).update(display_name="Zuleika")
     time_machine.shift(SECOND_ERASURE_DELAY)
 
-    repeat_erasures()
+    erase_deleted_accounts()
 
     user.refresh_from_db()
     assert (user.display_name, user.listings.count()) == ("", 0)
@@ -133,6 +163,6 @@ def test_second_erasure_succeeds_for_an_account_that_used_every_feature(user, pe
     run_deletion(user, erases_messages=True)
     time_machine.shift(SECOND_ERASURE_DELAY)
 
-    repeat_erasures()
+    erase_deleted_accounts()
 
     assert not ErasureJob.objects.exists()

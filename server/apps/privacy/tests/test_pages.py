@@ -7,6 +7,7 @@ from apps.accounts.models import User
 from apps.chats.tests.factories import create_direct_chat, create_message
 from apps.common.tests.utilities import create_wrong_code, get_emailed_code
 from apps.privacy.services.deletion_codes import PAGE_CODES_PER_EMAIL
+from apps.privacy.tasks import erase_deleted_accounts
 from apps.privacy.tests.utilities import is_deleted, post_deletion, request_deletion_code, sign_in
 
 EMAIL = "zq@xochitl.example"
@@ -61,6 +62,7 @@ def test_page_can_erase_the_messages_too(client, user):
     create_message(create_direct_chat(user), user)
 
     submit_code(client, submit_email(client), get_emailed_code(EMAIL), erases_messages="on")
+    erase_deleted_accounts()
 
     assert user.messages.get().deleted
 

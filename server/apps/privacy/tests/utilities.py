@@ -5,8 +5,8 @@ from django.conf import settings
 
 from apps.accounts.selectors import get_primary_email
 from apps.common.tests.utilities import get_emailed_code
-from apps.privacy.services.erasure import delete_account
-from apps.privacy.tasks import delete_queued_directories
+from apps.privacy.services.deletion import delete_account
+from apps.privacy.tasks import delete_queued_directories, erase_deleted_accounts
 
 
 def request_deletion_code(client, user):
@@ -19,8 +19,9 @@ def post_deletion(client, code, **body):
 
 
 def run_deletion(user, *, erases_messages=False):
-    """Delete the account, and then its files, as the worker does."""
+    """Delete the account, and then its records and files, as the worker does."""
     delete_account(user=user, erases_messages=erases_messages)
+    erase_deleted_accounts()
     delete_queued_directories()
 
 
