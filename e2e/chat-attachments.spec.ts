@@ -2,6 +2,7 @@ import { attachFile, getDeliveryIcon, goOffline, sendText } from './support/chat
 import { test } from './support/chat-fixtures';
 import { expect } from './support/fixtures';
 import { getButton, getField, getText, pressButton } from './support/page-actions';
+import { failRequests } from './support/request-states';
 import { createPhotoFile } from './support/sample-files';
 
 function createFile(sizeBytes = 1000) {
@@ -12,12 +13,27 @@ test('a photo with a caption opens full screen', async ({ openApp, ana, maya, ch
   const path = `chats/${chatId}`;
   const [anaPage, mayaPage] = [await openApp(ana, { path }), await openApp(maya, { path })];
   await attachFile(anaPage, createPhotoFile());
+  await getButton(anaPage, 'Remove teal.png').waitFor();
   await sendText(anaPage, 'The new label');
   await getText(mayaPage, 'The new label').waitFor();
 
   await pressButton(mayaPage, 'Photo');
 
   await expect(mayaPage.getByRole('img', { name: 'Photo' })).toHaveJSProperty('naturalWidth', 1200);
+});
+
+test('a photo that fails to load is loaded by Retry', async ({ openApp, ana, maya, chatId }) => {
+  const attachment = await maya.upload('label.png', createPhotoFile().buffer, 'photo');
+  await maya.sendMessages(chatId, { attachmentId: attachment.id });
+  const page = await openApp(ana, { path: `chats/${chatId}` });
+  await failRequests(page, /\/content$/);
+  await pressButton(page, 'Photo');
+  await getText(page, 'Couldn’t load the full-size photo.').waitFor();
+  await page.unrouteAll();
+
+  await pressButton(page, 'Retry');
+
+  await expect(page.getByRole('img', { name: 'Photo' })).toHaveJSProperty('naturalWidth', 1200);
 });
 
 test('a file opens through the system sheet', async ({ openApp, ana, maya, chatId }) => {

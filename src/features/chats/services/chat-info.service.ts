@@ -3,7 +3,7 @@ import { api } from '@/infrastructure/api/api';
 import type { MuteChatRequest, PaginatedMessageList } from '@/infrastructure/api/generated/schema';
 import { createPageRequest, type Cursor, CURSOR_PAGINATION, flattenPages } from '@/infrastructure/api/pagination';
 
-const chatInfoApi = api.injectEndpoints({
+export const chatInfoApi = api.injectEndpoints({
   endpoints: (build) => ({
     listChatFiles: build.infiniteQuery<PaginatedMessageList, string, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,

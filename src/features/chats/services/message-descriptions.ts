@@ -1,6 +1,7 @@
 import type { IconName } from '@/components/icon/icon';
+import type { OutboxMessage } from '@/domains/chats/outbox.slice';
 import { getShortUserName, getUserName } from '@/domains/users/user-names';
-import type { Attachment, Message, RepliedMessage } from '@/infrastructure/api/generated/schema';
+import type { Attachment, Message, MessageReference, RepliedMessage } from '@/infrastructure/api/generated/schema';
 import { formatFileSize } from '@/infrastructure/i18n/formatters';
 import { i18n } from '@/infrastructure/i18n/i18n';
 import type { ColorName } from '@/styles/theme';
@@ -17,16 +18,25 @@ export interface MessageSummary {
   text: string;
   icon?: IconName;
   iconColor?: ColorName;
+  reference?: MessageReference;
+}
+
+function summarizeContent(text: string, file: { name: string; isPhoto: boolean } | null): MessageSummary {
+  const singleLineText = text.replace(/\s+/g, ' ');
+  if (!file) return { text: singleLineText };
+  if (file.isPhoto) return { text: singleLineText || i18n.t('chats.message.photo'), icon: 'image-outline' };
+  return { text: singleLineText || file.name, icon: 'document-attach-outline' };
 }
 
 /** A message in one line, for the chat list and for replies. */
 export function summarizeMessage({ deleted, text, attachment, reference }: RepliedMessage): MessageSummary {
-  const singleLineText = text.replace(/\s+/g, ' ');
   if (deleted) return { text: i18n.t('chats.message.deleted') };
-  if (reference) return { text: reference.title, ...REFERENCE_ICONS[reference.type] };
-  if (!attachment) return { text: singleLineText };
-  if (isPhoto(attachment)) return { text: singleLineText || i18n.t('chats.message.photo'), icon: 'image-outline' };
-  return { text: singleLineText || attachment.fileName, icon: 'document-attach-outline' };
+  if (reference) return { text: reference.title, reference, ...REFERENCE_ICONS[reference.type] };
+  return summarizeContent(text, attachment && { name: attachment.fileName, isPhoto: isPhoto(attachment) });
+}
+
+export function summarizeQueuedMessage({ text, attachment }: OutboxMessage): MessageSummary {
+  return summarizeContent(text, attachment && { name: attachment.file.name, isPhoto: attachment.type === 'photo' });
 }
 
 export function describeGroupEvent({ eventType, sender, eventUser, eventTitle }: Message, userId: string): string {

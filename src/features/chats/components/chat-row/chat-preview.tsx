@@ -14,7 +14,12 @@ import { useThemedStyles } from '@/styles/theme.context';
 
 import { createChatPreviewStyles } from './chat-preview.styles';
 import { selectDraft } from '../../services/drafts.slice';
-import { describeGroupEvent, type MessageSummary, summarizeMessage } from '../../services/message-descriptions';
+import {
+  describeGroupEvent,
+  type MessageSummary,
+  summarizeMessage,
+  summarizeQueuedMessage,
+} from '../../services/message-descriptions';
 
 interface ChatPreviewProps {
   chat: Chat;
@@ -48,8 +53,7 @@ export function ChatPreview({ chat, userId, queuedMessage }: ChatPreviewProps) {
 
   function getSummary(): MessageSummary & { senderName?: string } {
     if (draft) return { text: draft.replace(/\s+/g, ' ') };
-    if (queuedMessage)
-      return { senderName: t('common.you'), text: queuedMessage.text || (queuedMessage.attachment?.file.name ?? '') };
+    if (queuedMessage) return { ...summarizeQueuedMessage(queuedMessage), senderName: t('common.you') };
     if (!lastMessage) return { text: t('chats.conversation.emptyTitle') };
     if (lastMessage.eventType !== '') return { text: describeGroupEvent(lastMessage, userId) };
 
@@ -59,7 +63,7 @@ export function ChatPreview({ chat, userId, queuedMessage }: ChatPreviewProps) {
     return chat.type === 'group' ? { ...summary, senderName: getShortUserName(lastMessage.sender) } : summary;
   }
 
-  const { icon, iconColor = 'mutedText', senderName, text } = getSummary();
+  const { icon, iconColor = 'mutedText', senderName, text, reference } = getSummary();
 
   return (
     <View style={styles.preview}>
@@ -67,7 +71,7 @@ export function ChatPreview({ chat, userId, queuedMessage }: ChatPreviewProps) {
       <AppText color="mutedText" numberOfLines={1} style={styles.text}>
         {draft !== '' && <AppText color="danger">{t('chats.list.draft')} </AppText>}
         {senderName ? `${senderName}: ` : ''}
-        {icon && lastMessage?.reference ? <ReferenceText reference={lastMessage.reference} /> : text}
+        {reference ? <ReferenceText reference={reference} /> : text}
       </AppText>
     </View>
   );

@@ -2,7 +2,7 @@ import type { Translation } from '../../translation.types';
 import type * as en from '../en/auth';
 
 export const auth: Translation<typeof en.auth> = {
-  title: 'Habla, acuerda y firma\nen un solo lugar',
+  title: 'Habla, acuerda y firma en un solo lugar',
   description: 'Escribe tu correo y te enviaremos un código de 6 dígitos. Sin contraseñas.',
   emailPlaceholder: 'nombre@empresa.com',
   sendCode: 'Enviar código',
