@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 import { type Account, DANIEL, LUCA, NINA, TOM } from './support/account';
 import { attachFile, createGroup, goOffline, sendText } from './support/chat-actions';
 import { test } from './support/chat-fixtures';
-import { closeSheet, getButton, getField, getText, longPress, pressButton } from './support/page-actions';
+import { closeSheet, getButton, getField, getText, longPress, openTab, pressButton } from './support/page-actions';
 import { captureRequestStates, failRequests } from './support/request-states';
 import { createPdfFile, createPhotoFile } from './support/sample-files';
 import { captureScreen, SMALL_SPANISH_PHONE } from './support/screenshots';
@@ -114,10 +114,12 @@ test('a group', async ({ openApp, ana }) => {
   });
 });
 
-test('chats that cannot be written to', async ({ openApp, createAccount, ana, maya }) => {
+test('a blocked person', async ({ openApp, ana, maya }) => {
   await ana.request('PUT', `/blocks/${maya.id}`);
   await captureScreens(await openApp(ana), { 'conversation-blocked': [MAYA_ROW] });
+});
 
+test('a link to someone else’s chat', async ({ openApp, createAccount, ana, maya }) => {
   const page = await openApp(ana, { path: `chats/${await maya.openChatWith(await createAccount(DANIEL))}` });
   await getText(page, 'No longer available').waitFor();
   await captureScreen(page, 'chats-conversation-not-found');
@@ -134,7 +136,7 @@ test('a small phone in Spanish', async ({ openApp, ana, maya }) => {
 });
 
 const REQUEST_SCREENS: { name: string; urlPattern: RegExp; previousSteps: Step[]; step: Step }[] = [
-  { name: 'list', urlPattern: /\/chats\?category/, previousSteps: [], step: 'Groups' },
+  { name: 'list', urlPattern: /\/chats\?category/, previousSteps: [], step: (page) => openTab(page, 'Groups') },
   { name: 'history', urlPattern: /\/messages\b/, previousSteps: [], step: MAYA_ROW },
   { name: 'group-info', urlPattern: /\/(members|files)\b/, previousSteps: [GROUP_ROW], step: 'Chat info' },
   { name: 'quick-replies', urlPattern: /\/quick-replies/, previousSteps: [MAYA_ROW, 'Attach'], step: 'Quick replies' },

@@ -4,7 +4,7 @@ import { chatsApi } from '@/domains/chats/chats.service';
 import { connectionChanged } from '@/infrastructure/realtime/connection.slice';
 import { CHAT_ID, createChat, createMessage } from '@/testing/chat-factories';
 import { installFakeApi } from '@/testing/fake-api';
-import { createSignedInApp, renderScreen } from '@/testing/render-app';
+import { createSignedInApp, createUser, renderScreen } from '@/testing/render-app';
 
 import { ConversationScreen } from './conversation.screen';
 
@@ -86,6 +86,18 @@ test('asks for a connection when a quote’s original is not cached', async () =
   fireEvent.press(screen.getByText('Line 1'));
 
   expect(screen.getByText('Connect to load that message.')).toBeOnTheScreen();
+});
+
+test('offers no signature request once the other person has deleted their account', async () => {
+  const attachment = { id: 'file', fileName: 'Lease.pdf', sizeBytes: 1000, pageCount: 1, width: null, pdfProblem: '' };
+
+  await openConversation({
+    [`GET /chats/${CHAT_ID}`]: createChat({ peer: createUser({ isDeleted: true }) }),
+    [`GET /chats/${CHAT_ID}/messages`]: createPage(createMessage(1, { attachment })),
+  });
+
+  expect(screen.getByText('Lease.pdf')).toBeOnTheScreen();
+  expect(screen.queryByText('Request signature')).toBeNull();
 });
 
 test('removes a deleted message from the composer’s quote', async () => {

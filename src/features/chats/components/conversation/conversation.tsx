@@ -87,6 +87,7 @@ export function Conversation({ chat, markedSequence }: ConversationProps) {
             <MessageList
               key={target.id}
               chat={chat}
+              canWrite={canWrite}
               window={window}
               target={target}
               firstUnreadSequence={conversation.firstUnreadSequence}

@@ -28,6 +28,7 @@ const END_TOLERANCE = 12;
 
 interface MessageListProps {
   chat: Chat;
+  canWrite: boolean;
   window: MessagePage;
   target: ScrollTarget;
   firstUnreadSequence: number | null;
@@ -39,6 +40,7 @@ interface MessageListProps {
 
 export function MessageList({
   chat,
+  canWrite,
   window,
   target,
   firstUnreadSequence,
@@ -106,6 +108,7 @@ export function MessageList({
             message={row.message}
             userId={userId}
             isInGroup={chat.type === 'group'}
+            canWrite={canWrite}
             startsRun={row.startsRun}
             isSuperseded={row.isSuperseded}
             isRead={row.message.sender.id === userId && row.message.sequence <= (chat.peerReadSequence ?? 0)}

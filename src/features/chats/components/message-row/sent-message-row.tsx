@@ -17,6 +17,7 @@ interface SentMessageRowProps {
   message: Message;
   userId: string;
   isInGroup: boolean;
+  canWrite: boolean;
   startsRun: boolean;
   isSuperseded: boolean;
   isRead: boolean;
@@ -29,6 +30,7 @@ export const SentMessageRow = memo(function SentMessageRow({
   message,
   userId,
   isInGroup,
+  canWrite,
   startsRun,
   isSuperseded,
   isRead,
@@ -58,6 +60,7 @@ export const SentMessageRow = memo(function SentMessageRow({
         replyTo={message.replyTo}
         onPressReply={onPressReply}
         action={
+          canWrite &&
           attachment &&
           isReadablePdf(attachment) && <RequestSignatureButton attachmentId={attachment.id} chatId={message.chatId} />
         }

@@ -86,7 +86,7 @@ export const chats = {
   },
   quickReplies: {
     title: 'Quick replies',
-    description: 'Save what you often write, and insert it with one tap.',
+    description: 'Insert what you often write with one tap.',
     add: 'New quick reply',
     edit: 'Edit “{{text}}”',
     text: 'Text',
