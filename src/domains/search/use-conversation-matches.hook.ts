@@ -8,7 +8,7 @@ import { useSearchConversationInfiniteQuery } from './search.service';
 interface ConversationMatchesOptions {
   chatId: string;
   query: string | null;
-  onSelectMatch: (sequence: number) => void;
+  onSelectMatch: (sequence: number | undefined) => void;
 }
 
 function getSequences(data?: { pages: ConversationMatchPage[] }): number[] {
@@ -28,7 +28,7 @@ export function useConversationMatches({ chatId, query, onSelectMatch }: Convers
 
   const reportSelection = useEffectEvent(onSelectMatch);
   useEffect(() => {
-    if (selection.sequence !== undefined) reportSelection(selection.sequence);
+    reportSelection(selection.sequence);
   }, [selection]);
 
   const selectedSequence = selection.sequence ?? Infinity;

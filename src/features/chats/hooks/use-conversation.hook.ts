@@ -92,8 +92,9 @@ export function useConversation(chat: Chat, markedSequence?: number) {
   }
   const unreadDivider = useUnreadDivider(chat, jumpToUnreadDivider);
 
+  const latestWindow = useAppSelector((state) => selectWindow(state, { chatId: chat.id }));
   // Offline, a chat that was never opened still shows its last message and accepts new ones.
-  const offlineWindow: MessagePage = useAppSelector((state) => selectWindow(state, { chatId: chat.id })) ?? {
+  const offlineWindow: MessagePage = latestWindow ?? {
     results: chat.lastMessage ? [chat.lastMessage] : [],
     hasOlder: false,
     hasNewer: false,
@@ -102,11 +103,12 @@ export function useConversation(chat: Chat, markedSequence?: number) {
 
   return {
     query: { ...query, currentData: query.currentData ?? (isOffline ? offlineWindow : undefined) },
+    isHistoryMissing: !query.currentData && !latestWindow && (chat.lastMessage?.sequence ?? 0) > 1,
     target,
     ...unreadDivider,
     loadPage: (direction: PageDirection) => paging[direction].run(),
     jumpToMessage,
     jumpToLatest,
-    clearMark: () => setTarget({ ...target, isMarked: false }),
+    clearMark: () => setTarget((current) => ({ ...current, isMarked: false })),
   };
 }

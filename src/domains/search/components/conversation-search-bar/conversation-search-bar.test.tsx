@@ -29,18 +29,13 @@ async function pressButton(name) {
 async function searchConversation(handler) {
   installFakeApi({ 'GET /search/chats/chat/matches': handler });
   const selectedSequences = [];
+  const onSelectMatch = jest.fn((sequence) => sequence && selectedSequences.push(sequence));
   const onClose = jest.fn();
   const app = await createSignedInApp();
-  const TestScreen = () => (
-    <ConversationSearchBar
-      chatId="chat"
-      onSelectMatch={(sequence) => selectedSequences.push(sequence)}
-      onClose={onClose}
-    />
-  );
+  const TestScreen = () => <ConversationSearchBar chatId="chat" onSelectMatch={onSelectMatch} onClose={onClose} />;
   renderScreen(TestScreen, app);
   await enterQuery('inv');
-  return { store: app.store, selectedSequences, onClose };
+  return { store: app.store, selectedSequences, onSelectMatch, onClose };
 }
 
 test('selects the newest match of each new query', async () => {
@@ -76,10 +71,18 @@ test('keeps the selected match when a refetch adds a newer one', async () => {
   expect(screen.getByText('2 of 3')).toBeOnTheScreen();
 });
 
-test('says so when nothing matches', async () => {
+test('shows “Nothing found” when nothing matches', async () => {
   await searchConversation(createPage([]));
 
   expect(screen.getByText('Nothing found')).toBeOnTheScreen();
+});
+
+test('clears the selection when a new query has no match', async () => {
+  const { onSelectMatch } = await searchConversation(({ query }) => createPage(query.query === 'inv' ? [9] : []));
+
+  await enterQuery('pallet');
+
+  expect(onSelectMatch).toHaveBeenLastCalledWith(undefined);
 });
 
 test('offers Retry after a timeout', async () => {

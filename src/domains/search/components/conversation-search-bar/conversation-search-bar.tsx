@@ -18,8 +18,8 @@ import { createConversationSearchBarStyles } from './conversation-search-bar.sty
 
 interface ConversationSearchBarProps {
   chatId: string;
-  /** Called with the newest match of each new query, and again for each step. */
-  onSelectMatch: (sequence: number) => void;
+  /** Called with the newest match of each new query, again for each step, and with undefined while none is selected. */
+  onSelectMatch: (sequence: number | undefined) => void;
   onClose: () => void;
 }
 

@@ -19,10 +19,10 @@ import { createConversationHeaderStyles } from './conversation-header.styles';
 interface ConversationHeaderProps {
   chat: Chat;
   onJumpToMessage: (sequence: number) => void;
-  onSearchClosed: () => void;
+  onClearMark: () => void;
 }
 
-export function ConversationHeader({ chat, onJumpToMessage, onSearchClosed }: ConversationHeaderProps) {
+export function ConversationHeader({ chat, onJumpToMessage, onClearMark }: ConversationHeaderProps) {
   const styles = useThemedStyles(createConversationHeaderStyles);
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -35,11 +35,15 @@ export function ConversationHeader({ chat, onJumpToMessage, onSearchClosed }: Co
 
   function closeSearch() {
     setIsSearching(false);
-    onSearchClosed();
+    onClearMark();
   }
 
-  if (isSearching)
-    return <ConversationSearchBar chatId={chat.id} onSelectMatch={onJumpToMessage} onClose={closeSearch} />;
+  function markMatch(sequence: number | undefined) {
+    if (sequence === undefined) onClearMark();
+    else onJumpToMessage(sequence);
+  }
+
+  if (isSearching) return <ConversationSearchBar chatId={chat.id} onSelectMatch={markMatch} onClose={closeSearch} />;
 
   return (
     <StackHeader

@@ -74,10 +74,10 @@ export function Conversation({ chat, markedSequence }: ConversationProps) {
 
   return (
     <Screen
-      header={
-        <ConversationHeader chat={chat} onJumpToMessage={jumpToMessage} onSearchClosed={conversation.clearMark} />
-      }
-      offlineMessage={t('chats.conversation.offline')}
+      header={<ConversationHeader chat={chat} onJumpToMessage={jumpToMessage} onClearMark={conversation.clearMark} />}
+      offlineMessage={t(
+        conversation.isHistoryMissing ? 'chats.conversation.offlineWithoutHistory' : 'chats.conversation.offline',
+      )}
       footer={renderFooter()}
     >
       <View style={styles.messages}>

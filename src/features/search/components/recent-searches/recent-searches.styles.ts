@@ -15,5 +15,5 @@ export const createRecentSearchesStyles = ({ spacing }: Theme) =>
       paddingVertical: spacing.sm,
     },
     text: { flex: 1 },
-    hint: { padding: spacing.lg },
+    hint: { padding: spacing.sm },
   });

@@ -34,6 +34,11 @@ export function RecentSearches({ hint, onSelect }: RecentSearchesProps) {
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+      {hint !== undefined && (
+        <AppText aria-live="polite" variant="secondary" color="mutedText" align="center" style={styles.hint}>
+          {hint}
+        </AppText>
+      )}
       <View style={styles.header}>
         <AppText role="heading" variant="secondary" weight="semibold" color="mutedText" style={styles.text}>
           {t('search.recent.title')}
@@ -61,9 +66,6 @@ export function RecentSearches({ hint, onSelect }: RecentSearchesProps) {
           />
         </View>
       ))}
-      <AppText aria-live="polite" variant="secondary" color="mutedText" align="center" style={styles.hint}>
-        {hint}
-      </AppText>
     </ScrollView>
   );
 }

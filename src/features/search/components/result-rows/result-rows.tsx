@@ -87,7 +87,7 @@ export const MessageResultRow = memoizeRow(function MessageResultRow({ result, o
         </AppText>
       )}
       {file && (
-        <AppText numberOfLines={2}>
+        <AppText numberOfLines={file.nameSegments.some((segment) => segment.isMatch) ? 4 : 1}>
           {!hasText && senderPrefix}
           <AppText weight="semibold" color="primary">
             {(file.extension || t('search.results.file')).toUpperCase()}{' '}

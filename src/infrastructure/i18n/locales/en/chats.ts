@@ -35,6 +35,7 @@ export const chats = {
     emptyTitle: 'No messages yet',
     emptyDescription: 'Say hello, or attach a PDF to get it signed.',
     offline: 'You’re offline. We’ll send when you’re back.',
+    offlineWithoutHistory: 'You’re offline. Earlier messages load when you’re back.',
     unreadMessages: 'Unread messages',
     connectToLoad: 'Connect to load that message.',
     jumpToLatest: 'Jump to latest',

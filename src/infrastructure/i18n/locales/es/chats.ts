@@ -38,6 +38,7 @@ export const chats: Translation<typeof en.chats> = {
     emptyTitle: 'Aún no hay mensajes',
     emptyDescription: 'Saluda o adjunta un PDF para que lo firmen.',
     offline: 'Sin conexión. Enviaremos cuando vuelvas.',
+    offlineWithoutHistory: 'Sin conexión. Los mensajes anteriores se cargarán cuando vuelvas.',
     unreadMessages: 'Mensajes sin leer',
     connectToLoad: 'Conéctate para cargar ese mensaje.',
     jumpToLatest: 'Ir a lo más reciente',
