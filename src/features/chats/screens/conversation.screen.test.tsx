@@ -4,6 +4,8 @@ import { chatsApi } from '@/domains/chats/chats.service';
 import { connectionChanged } from '@/infrastructure/realtime/connection.slice';
 import { CHAT_ID, createChat, createMessage } from '@/testing/chat-factories';
 import { installFakeApi } from '@/testing/fake-api';
+import { createFakeDevice } from '@/testing/fake-device';
+import { createFakeNotifications } from '@/testing/fake-notifications';
 import { createSignedInApp, createUser, renderScreen } from '@/testing/render-app';
 
 import { ConversationScreen } from './conversation.screen';
@@ -20,7 +22,7 @@ async function openConversation(overriddenRoutes = {}) {
     ...overriddenRoutes,
   };
   const requests = installFakeApi(routes);
-  const app = await createSignedInApp();
+  const app = await createSignedInApp({ device: createFakeDevice({ notifications: createFakeNotifications() }) });
   const [socket] = app.device.sockets;
   socket.open();
   // The refetch that follows a connect must not replace the cached copy.
@@ -71,7 +73,7 @@ test('hides the unread divider once the user sends a message', async () => {
 test('dismisses the chat’s notifications when the app returns to the foreground', async () => {
   const { store, device } = await openConversation();
   await changeConnection(store, { isForeground: false });
-  device.notifications.dismissNotifications = jest.fn();
+  device.notifications.dismissNotifications.mockClear();
 
   await changeConnection(store, { isForeground: true });
 
