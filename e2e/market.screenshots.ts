@@ -109,18 +109,17 @@ test('publishing the first listing', async ({ createAccount, openApp }) => {
   }
 
   await fillListingEditor(page, { title: 'House espresso, 1 kg', price: '18.50', category: 'Food and drink' });
-  await failRequests(page, /\/listings$/);
-  await pressButton(page, 'Publish');
-  await captureScreen(page, 'market-editor-failed');
-
   await holdRequests(page, /\/uploads\/.*tan\.png/);
   await chooseFiles(page, () => pressButton(page, 'Add photos'), ...['sienna', 'olive', 'tan'].map(createPhotoFile));
   await getText(page, 'Cover').waitFor();
   await captureScreen(page, 'market-editor');
-  await pressButton(page, 'Photo 2 of 3');
+  await pressButton(page, 'Photo 3 of 3');
   await captureScreen(page, 'market-editor-photo-menu');
-  await closeSheet(page);
+  await pressSheetButton(page, 'Cancel upload');
 
+  await failRequests(page, /\/listings$/);
+  await pressButton(page, 'Publish');
+  await captureScreen(page, 'market-editor-failed');
   await page.context().setOffline(true);
   await chooseFiles(page, () => pressButton(page, 'Add photos'), createPhotoFile());
   await getText(page, /^A photo didn’t upload/).waitFor();

@@ -14,6 +14,8 @@ export interface FieldProps {
   label: string;
   hint?: string;
   errorMessage?: string;
+  /** Marks the frame of a field whose error is shown elsewhere. */
+  isInvalid?: boolean;
 }
 
 /** The label, frame, hint and error around an input. */
@@ -21,6 +23,7 @@ export function Field({
   label,
   hint,
   errorMessage,
+  isInvalid = errorMessage !== undefined,
   isFocused = false,
   children,
 }: FieldProps & { isFocused?: boolean; children: ReactNode }) {
@@ -32,9 +35,7 @@ export function Field({
       <AppText aria-hidden variant="secondary" weight="semibold">
         {label}
       </AppText>
-      <View style={[styles.frame, isFocused && styles.focused, errorMessage !== undefined && styles.invalid]}>
-        {children}
-      </View>
+      <View style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid]}>{children}</View>
       <InlineError message={errorMessage} />
       {hint && !errorMessage ? (
         <AppText variant="secondary" color="mutedText">

@@ -21,13 +21,13 @@ interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hint, errorMessage, icon, onBlur, ...inputProps }: TextFieldProps) {
+export function TextField({ label, hint, errorMessage, isInvalid, icon, onBlur, ...inputProps }: TextFieldProps) {
   const styles = useThemedStyles(createTextFieldStyles);
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <Field label={label} hint={hint} errorMessage={errorMessage} isFocused={isFocused}>
+    <Field label={label} hint={hint} errorMessage={errorMessage} isInvalid={isInvalid} isFocused={isFocused}>
       {icon && <Icon name={icon} size={20} color="mutedText" />}
       <TextInput
         aria-label={label}

@@ -2,6 +2,7 @@ import { type Control, type FieldPathByValue, type FieldValues, useController } 
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { InlineError } from '@/components/inline-error/inline-error';
 import { SelectField } from '@/components/select-field/select-field';
 import { TextField } from '@/components/text-field/text-field';
 import type { Currency } from '@/infrastructure/api/generated/schema';
@@ -48,27 +49,30 @@ export function FormMoneyField<Values extends FieldValues, Output>({
   const currency = findCurrency(currencies, moneyInput.currency);
 
   return (
-    <View style={styles.row}>
-      <View style={styles.amount}>
-        <TextField
-          ref={ref}
-          label={label}
-          inputMode="decimal"
-          placeholder={currency && formatAmountInput(0, currency, getDecimalSeparator())}
-          value={moneyInput.amountText}
-          onChangeText={(amountText) => onChange({ ...moneyInput, amountText })}
-          onBlur={onBlur}
-          errorMessage={fieldState.error?.message}
-        />
+    <View style={styles.field}>
+      <View style={styles.row}>
+        <View style={styles.amount}>
+          <TextField
+            ref={ref}
+            label={label}
+            inputMode="decimal"
+            placeholder={currency && formatAmountInput(0, currency, getDecimalSeparator())}
+            value={moneyInput.amountText}
+            onChangeText={(amountText) => onChange({ ...moneyInput, amountText })}
+            onBlur={onBlur}
+            isInvalid={fieldState.invalid}
+          />
+        </View>
+        <View style={styles.currency}>
+          <SelectField
+            label={t('money.currency')}
+            options={createCurrencyOptions(currencies)}
+            value={moneyInput.currency}
+            onChange={(code) => onChange({ ...moneyInput, currency: code })}
+          />
+        </View>
       </View>
-      <View style={styles.currency}>
-        <SelectField
-          label={t('money.currency')}
-          options={createCurrencyOptions(currencies)}
-          value={moneyInput.currency}
-          onChange={(code) => onChange({ ...moneyInput, currency: code })}
-        />
-      </View>
+      <InlineError message={fieldState.error?.message} />
     </View>
   );
 }
