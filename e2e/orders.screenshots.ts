@@ -23,8 +23,10 @@ test('request states of orders', async ({ createAccount, openApp }) => {
 });
 
 test('request states of orders-detail', async ({ createAccount, openApp }) => {
-  const ana = await createAccount(ANA);
-  const order = await createOrder(ana, await createListing(await createAccount(TOM)));
+  const [ana, tom] = [await createAccount(ANA), await createAccount(TOM)];
+  const order = await createOrder(ana, await createListing(tom));
+  // The chat list would cache the order if it were the last message.
+  await ana.sendMessages(await ana.openChatWith(tom), 'Thank you');
   await captureRequestStates('orders-detail', {
     urlPattern: new RegExp(`/orders/${order.id}`),
     async openPreviousScreen() {

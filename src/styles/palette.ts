@@ -4,7 +4,6 @@ const sharedColors = {
   mutedFill: '#5B6478',
   badge: '#D92D20',
   dangerFill: '#BD2222',
-  backdrop: '#101524',
   paper: '#FFFFFF',
   paperLine: '#D5DAE6',
   ink: '#00338D',
@@ -15,6 +14,7 @@ const sharedColors = {
 
 export const lightColors = {
   ...sharedColors,
+  backdrop: '#101524',
   background: '#FFFFFF',
   groupedBackground: '#F4F6FB',
   surface: '#FFFFFF',
@@ -42,6 +42,7 @@ export const lightColors = {
 
 export const darkColors: typeof lightColors = {
   ...sharedColors,
+  backdrop: '#000000',
   background: '#151B2E',
   groupedBackground: '#101524',
   surface: '#1E2538',

@@ -22,7 +22,7 @@ export const createBottomSheetStyles = ({ colors, radius, spacing }: Theme) =>
       height: 4,
       marginVertical: spacing.sm,
       borderRadius: radius.full,
-      backgroundColor: colors.border,
+      backgroundColor: colors.switchTrack,
     },
     header: { gap: spacing.sm },
     listHeader: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },

@@ -53,6 +53,7 @@ export function FileStep({ onUploaded }: { onUploaded: (csv: UploadedCsv) => voi
 
   return (
     <Screen
+      offlineMessage={t('crm.import.offline')}
       header={<StackHeader title={t('crm.import.title')} />}
       footer={
         <ScreenFooter

@@ -88,6 +88,7 @@ export function PreviewSteps({ csv, onRemoveFile }: { csv: UploadedCsv; onRemove
   return (
     <Screen
       background="grouped"
+      offlineMessage={t('crm.import.offline')}
       header={<StackHeader title={t(isReviewing ? 'crm.import.reviewTitle' : 'crm.import.mappingTitle')} />}
       footer={footer}
     >

@@ -8,6 +8,7 @@ import { useFormatMoney } from '@/domains/money/use-format-money.hook';
 import type { Deal, StageSummary } from '@/infrastructure/api/generated/schema';
 import { formatNumber } from '@/infrastructure/i18n/formatters';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
+import { MAX_FONT_SCALES } from '@/styles/theme';
 import { useThemedStyles } from '@/styles/theme.context';
 
 import { createDealBoardStyles } from './deal-board.styles';
@@ -48,13 +49,19 @@ export function DealColumn({ summary, width, drag, onOpenMenu, onRefresh }: Deal
     <View role="group" aria-label={label} style={{ width }}>
       {isDropTarget && <View style={styles.dropTarget} />}
       <View style={styles.columnHeader}>
-        <AppText role="heading" variant="subheading">
+        <AppText role="heading" variant="subheading" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
           {label}{' '}
-          <AppText variant="subheading" color="mutedText">
+          <AppText variant="subheading" maxFontSizeMultiplier={MAX_FONT_SCALES.compact} color="mutedText">
             {formatNumber(dealCount)}
           </AppText>
         </AppText>
-        <AppText variant="secondary" color="mutedText" align="right" style={styles.totals}>
+        <AppText
+          variant="secondary"
+          color="mutedText"
+          align="right"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+          style={styles.totals}
+        >
           {totalsText}
         </AppText>
       </View>

@@ -6,7 +6,7 @@ import { ActionSheet, type SheetAction } from '@/components/action-sheet/action-
 import type { SheetState } from '@/components/bottom-sheet/use-sheet.hook';
 import { useToast } from '@/components/toast/toast-provider';
 import type { Task } from '@/infrastructure/api/generated/schema';
-import { formatDayAndTime } from '@/infrastructure/i18n/formatters';
+import { formatDayAndTime, formatTime } from '@/infrastructure/i18n/formatters';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
 
 import { useUpdateTaskMutation } from '../../services/tasks.service';
@@ -27,7 +27,7 @@ export function TaskMenu({ sheet: { item: task, isOpen, close } }: { sheet: Shee
   const rescheduleActions = getSuggestedDueTimes(dayjs()).map(({ name, dueAt }): SheetAction => ({
     icon: DUE_TIME_ICONS[name],
     label: t(`crm.tasks.dueTimes.${name}`),
-    description: formatDayAndTime(dueAt),
+    description: name === 'tomorrow' ? formatTime(dueAt) : formatDayAndTime(dueAt),
     onPress: () =>
       updateTask({ taskId: task.id, dueAt: dueAt.toISOString(), done: false })
         .unwrap()

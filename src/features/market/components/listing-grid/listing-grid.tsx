@@ -1,7 +1,9 @@
 import type { ComponentProps } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { PagedList } from '@/components/paged-list/paged-list';
 import type { ListingSummary } from '@/infrastructure/api/generated/schema';
+import { MAX_FONT_SCALES } from '@/styles/theme';
 import { useThemedStyles } from '@/styles/theme.context';
 
 import { createListingGridStyles } from './listing-grid.styles';
@@ -15,12 +17,13 @@ interface ListingGridProps extends Pick<PagedListProps, 'query' | 'emptyState' |
 
 export function ListingGrid({ showsSeller, ...listProps }: ListingGridProps) {
   const styles = useThemedStyles(createListingGridStyles);
+  const { fontScale } = useWindowDimensions();
 
   return (
     <PagedList
       {...listProps}
       skeleton="grid"
-      numColumns={2}
+      numColumns={fontScale > MAX_FONT_SCALES.compact ? 1 : 2}
       contentContainerStyle={styles.content}
       renderItem={({ item }) => <ListingTile listing={item} showsSeller={showsSeller} />}
     />

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { installFakeApi } from '@/testing/fake-api';
 import { createSignedInApp, renderScreen } from '@/testing/render-app';
@@ -36,6 +36,15 @@ it('updates the total with the quantity', async () => {
   pressButton('Increase quantity');
 
   expect(await screen.findByText('$55.50')).toBeOnTheScreen();
+});
+
+it('decreases a quantity above the limit to 999', async () => {
+  await renderOrderSheet();
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Quantity'), '1200'));
+
+  await act(async () => pressButton('Decrease quantity'));
+
+  expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('999');
 });
 
 it.each(['', '0', '1000', '1.5'])('refuses the quantity "%s" without a request', async (quantity) => {

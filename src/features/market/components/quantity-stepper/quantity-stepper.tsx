@@ -7,7 +7,7 @@ import { MAX_FONT_SCALES } from '@/styles/theme';
 import { useTheme, useThemedStyles } from '@/styles/theme.context';
 
 import { createQuantityStepperStyles } from './quantity-stepper.styles';
-import { MAX_QUANTITY, quantitySchema } from '../../services/order-schema';
+import { MAX_QUANTITY } from '../../services/order-schema';
 
 interface QuantityStepperProps {
   value: string;
@@ -19,7 +19,7 @@ export function QuantityStepper({ value, onChange, errorMessage }: QuantityStepp
   const styles = useThemedStyles(createQuantityStepperStyles);
   const { colorScheme } = useTheme();
   const { t } = useTranslation();
-  const quantity = quantitySchema.safeParse(value).data ?? 0;
+  const quantity = Math.max(0, Number.parseInt(value, 10) || 0);
 
   return (
     <Field label={t('orders.quantity')} errorMessage={errorMessage}>
@@ -27,7 +27,7 @@ export function QuantityStepper({ value, onChange, errorMessage }: QuantityStepp
         icon="remove"
         label={t('orders.decreaseQuantity')}
         isDisabled={quantity <= 1}
-        onPress={() => onChange(String(quantity - 1))}
+        onPress={() => onChange(String(Math.min(quantity - 1, MAX_QUANTITY)))}
       />
       <TextInput
         aria-label={t('orders.quantity')}

@@ -1,5 +1,6 @@
 export const crmImport = {
   title: 'Import clients',
+  offline: 'You’re offline. Connect to import.',
   introTitle: 'Bring your client list',
   introDescription:
     'Choose a CSV file of up to 10,000 rows and 10 MB, from Excel, Google or Outlook. You’ll see a preview first.',
