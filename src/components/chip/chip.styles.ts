@@ -15,6 +15,7 @@ export const createChipStyles = ({ colors, radius, sizes, spacing }: Theme) =>
       justifyContent: 'center',
       gap: 6,
       paddingHorizontal: 14,
+      paddingVertical: spacing.xs,
       borderRadius: radius.full,
       backgroundColor: colors.controlBackground,
     },

@@ -1,5 +1,5 @@
-import { AppText } from '@/components/app-text/app-text';
 import { CoverRow } from '@/domains/listings/components/cover-row/cover-row';
+import { AmountText } from '@/domains/money/components/amount-text/amount-text';
 import { useFormatMoney } from '@/domains/money/use-format-money.hook';
 import type { Order } from '@/infrastructure/api/generated/schema';
 
@@ -12,9 +12,7 @@ export function OrderSummary({ order, subtitle }: { order: Order; subtitle: stri
   return (
     <CoverRow imageKey={order.coverKey} category={order.category} title={order.title} subtitle={subtitle}>
       <OrderStatusLabel status={order.status} />
-      <AppText weight="semibold" style={{ fontVariant: ['tabular-nums'] }}>
-        {formatMoney(order.totalMinor, order.currency)}
-      </AppText>
+      <AmountText weight="semibold">{formatMoney(order.totalMinor, order.currency)}</AmountText>
     </CoverRow>
   );
 }

@@ -15,5 +15,4 @@ export const createOrderTotalStyles = ({ colors, spacing }: Theme) =>
       borderBottomWidth: 1,
       borderColor: colors.border,
     },
-    amount: { flexShrink: 1, fontVariant: ['tabular-nums'] },
   });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text/app-text';
+import { AmountText } from '@/domains/money/components/amount-text/amount-text';
 import { useThemedStyles } from '@/styles/theme.context';
 
 import { createOrderTotalStyles } from './order-total.styles';
@@ -13,9 +14,7 @@ export function OrderTotal({ totalText }: { totalText: string }) {
   return (
     <View accessible aria-live="polite" style={styles.total}>
       <AppText color="mutedText">{t('orders.total')}</AppText>
-      <AppText variant="heading" style={styles.amount}>
-        {totalText}
-      </AppText>
+      <AmountText variant="heading">{totalText}</AmountText>
     </View>
   );
 }

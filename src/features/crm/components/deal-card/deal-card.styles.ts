@@ -18,6 +18,5 @@ export const createDealCardStyles = ({ colors, radius, spacing }: Theme) =>
       justifyContent: 'space-between',
       gap: spacing.xs,
     },
-    amount: { fontVariant: ['tabular-nums'] },
     menuButton: { position: 'absolute', top: 3, right: spacing.xxs },
   });

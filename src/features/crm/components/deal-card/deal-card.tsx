@@ -6,6 +6,7 @@ import { AppText } from '@/components/app-text/app-text';
 import { IconButton } from '@/components/icon-button/icon-button';
 import { StatusLabel } from '@/components/status-label/status-label';
 import { Touchable } from '@/components/touchable/touchable';
+import { AmountText } from '@/domains/money/components/amount-text/amount-text';
 import { useFormatMoney } from '@/domains/money/use-format-money.hook';
 import type { Deal } from '@/infrastructure/api/generated/schema';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
@@ -49,9 +50,9 @@ export function DealCard({ deal, onOpenMenu, isLifted }: DealCardProps) {
           </AppText>
         </View>
         <View style={styles.footer}>
-          <AppText variant="subheading" weight="bold" style={styles.amount}>
+          <AmountText variant="subheading" weight="bold">
             {formatMoney(deal.amountMinor, deal.currency)}
-          </AppText>
+          </AmountText>
           {dueDate && <StatusLabel {...dueDate} />}
         </View>
       </Touchable>

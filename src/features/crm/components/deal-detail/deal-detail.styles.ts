@@ -5,7 +5,6 @@ import type { Theme } from '@/styles/theme';
 export const createDealDetailStyles = ({ colors, radius, spacing }: Theme) =>
   StyleSheet.create({
     heading: { gap: spacing.xs },
-    amount: { fontVariant: ['tabular-nums'] },
     stageRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md },
     progress: { flexDirection: 'row', gap: spacing.xs },
     step: { flex: 1, height: 6, borderRadius: radius.full, backgroundColor: colors.border },

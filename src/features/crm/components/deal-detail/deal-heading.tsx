@@ -6,6 +6,7 @@ import { useSheet } from '@/components/bottom-sheet/use-sheet.hook';
 import { Button } from '@/components/button/button';
 import { Card } from '@/components/card/card';
 import { StatusLabel } from '@/components/status-label/status-label';
+import { AmountText } from '@/domains/money/components/amount-text/amount-text';
 import { useFormatMoney } from '@/domains/money/use-format-money.hook';
 import type { Deal } from '@/infrastructure/api/generated/schema';
 import { TONES } from '@/styles/theme';
@@ -35,9 +36,9 @@ export function DealHeading({ deal }: { deal: Deal }) {
         <AppText role="heading" variant="heading">
           {deal.title}
         </AppText>
-        <AppText variant="display" color="titleText" style={styles.amount}>
+        <AmountText variant="display" color="titleText">
           {formatMoney(deal.amountMinor, deal.currency)}
-        </AppText>
+        </AmountText>
       </View>
       <Card>
         <View style={styles.stageRow}>

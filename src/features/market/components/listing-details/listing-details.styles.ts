@@ -7,6 +7,5 @@ export const createListingDetailsStyles = ({ spacing }: Theme) =>
     summary: { gap: spacing.xxs },
     title: { marginTop: spacing.sm },
     priceRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-    price: { flexShrink: 1, fontVariant: ['tabular-nums'] },
     description: { marginTop: -spacing.xs, lineHeight: 22 },
   });

@@ -9,6 +9,7 @@ import { ScreenScrollView } from '@/components/screen/screen';
 import { StatusLabel } from '@/components/status-label/status-label';
 import { getSellerName } from '@/domains/listings/listing-text';
 import { useGetStorefrontQuery } from '@/domains/listings/listings.service';
+import { AmountText } from '@/domains/money/components/amount-text/amount-text';
 import { useFormatMoney } from '@/domains/money/use-format-money.hook';
 import { UserAvatar } from '@/domains/users/components/user-avatar/user-avatar';
 import type { Listing } from '@/infrastructure/api/generated/schema';
@@ -40,9 +41,9 @@ export function ListingDetails({ listing }: { listing: Listing }) {
           {listing.title}
         </AppText>
         <View style={styles.priceRow}>
-          <AppText variant="heading" color="primary" style={styles.price}>
+          <AmountText variant="heading" color="primary">
             {formatMoney(listing.priceMinor, listing.currency)}
-          </AppText>
+          </AmountText>
           {listing.unit !== '' && (
             <AppText variant="secondary" color="mutedText">
               {t('market.perUnit', { unit: listing.unit })}

@@ -17,6 +17,5 @@ export const createListingTileStyles = ({ colors, radius, spacing }: Theme) =>
     dimmed: { opacity: 0.45 },
     text: { gap: spacing.xxs, paddingHorizontal: spacing.md, paddingTop: 10, paddingBottom: spacing.md },
     priceRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
-    price: { flexShrink: 1, fontVariant: ['tabular-nums'] },
     status: { position: 'absolute', top: spacing.sm, left: spacing.sm, right: spacing.sm },
   });

@@ -7,6 +7,7 @@ import { StatusLabel } from '@/components/status-label/status-label';
 import { Touchable } from '@/components/touchable/touchable';
 import { ListingCover } from '@/domains/listings/components/listing-cover/listing-cover';
 import { getSellerName } from '@/domains/listings/listing-text';
+import { AmountText } from '@/domains/money/components/amount-text/amount-text';
 import { useFormatMoney } from '@/domains/money/use-format-money.hook';
 import type { ListingSummary } from '@/infrastructure/api/generated/schema';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
@@ -38,9 +39,7 @@ export const ListingTile = memoizeRow(function ListingTile({
       />
       <View style={styles.text}>
         <View style={styles.priceRow}>
-          <AppText variant="title" style={styles.price}>
-            {formatMoney(listing.priceMinor, listing.currency)}
-          </AppText>
+          <AmountText variant="title">{formatMoney(listing.priceMinor, listing.currency)}</AmountText>
           {listing.unit !== '' && (
             <AppText variant="caption" color="mutedText" numberOfLines={1}>
               / {listing.unit}

@@ -11,8 +11,8 @@ export const crm = {
     clients_other: '{{count, number}} clients',
     openDeals_one: '1 open deal',
     openDeals_other: '{{count, number}} open deals',
-    dueTasks_one: '1 task today',
-    dueTasks_other: '{{count, number}} tasks today',
+    dueTasks_one: '1 task due',
+    dueTasks_other: '{{count, number}} tasks due',
   },
   fields: {
     name: 'Name',

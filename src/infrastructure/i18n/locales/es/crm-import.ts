@@ -3,7 +3,7 @@ import type * as en from '../en/crm-import';
 
 export const crmImport: Translation<typeof en.crmImport> = {
   title: 'Importar clientes',
-  offline: 'Sin conexión. Conéctate para importar.',
+  offline: 'Estás sin conexión. Conéctate para importar.',
   introTitle: 'Trae tu lista de clientes',
   introDescription:
     'Elige un archivo CSV de Excel, Google u Outlook, de hasta 10 000 filas y 10 MB. Lo revisarás antes de añadir nada.',

@@ -13,8 +13,8 @@ export const crm: Translation<typeof en.crm> = {
     clients_other: '{{count, number}} clientes',
     openDeals_one: '1 negocio abierto',
     openDeals_other: '{{count, number}} negocios abiertos',
-    dueTasks_one: '1 tarea hoy',
-    dueTasks_other: '{{count, number}} tareas hoy',
+    dueTasks_one: '1 tarea por hacer',
+    dueTasks_other: '{{count, number}} tareas por hacer',
   },
   fields: {
     name: 'Nombre',
