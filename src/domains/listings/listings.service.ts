@@ -12,11 +12,11 @@ import type {
 import { persistEndpoint } from '@/infrastructure/api/offline-cache';
 import { createPageRequest, type Cursor, CURSOR_PAGINATION, trimToFirstPage } from '@/infrastructure/api/pagination';
 
-export type ListingListQuery = Omit<NonNullable<operations['listListings']['parameters']['query']>, 'cursor'>;
+type ListingListQuery = Omit<NonNullable<operations['listListings']['parameters']['query']>, 'cursor'>;
 
 const LIST_TAG = { type: 'Listing', id: 'LIST' } as const;
 
-export const listingsApi = api.injectEndpoints({
+const listingsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listListings: build.infiniteQuery<PaginatedListingSummaryList, ListingListQuery, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,

@@ -10,7 +10,7 @@ import { type AmountErrorCause, MAX_AMOUNT_MINOR, parseAmount } from './parse-am
 
 const FALLBACK_CURRENCY_CODE = 'USD';
 
-export interface Money {
+interface Money {
   amountMinor: number;
   currency: string;
 }

@@ -3,7 +3,7 @@ import type { Currency } from '@/infrastructure/api/generated/schema';
 export const MAX_AMOUNT_MINOR = 1_000_000_000_000;
 
 export type AmountErrorCause = 'notAnAmount' | 'negative' | 'tooManyDecimals' | 'aboveMaximum';
-export type ParsedAmount = { amountMinor: number } | { errorCause: AmountErrorCause };
+type ParsedAmount = { amountMinor: number } | { errorCause: AmountErrorCause };
 
 const CURRENCY_SYMBOL = '[A-Z]{0,2}[$¢£¥₠-₿]';
 const PLAIN_INTEGER = /^\d*$/;

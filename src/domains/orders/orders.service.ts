@@ -11,7 +11,7 @@ import type {
 import { persistEndpoint } from '@/infrastructure/api/offline-cache';
 import { createPageRequest, type Cursor, CURSOR_PAGINATION, trimToFirstPage } from '@/infrastructure/api/pagination';
 
-export type OrderListQuery = Omit<NonNullable<operations['listOrders']['parameters']['query']>, 'cursor'>;
+type OrderListQuery = Omit<NonNullable<operations['listOrders']['parameters']['query']>, 'cursor'>;
 export type OrderAction = Order['availableActions'][number];
 
 const LIST_TAG = { type: 'Order', id: 'LIST' } as const;
@@ -21,7 +21,7 @@ export function getOrderTags(orderId: string) {
   return [LIST_TAG, { type: 'Order', id: orderId } as const];
 }
 
-export const ordersApi = api.injectEndpoints({
+const ordersApi = api.injectEndpoints({
   endpoints: (build) => ({
     listOrders: build.infiniteQuery<PaginatedOrderList, OrderListQuery, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,

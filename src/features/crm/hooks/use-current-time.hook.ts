@@ -1,22 +1,11 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
-const UPDATE_INTERVAL_MS = 15_000;
+import { subscribeToClock } from '@/infrastructure/hooks/use-current-day.hook';
 
 /** Keeps "Today" and "Overdue" right on a screen that stays open. */
 export function useCurrentTime(): Dayjs {
   const [now, setNow] = useState(() => dayjs());
-
-  useEffect(() => {
-    const updateTime = () => setNow(dayjs());
-    const timer = setInterval(updateTime, UPDATE_INTERVAL_MS);
-    const subscription = AppState.addEventListener('change', updateTime);
-    return () => {
-      clearInterval(timer);
-      subscription.remove();
-    };
-  }, []);
-
+  useEffect(() => subscribeToClock(() => setNow(dayjs())), []);
   return now;
 }

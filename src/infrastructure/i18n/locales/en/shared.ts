@@ -17,7 +17,6 @@ export const shared = {
     edit: 'Edit',
     email: 'E-mail',
     more: 'More options',
-    next: 'Next',
     noDate: 'No date',
     remove: 'Remove',
     removeDate: 'Remove date',

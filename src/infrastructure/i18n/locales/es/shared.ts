@@ -20,7 +20,6 @@ export const shared: Translation<typeof en.shared> = {
     edit: 'Editar',
     email: 'Correo electrónico',
     more: 'Más opciones',
-    next: 'Siguiente',
     noDate: 'Sin fecha',
     remove: 'Quitar',
     removeDate: 'Quitar fecha',
