@@ -68,7 +68,10 @@ export const test = baseTest.extend<TestFixtures, { server: ServerStack }>({
       contexts.push(context);
       await context.addInitScript(storeInitialValues, {
         apiUrl: server.apiUrl,
-        ...(account && { sessionTokens: JSON.stringify({ ...account.tokens, receivedAt: Date.now() }) }),
+        ...(account && {
+          hasSession: 'true',
+          sessionTokens: JSON.stringify({ ...account.tokens, receivedAt: Date.now() }),
+        }),
       });
       const page = await context.newPage();
       trackRequests(page);
