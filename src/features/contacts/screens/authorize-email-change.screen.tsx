@@ -64,7 +64,7 @@ export function AuthorizeEmailChangeScreen({ route }: ScreenProps<'AuthorizeEmai
   }
 
   return (
-    <Screen header={<StackHeader title={t(`identifiers.authorization.header.${action}`, { email })} />}>
+    <Screen header={<StackHeader title={t(`identifiers.authorization.header.${action}`)} subtitle={email} />}>
       <QueryState query={query} skeleton="cards">
         {renderStep}
       </QueryState>

@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/app-text/app-text';
+import { useSheet } from '@/components/bottom-sheet/use-sheet.hook';
 import { Button } from '@/components/button/button';
 import { StackHeader } from '@/components/header/header';
 import { Notice } from '@/components/notice/notice';
@@ -18,17 +18,12 @@ import { useListIdentifiersQuery } from '../services/identifiers.service';
 export function IdentifiersScreen({ navigation }: ScreenProps<'Identifiers'>) {
   const { t } = useTranslation();
   const query = useListIdentifiersQuery();
-  // It outlives the open state, so that a closing sheet keeps its text.
-  const [selectedIdentifier, setSelectedIdentifier] = useState<Identifier>();
-  const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+  const optionsSheet = useSheet<Identifier>();
 
   function renderCard(identifier: Identifier) {
-    function openOptions() {
-      setSelectedIdentifier(identifier);
-      setAreOptionsOpen(true);
-    }
-
-    return <IdentifierCard key={identifier.id} identifier={identifier} onOpenOptions={openOptions} />;
+    return (
+      <IdentifierCard key={identifier.id} identifier={identifier} onOpenOptions={() => optionsSheet.open(identifier)} />
+    );
   }
 
   function renderAddButton(route: 'AddEmail' | 'AddPhone', label: string, refusalMessage: string | false) {
@@ -69,12 +64,8 @@ export function IdentifiersScreen({ navigation }: ScreenProps<'Identifiers'>) {
       <QueryState query={query} skeleton="cards">
         {renderIdentifiers}
       </QueryState>
-      {selectedIdentifier && (
-        <IdentifierOptions
-          identifier={selectedIdentifier}
-          isOpen={areOptionsOpen}
-          onClose={() => setAreOptionsOpen(false)}
-        />
+      {optionsSheet.item && (
+        <IdentifierOptions identifier={optionsSheet.item} isOpen={optionsSheet.isOpen} onClose={optionsSheet.close} />
       )}
     </Screen>
   );

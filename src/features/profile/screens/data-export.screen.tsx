@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button/button';
 import { RowGroup } from '@/components/card/card';
 import { StackHeader } from '@/components/header/header';
+import { PageIntro } from '@/components/page-intro/page-intro';
 import { QueryState } from '@/components/query-state/query-state';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/screen/screen';
 import { Section } from '@/components/section/section';
@@ -13,7 +14,6 @@ import { formatDate, formatDayAndTime, formatFileSize } from '@/infrastructure/i
 import { useAppDispatch } from '@/infrastructure/store/store.hooks';
 
 import { FactRow } from '../components/fact-row/fact-row';
-import { PageIntro } from '../components/page-intro/page-intro';
 import { shareDataExport, useGetDataExportQuery, useRequestDataExportMutation } from '../services/data-export.service';
 
 const STATUS_ICONS = {

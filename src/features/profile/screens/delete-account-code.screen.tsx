@@ -4,14 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { CodeForm } from '@/components/code-form/code-form';
 import { StackHeader } from '@/components/header/header';
+import { IconTile } from '@/components/icon-tile/icon-tile';
 import { Notice } from '@/components/notice/notice';
 import { Screen, ScreenScrollView } from '@/components/screen/screen';
+import { StepHeading } from '@/components/step-heading/step-heading';
 import { useToast } from '@/components/toast/toast-provider';
+import { CodeDescription } from '@/domains/contacts/components/code-description/code-description';
 import { useCurrentUser } from '@/domains/users/use-current-user.hook';
 import { useAppDispatch } from '@/infrastructure/store/store.hooks';
 import type { ScreenProps } from '@/navigation/route-params';
 
-import { PageIntro } from '../components/page-intro/page-intro';
 import {
   matchAccountDeletion,
   useDeleteAccountMutation,
@@ -37,11 +39,10 @@ export function DeleteAccountCodeScreen({ route }: ScreenProps<'DeleteAccountCod
   return (
     <Screen header={<StackHeader title={t('privacy.deletion.title')} />}>
       <ScreenScrollView>
-        <PageIntro
-          icon="mail-unread"
-          tone="danger"
+        <StepHeading
+          illustration={<IconTile icon="mail-unread" tone="danger" size={64} />}
           title={t('codeForm.title')}
-          description={t('codeForm.description', { destination: email })}
+          description={<CodeDescription destination={email} />}
         />
         <CodeForm
           submitLabel={t('privacy.deletion.confirm')}

@@ -6,6 +6,7 @@ import { RowGroup } from '@/components/card/card';
 import { StackHeader } from '@/components/header/header';
 import { IconTile } from '@/components/icon-tile/icon-tile';
 import { ListRow } from '@/components/list-row/list-row';
+import { PageIntro } from '@/components/page-intro/page-intro';
 import { QueryState } from '@/components/query-state/query-state';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/screen/screen';
 import { SwitchRow } from '@/components/switch-row/switch-row';
@@ -15,7 +16,6 @@ import { useAsyncAction } from '@/infrastructure/hooks/use-async-action.hook';
 import type { ScreenProps } from '@/navigation/route-params';
 
 import { DeletionEffects } from '../components/deletion-effects/deletion-effects';
-import { PageIntro } from '../components/page-intro/page-intro';
 import { useGetDeletionSummaryQuery, useRequestDeletionCodeMutation } from '../services/account-deletion.service';
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>) {

@@ -5,8 +5,8 @@ import { DiscardGuard } from '@/components/discard-guard/discard-guard';
 import { StackHeader } from '@/components/header/header';
 import { InlineError } from '@/components/inline-error/inline-error';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/screen/screen';
-import { FormTextField } from '@/components/text-field/text-field';
 import { useToast } from '@/components/toast/toast-provider';
+import { ProfileFields } from '@/domains/users/components/profile-fields/profile-fields';
 import { profileSchema } from '@/domains/users/profile-schema';
 import { useCurrentUser } from '@/domains/users/use-current-user.hook';
 import { useUpdateProfileMutation } from '@/domains/users/users.service';
@@ -44,25 +44,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
     >
       <ScreenScrollView>
         <AvatarEditor />
-        <FormTextField
-          control={form.control}
-          name="displayName"
-          label={t('auth.name')}
-          hint={t('profile.edit.nameHint')}
-          autoComplete="name"
-          autoCapitalize="words"
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus('company')}
-        />
-        <FormTextField
-          control={form.control}
-          name="company"
-          label={t('auth.company')}
-          autoComplete="organization"
-          autoCapitalize="words"
-          enterKeyHint="done"
-          onSubmitEditing={form.submitForm}
-        />
+        <ProfileFields form={form} nameHint={t('profile.edit.nameHint')} />
       </ScreenScrollView>
       <DiscardGuard hasUnsavedChanges={form.isDirty && !form.isSubmitting} />
     </Screen>

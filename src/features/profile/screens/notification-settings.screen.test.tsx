@@ -79,7 +79,7 @@ test('removes the permission card once the prompt is accepted', async () => {
 test('opens the phone’s settings when permission is denied', async () => {
   await renderSettings({ permission: 'denied' });
 
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Open settings' })));
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Open Settings' })));
 
   expect(Linking.openSettings).toHaveBeenCalled();
 });

@@ -67,7 +67,7 @@ export function NotificationSettingsScreen() {
       header={<StackHeader title={t('notifications.title')} />}
       offlineMessage={t('notifications.offline')}
     >
-      <QueryState query={query} skeleton="rows">
+      <QueryState query={query} skeleton="cards">
         {(settings) => (
           <ScreenScrollView>
             {settings.hasPushGateway ? null : <Notice message={t('notifications.noGateway')} />}

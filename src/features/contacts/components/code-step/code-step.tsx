@@ -8,6 +8,7 @@ import type { IconName } from '@/components/icon/icon';
 import { IconTile } from '@/components/icon-tile/icon-tile';
 import { InlineError } from '@/components/inline-error/inline-error';
 import { StepHeading } from '@/components/step-heading/step-heading';
+import { CodeDescription } from '@/domains/contacts/components/code-description/code-description';
 import { hasErrorCode } from '@/infrastructure/api/api-error';
 import { useAsyncAction } from '@/infrastructure/hooks/use-async-action.hook';
 import { getErrorMessage } from '@/infrastructure/i18n/error-messages';
@@ -66,7 +67,9 @@ export function CodeStep({ icon, title, destination, submitLabel, isDestructive,
       <StepHeading
         illustration={<IconTile icon={icon} tone={hasFailed ? 'warning' : 'primary'} size={64} />}
         title={hasFailed ? t('identifiers.codeNotSent') : title}
-        description={t(isSent ? 'codeForm.description' : 'identifiers.codeDestination', { destination })}
+        description={
+          isSent ? <CodeDescription destination={destination} /> : t('identifiers.codeDestination', { destination })
+        }
       />
       {renderBody()}
     </>

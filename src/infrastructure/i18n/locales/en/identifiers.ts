@@ -39,7 +39,7 @@ export const identifiers = {
   codeNotSent: 'Couldn’t send the code',
   authorization: {
     title: 'Confirm it’s you',
-    header: { add: 'Add {{email}}', remove: 'Remove {{email}}', make_primary: 'Sign in with {{email}}' },
+    header: { add: 'Add e-mail', remove: 'Remove e-mail', make_primary: 'New primary e-mail' },
     submit: { add: 'Continue', remove: 'Remove address', make_primary: 'Make primary' },
     otherRecipient: 'Send it to another address',
     otherRecipientTitle: 'Send the code to',

@@ -15,7 +15,6 @@ export const moderation = {
     emptyDescription: 'To block someone, open your chat with them and tap their name.',
   },
   report: {
-    action: 'Report',
     titles: { message: 'Report message', listing: 'Report offer', user: 'Report person' },
     disclosures: {
       message: 'Our moderators get a copy of this message, and nothing else from the chat.',

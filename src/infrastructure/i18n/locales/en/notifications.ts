@@ -29,7 +29,7 @@ export const notifications = {
     },
     denied: {
       description: 'Allow them for Handsel in your phone’s settings.',
-      action: 'Open settings',
+      action: 'Open Settings',
     },
   },
 };

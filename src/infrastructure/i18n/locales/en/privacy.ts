@@ -78,7 +78,7 @@ export const privacy = {
     },
     notes: {
       openOrderCount: 'Cancelled. We tell the other side.',
-      pendingDocumentCount: 'Cancelled, with the reason in the audit trail.',
+      pendingDocumentCount: 'Cancelled, with the reason in the history.',
       directChatCount: 'Read-only from then on.',
       groupCount: 'You leave, and the others carry on.',
       messageCount: 'Shown as from “Deleted user”.',

@@ -9,7 +9,7 @@ export const identifiers: Translation<typeof en.identifiers> = {
   primary: 'Principal · inicias sesión con él',
   verifiedOn: 'Confirmado el {{date}}',
   unverified: 'Sin confirmar',
-  discoverable: 'Pueden encontrarme por él',
+  discoverable: 'Pueden encontrarme',
   optionsFor: 'Opciones de {{value}}',
   addEmail: 'Añadir correo',
   addPhone: 'Añadir teléfono',
@@ -42,7 +42,7 @@ export const identifiers: Translation<typeof en.identifiers> = {
   codeNotSent: 'No pudimos enviar el código',
   authorization: {
     title: 'Confirma que eres tú',
-    header: { add: 'Añadir {{email}}', remove: 'Quitar {{email}}', make_primary: 'Entrar con {{email}}' },
+    header: { add: 'Añadir correo', remove: 'Quitar correo', make_primary: 'Nuevo correo principal' },
     submit: { add: 'Continuar', remove: 'Quitar correo', make_primary: 'Hacer principal' },
     otherRecipient: 'Enviarlo a otro correo',
     otherRecipientTitle: 'Enviar el código a',

@@ -18,7 +18,6 @@ export const moderation: Translation<typeof en.moderation> = {
     emptyDescription: 'Para bloquear a alguien, abre el chat con esa persona y toca su nombre.',
   },
   report: {
-    action: 'Denunciar',
     titles: { message: 'Denunciar mensaje', listing: 'Denunciar oferta', user: 'Denunciar a una persona' },
     disclosures: {
       message: 'Nuestro equipo de moderación recibe una copia de este mensaje, y nada más del chat.',

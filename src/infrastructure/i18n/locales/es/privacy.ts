@@ -81,7 +81,7 @@ export const privacy: Translation<typeof en.privacy> = {
     },
     notes: {
       openOrderCount: 'Cancelación, con aviso a la otra parte.',
-      pendingDocumentCount: 'Cancelación, con el motivo en el registro de auditoría.',
+      pendingDocumentCount: 'Cancelación, con el motivo en el historial.',
       directChatCount: 'Solo lectura desde ese momento.',
       groupCount: 'Tú sales y los demás continúan.',
       messageCount: 'Con «Usuario eliminado» como remitente.',
