@@ -12,6 +12,7 @@ import {
   drawSignature,
   getViewer,
   placeFields,
+  selectField,
   shareFile,
   verifyInApp,
   waitForPageImage,
@@ -91,11 +92,44 @@ test.describe('fields', () => {
     const page = await openApp(maya, { path: `documents/${draft.id}` });
     await pressButton(page, /^Signature boxes/);
 
-    await pressButton(page, `Signature box for ${ANA.email}`);
+    await selectField(getButton(page, `Signature box for ${ANA.email}`));
     await pressButton(page, 'Remove');
     await pressButton(page, 'Save');
 
     await expect(getText(page, /^Optional\. Without them/)).toBeVisible();
+  });
+
+  test('selecting a field selects its signer', async ({ createAccount, openApp }) => {
+    const maya = await createAccount(MAYA);
+    const draft = await placeFields(maya, await createDraft(maya, { signers: [ANA.email, TOM.email] }));
+    const page = await openApp(maya, { path: `documents/${draft.id}` });
+    await pressButton(page, /^Signature boxes/);
+
+    await selectField(getButton(page, `Signature box for ${TOM.email}`));
+
+    await expect(page.getByRole('tab', { name: TOM.email, selected: true })).toBeVisible();
+  });
+
+  test('the page picker opens at the current page', async ({ createAccount, openApp }) => {
+    const maya = await createAccount(MAYA);
+    const draft = await placeFields(maya, await createDraft(maya, { signers: [ANA.email], pageCount: 60 }), 60);
+    const page = await openApp(maya, { path: `documents/${draft.id}` });
+    await pressButton(page, /^Signature boxes/);
+
+    await pressButton(page, 'Page 60 of 60');
+
+    await expect(page.getByRole('radio', { name: 'Page 60, 2 boxes' })).toBeInViewport();
+  });
+
+  test('“Where I sign” scrolls to the signer’s field', async ({ createAccount, openApp }) => {
+    const maya = await createAccount(MAYA);
+    const draft = await placeFields(maya, await createDraft(maya, { signers: [maya], pageCount: 30 }), 30);
+    const page = await openApp(maya, { path: `documents/${draft.id}` });
+    await pressButton(page, /Read the document/);
+
+    await pressButton(page, 'Where I sign');
+
+    await expect(getText(page, 'Page 30 of 30')).toBeVisible();
   });
 
   test('a signer sees where they sign and who has signed', async ({ createAccount, openApp, inbox }) => {

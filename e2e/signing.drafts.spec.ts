@@ -104,3 +104,15 @@ test('search finds a document by a signer’s name', async ({ openApp, ana, maya
 
   await expect(getButton(page, /^(Supply agreement|Equipment lease)/)).toHaveText([/Supply agreement/]);
 });
+
+test('a search without results under a filter widens to all documents', async ({ openApp, maya }) => {
+  await createDraft(maya, { signers: [] });
+  const page = await openApp(maya);
+  await openTab(page, 'Documents');
+  await openTab(page, 'To sign');
+  await page.getByRole('searchbox', { name: 'Search by title or person' }).fill('supply');
+
+  await pressButton(page, 'Search all documents');
+
+  await expect(getButton(page, /^Supply agreement/)).toBeVisible();
+});

@@ -1,10 +1,13 @@
-import { appendFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { TOM } from './support/account';
 import { attachFile, goOffline } from './support/chat-actions';
 import { test } from './support/chat-fixtures';
-import { agreeAndRequestCode, sendDocument, signOnScreen, submitSigningCode } from './support/documents';
+import {
+  agreeAndRequestCode,
+  alterStoredFile,
+  sendDocument,
+  signOnScreen,
+  submitSigningCode,
+} from './support/documents';
 import { expect } from './support/fixtures';
 import {
   enterCode,
@@ -84,7 +87,7 @@ test('acceptance 6: a changed file cannot be signed', async ({ server, openApp, 
   await pressButton(page, 'Sign');
   await agreeAndRequestCode(page);
 
-  appendFileSync(path.join(server.storageDirectory, 'attachments', attachment.id, 'content'), '% altered');
+  alterStoredFile(server.storageDirectory, attachment.id);
   await submitSigningCode(page, await inbox.waitForCode(ana.person.email));
 
   await expect(getText(page.getByRole('dialog'), /^Document changed/)).toBeVisible();
@@ -94,7 +97,7 @@ test('acceptance 6: a changed file cannot be signed', async ({ server, openApp, 
 
 test('a changed file is not shown for review', async ({ server, openApp, ana, maya }) => {
   const { id, attachment } = await sendDocument(maya, { signers: [ana] });
-  appendFileSync(path.join(server.storageDirectory, 'attachments', attachment.id, 'content'), '% altered');
+  alterStoredFile(server.storageDirectory, attachment.id);
   const page = await openApp(ana, { path: `documents/${id}` });
 
   await pressButton(page, 'Sign');

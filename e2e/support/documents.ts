@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { appendFileSync } from 'node:fs';
+import { join } from 'node:path';
 
 import type { Page } from '@playwright/test';
 
@@ -51,6 +53,10 @@ export async function signDocument(signer: Account, documentId: string, inbox: I
 
 export async function declineDocument(signer: Account, documentId: string, reason: string) {
   return signer.request('POST', `${await getRequestPath(signer, documentId)}/decline`, { reason });
+}
+
+export function alterStoredFile(storageDirectory: string, attachmentId: string) {
+  appendFileSync(join(storageDirectory, 'attachments', attachmentId, 'content'), '% altered');
 }
 
 /** On the review screen, agrees and opens the code sheet. */

@@ -15,15 +15,20 @@ export async function waitForPageImage(page: Page, pageNumber = 1) {
   await getViewer(page).locator(`[data-number="${pageNumber}"][data-status="loaded"]`).waitFor({ timeout: 30_000 });
 }
 
-export async function getBox(locator: Locator) {
+async function getBox(locator: Locator) {
   await locator.hover();
   return (await locator.boundingBox())!;
 }
 
+/** `force` is needed because the field's visible box covers its touch target. Both receive the gesture. */
+export async function selectField(field: Locator) {
+  await field.click({ force: true });
+}
+
 /** Drags `field` so that its centre lies at the given fractions of `pageImage`. */
 export async function dragField(page: Page, field: Locator, pageImage: Locator, target: { x: number; y: number }) {
+  await selectField(field);
   const pageBox = (await pageImage.boundingBox())!;
-  await field.hover();
   await page.mouse.down();
   await page.mouse.move(pageBox.x + target.x * pageBox.width, pageBox.y + target.y * pageBox.height, { steps: 30 });
   await page.mouse.up();

@@ -5,8 +5,6 @@ import type { DocumentDetail, FieldPlacementRequest, SignatureField } from '@/in
 
 import type { FieldRect } from '../services/field-geometry';
 
-export const MAX_FIELD_COUNT = 200;
-
 /** The editor's unsaved copy of a draft's fields, and which of them is selected. */
 export function useFieldPlacements(document: DocumentDetail) {
   const [editedFields, setEditedFields] = useState<SignatureField[]>();

@@ -7,8 +7,12 @@ import { SentDocument } from '../components/sent-document/sent-document';
 export function DocumentDetailScreen({ route }: ScreenProps<'DocumentDetail'>) {
   return (
     <DocumentLoader key={route.params.documentId} documentId={route.params.documentId}>
-      {(document) =>
-        document.status === 'draft' ? <DraftEditor draft={document} /> : <SentDocument document={document} />
+      {(document, retryBanner) =>
+        document.status === 'draft' ? (
+          <DraftEditor draft={document} retryBanner={retryBanner} />
+        ) : (
+          <SentDocument document={document} retryBanner={retryBanner} />
+        )
       }
     </DocumentLoader>
   );

@@ -9,15 +9,14 @@ import { IconButton } from '@/components/icon-button/icon-button';
 import { PagedList } from '@/components/paged-list/paged-list';
 import { Screen, ScreenToolbar } from '@/components/screen/screen';
 import { SearchField } from '@/components/search-field/search-field';
+import { useSearchField } from '@/components/search-field/use-search-field.hook';
 import { useToast } from '@/components/toast/toast-provider';
-import { MAX_TITLE_LENGTH } from '@/domains/documents/document-limits';
 import {
   type DocumentListQuery,
   useDocumentsBadgeCount,
   useListDocumentsInfiniteQuery,
 } from '@/domains/documents/documents.service';
 import { useAsyncAction } from '@/infrastructure/hooks/use-async-action.hook';
-import { useDebouncedValue } from '@/infrastructure/hooks/use-debounced-value.hook';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
 
 import { DocumentListCard } from '../components/document-list-card/document-list-card';
@@ -42,8 +41,7 @@ export function DocumentListScreen() {
   const navigation = useAppNavigation();
   const { showError } = useToast();
   const [filter, setFilter] = useState<DocumentFilter>('all');
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const { query: search, fieldProps } = useSearchField();
   const query = useListDocumentsInfiniteQuery({ filter, search });
   const toSignCount = useDocumentsBadgeCount();
 
@@ -57,16 +55,20 @@ export function DocumentListScreen() {
     return value === 'to_sign' && toSignCount > 0 ? `${label} · ${toSignCount}` : label;
   }
 
+  const showAllAction =
+    filter === 'all' ? undefined : { label: t('documents.showAll'), onPress: () => setFilter('all') };
   const emptyState: EmptyStateProps = search
-    ? { icon: 'search', title: t('states.noResultsTitle'), description: t('states.noResultsDescription') }
+    ? {
+        icon: 'search',
+        title: t('states.noResultsTitle'),
+        description: t('states.noResultsDescription'),
+        action: showAllAction && { ...showAllAction, label: t('documents.searchAll') },
+      }
     : {
         icon: EMPTY_STATE_ICONS[filter],
         title: t(`documents.empty.${filter}.title`),
         description: t(`documents.empty.${filter}.description`),
-        action:
-          filter === 'all'
-            ? { label: t('documents.upload.choose'), onPress: upload.run }
-            : { label: t('documents.showAll'), onPress: () => setFilter('all') },
+        action: showAllAction ?? { label: t('documents.upload.choose'), onPress: upload.run },
       };
 
   return (
@@ -91,12 +93,7 @@ export function DocumentListScreen() {
       }
     >
       <ScreenToolbar>
-        <SearchField
-          placeholder={t('documents.searchPlaceholder')}
-          maxLength={MAX_TITLE_LENGTH}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <SearchField placeholder={t('documents.searchPlaceholder')} {...fieldProps} />
       </ScreenToolbar>
       <FilterChips
         options={FILTERS.map((value) => ({ value, label: getFilterLabel(value) }))}

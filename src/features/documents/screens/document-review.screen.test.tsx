@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
-import { createDocument, createTurn } from '@/testing/document-factories';
+import { createDocument, createSigner, createTurn } from '@/testing/document-factories';
 import { createErrorResponse, installFakeApi } from '@/testing/fake-api';
 import { createFakeDevice } from '@/testing/fake-device';
 import { createSignedInApp, renderScreen } from '@/testing/render-app';
@@ -48,6 +48,26 @@ test('disables the code request until the user agrees', async () => {
   expect(screen.getByRole('button', { name: 'Send me the code' })).toBeDisabled();
 });
 
+test.each([/like signing with a pen/, /name, e-mail, IP address and device/, /decline or ask for paper/])(
+  'states %s beside the consent checkbox',
+  async (statement) => {
+    await renderReview(createDocument());
+
+    await reportRenderedPage();
+
+    expect(screen.getByText(statement)).toBeOnTheScreen();
+  },
+);
+
+test('opens the decline form from the explanation of consent', async () => {
+  await renderReview(createDocument());
+  fireEvent.press(await screen.findByText('Learn more'));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Decline to sign' }));
+
+  expect(await screen.findByText('Decline to sign?')).toBeOnTheScreen();
+});
+
 test('opens the code sheet without replacing an outstanding code', async () => {
   const requests = await renderReview(createDocument({ turn: createTurn({ codeSentAt: new Date().toISOString() }) }));
   await reportRenderedPage();
@@ -57,6 +77,17 @@ test('opens the code sheet without replacing an outstanding code', async () => {
 
   expect(await screen.findByText('Enter your code')).toBeOnTheScreen();
   expect(requests.map(({ route }) => route)).not.toContain(CODE_ROUTE);
+});
+
+test('offers "Where I sign" only once the viewer can receive the command', async () => {
+  const signers = [createSigner('Ana', { isViewer: true, signatureFields: [{ type: 'signature', pageNumber: 1 }] })];
+  await renderReview(createDocument({ signers }));
+  const webView = await screen.findByTestId('web-view');
+  expect(screen.queryByText('Where I sign')).toBeNull();
+
+  fireEvent(webView, 'message', JSON.stringify({ type: 'ready' }));
+
+  expect(screen.getByText('Where I sign')).toBeOnTheScreen();
 });
 
 test('removes the lockout notice when the lockout ends', async () => {

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/components/action-sheet/action-sheet';
-import { AppText } from '@/components/app-text/app-text';
+import { Button } from '@/components/button/button';
 import { EmptyState } from '@/components/empty-state/empty-state';
 import { StackHeader } from '@/components/header/header';
 import { IconButton } from '@/components/icon-button/icon-button';
+import { Notice } from '@/components/notice/notice';
 import { Screen, ScreenFooter } from '@/components/screen/screen';
-import { StatusLabel } from '@/components/status-label/status-label';
 import { useToast } from '@/components/toast/toast-provider';
 import { getDocumentStatusLabel } from '@/domains/documents/document-status';
 import { PdfViewer } from '@/domains/pdf/components/pdf-viewer/pdf-viewer';
@@ -46,17 +46,7 @@ function DocumentReview({ document }: { document: DocumentDetail }) {
     setOpenSheet('code');
   }, showError);
 
-  const title = (
-    <>
-      <AppText role="heading" variant="subheading" numberOfLines={1}>
-        {turn ? t('documents.review.title') : document.title}
-      </AppText>
-      <AppText variant="caption" color="mutedText" numberOfLines={1}>
-        {t('pdf.viewer.pagePosition', { pageNumber, pageCount: attachment.pageCount })}
-      </AppText>
-    </>
-  );
-
+  const status = getDocumentStatusLabel(document);
   const footer = turn ? (
     <ConsentFooter
       document={document}
@@ -64,16 +54,22 @@ function DocumentReview({ document }: { document: DocumentDetail }) {
       hasRendered={hasRendered}
       isRequestingCode={codeRequest.isRunning}
       onRequestCode={() => codeRequest.run(turn)}
+      onDecline={() => setOpenSheet('decline')}
     />
   ) : (
-    <ScreenFooter primaryAction={<StatusLabel {...getDocumentStatusLabel(document)} />} />
+    <ScreenFooter
+      primaryAction={<Button variant="secondary" label={t('documents.review.showDetails')} onPress={showDetails} />}
+    >
+      <Notice icon={status.icon} tone={status.tone} message={status.label} />
+    </ScreenFooter>
   );
 
   return (
     <Screen
       header={
         <StackHeader
-          title={title}
+          title={turn ? t('documents.review.title') : document.title}
+          subtitle={t('pdf.viewer.pagePosition', { pageNumber, pageCount: attachment.pageCount })}
           actions={
             <IconButton icon="ellipsis-horizontal" label={t('common.more')} onPress={() => setOpenSheet('menu')} />
           }

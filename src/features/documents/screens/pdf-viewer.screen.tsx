@@ -2,7 +2,6 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/app-text/app-text';
 import { StackHeader } from '@/components/header/header';
 import { IconButton } from '@/components/icon-button/icon-button';
 import { Screen } from '@/components/screen/screen';
@@ -20,18 +19,6 @@ export function PdfViewerScreen({ route }: ScreenProps<'PdfViewer'>) {
   const overlays = useFieldOverlays(useGetDocumentQuery(documentId ?? skipToken).currentData);
   const sharing = useSharePdf(attachmentId, title);
 
-  const titles = (
-    <>
-      <AppText role="heading" variant="subheading" numberOfLines={1}>
-        {title}
-      </AppText>
-      {position && (
-        <AppText variant="caption" color="mutedText">
-          {t('pdf.viewer.pagePosition', position)}
-        </AppText>
-      )}
-    </>
-  );
   const shareButton = (
     <IconButton icon="share-outline" label={t('common.share')} isDisabled={sharing.isRunning} onPress={sharing.run} />
   );
@@ -39,7 +26,13 @@ export function PdfViewerScreen({ route }: ScreenProps<'PdfViewer'>) {
   return (
     <Screen
       background="grouped"
-      header={<StackHeader title={titles} actions={shareButton} />}
+      header={
+        <StackHeader
+          title={title}
+          subtitle={position && t('pdf.viewer.pagePosition', position)}
+          actions={shareButton}
+        />
+      }
       offlineMessage={t('pdf.viewer.offline')}
     >
       <PdfViewer

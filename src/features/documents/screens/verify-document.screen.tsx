@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text/app-text';
 import { Button } from '@/components/button/button';
@@ -9,29 +8,24 @@ import { StackHeader } from '@/components/header/header';
 import { IconTile } from '@/components/icon-tile/icon-tile';
 import { InlineError } from '@/components/inline-error/inline-error';
 import { ListRow } from '@/components/list-row/list-row';
+import { PageIntro } from '@/components/page-intro/page-intro';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/screen/screen';
 import { useToast } from '@/components/toast/toast-provider';
 import { MAX_FILE_SIZE_BYTES } from '@/infrastructure/api/file-transfers';
 import { useAppServices } from '@/infrastructure/app-services';
-import { pickDocument } from '@/infrastructure/device/files/file-pickers';
 import type { LocalFile } from '@/infrastructure/device/files/files.types';
 import { useAsyncAction } from '@/infrastructure/hooks/use-async-action.hook';
 import { getErrorMessage } from '@/infrastructure/i18n/error-messages';
-import { useThemedStyles } from '@/styles/theme.context';
 
-import { createVerifyDocumentStyles } from './verify-document.screen.styles';
-import {
-  type CheckedFile,
-  VerificationHeading,
-  VerificationResult,
-} from '../components/verification-result/verification-result';
-import { computeSha256, useVerifyFileMutation } from '../services/sealing.service';
+import { type CheckedFile, VerificationResult } from '../components/verification-result/verification-result';
+import { pickPdf } from '../services/pick-pdf';
+import { useVerifyFileMutation } from '../services/sealing.service';
+import { computeSha256 } from '../services/sha256';
 
 // Hashing reads the whole file into memory. A signed copy is somewhat larger than its original.
 const MAX_CHECKED_SIZE_BYTES = 4 * MAX_FILE_SIZE_BYTES;
 
 export function VerifyDocumentScreen() {
-  const styles = useThemedStyles(createVerifyDocumentStyles);
   const { t } = useTranslation();
   const { apiUrl, device } = useAppServices();
   const toast = useToast();
@@ -52,7 +46,7 @@ export function VerifyDocumentScreen() {
   );
 
   function chooseFile() {
-    pickDocument(['application/pdf']).then((file) => file && verification.run(file), toast.showError);
+    pickPdf().then((file) => file && verification.run(file), toast.showError);
   }
 
   const chooseButton = (
@@ -79,7 +73,7 @@ export function VerifyDocumentScreen() {
         {checkedFile ? (
           <VerificationResult {...checkedFile} />
         ) : (
-          <VerificationHeading
+          <PageIntro
             icon="shield-checkmark"
             tone="primary"
             title={t('pdf.verify.heading')}
@@ -99,11 +93,10 @@ export function VerifyDocumentScreen() {
             onPress={() => void device.files.shareText(`${apiUrl}/verify`).catch(toast.showError)}
           />
         </RowGroup>
-        <View style={styles.note}>
-          <AppText variant="secondary" color="mutedText" align="center">
-            {t('pdf.verify.note')}
-          </AppText>
-        </View>
+
+        <AppText variant="secondary" color="mutedText" align="center">
+          {t('pdf.verify.note')}
+        </AppText>
       </ScreenScrollView>
     </Screen>
   );

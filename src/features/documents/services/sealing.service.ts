@@ -1,5 +1,3 @@
-import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
-
 import { getDocumentTags } from '@/domains/documents/documents.service';
 import { api } from '@/infrastructure/api/api';
 import type {
@@ -27,8 +25,3 @@ const sealingApi = api.injectEndpoints({
 });
 
 export const { useReplaceFieldsMutation, useCheckNameMutation, useVerifyFileMutation } = sealingApi;
-
-export async function computeSha256(bytes: Uint8Array<ArrayBuffer>): Promise<string> {
-  const hash = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes));
-  return Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
-}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/bottom-sheet/bottom-sheet';
@@ -6,11 +5,10 @@ import { Icon } from '@/components/icon/icon';
 import { PagedList } from '@/components/paged-list/paged-list';
 import { ScreenToolbar } from '@/components/screen/screen';
 import { SearchField } from '@/components/search-field/search-field';
+import { useSearchField } from '@/components/search-field/use-search-field.hook';
 import { DocumentRow } from '@/domains/documents/components/document-row/document-row';
-import { MAX_TITLE_LENGTH } from '@/domains/documents/document-limits';
 import { useListDocumentsInfiniteQuery } from '@/domains/documents/documents.service';
 import type { DocumentSummary } from '@/infrastructure/api/generated/schema';
-import { useDebouncedValue } from '@/infrastructure/hooks/use-debounced-value.hook';
 
 interface DocumentPickerSheetProps {
   isOpen: boolean;
@@ -23,19 +21,13 @@ interface DocumentPickerSheetProps {
 
 function DocumentOptions({ onClose, onPick, selectedIds = [] }: Omit<DocumentPickerSheetProps, 'isOpen'>) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const { query: search, fieldProps } = useSearchField();
   const query = useListDocumentsInfiniteQuery({ filter: 'all', search });
 
   return (
     <>
       <ScreenToolbar>
-        <SearchField
-          placeholder={t('documents.searchPlaceholder')}
-          maxLength={MAX_TITLE_LENGTH}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <SearchField placeholder={t('documents.searchPlaceholder')} {...fieldProps} />
       </ScreenToolbar>
       <PagedList
         query={query}

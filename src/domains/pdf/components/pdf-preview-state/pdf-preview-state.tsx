@@ -6,6 +6,8 @@ import { type QueryResult, QueryState } from '@/components/query-state/query-sta
 import { hasErrorCode } from '@/infrastructure/api/api-error';
 import type { PdfPreview } from '@/infrastructure/api/generated/schema';
 
+import { PagePlaceholder } from './page-placeholder';
+
 interface PdfPreviewStateProps {
   query: QueryResult<PdfPreview>;
   children: (preview: PdfPreview) => ReactNode;
@@ -15,6 +17,7 @@ interface PdfPreviewStateProps {
 export function PdfPreviewState({ query, children }: PdfPreviewStateProps) {
   const { t } = useTranslation();
 
+  if (query.isFetching && !query.currentData) return <PagePlaceholder />;
   if (hasErrorCode(query.error, 'document_changed')) {
     return (
       <EmptyState

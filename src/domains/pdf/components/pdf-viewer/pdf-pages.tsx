@@ -69,7 +69,7 @@ export function PdfPages({ preview, title, overlays = [], onRendered, onPageChan
     <View style={styles.container}>
       <device.WebView ref={webViewRef} html={createViewerHtml(apiUrl)} title={title} onMessage={handleMessage} />
       <View style={styles.controls}>
-        {overlays.some((overlay) => overlay.variant === 'own') && (
+        {loadCount > 0 && overlays.some((overlay) => overlay.variant === 'own') && (
           <Button
             isCompact
             variant="secondary"

@@ -7,7 +7,7 @@ const CHECKBOX_SIZE = 24;
 export const createConsentFooterStyles = ({ sizes, spacing }: Theme) =>
   StyleSheet.create({
     explanation: {
-      minHeight: sizes.touchTarget - spacing.sm,
+      minHeight: sizes.touchTarget,
       marginTop: -spacing.sm,
       marginLeft: CHECKBOX_SIZE + spacing.md,
     },

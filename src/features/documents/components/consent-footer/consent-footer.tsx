@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/app-text/app-text';
 import { Button } from '@/components/button/button';
@@ -19,17 +19,29 @@ import { selectSavedSignature, signatureChanged } from '../../services/saved-sig
 import { ConsentSheet } from '../consent-sheet/consent-sheet';
 import { SignatureInput } from '../signature-input/signature-input';
 
+// With large text, the consent scrolls within this share of the screen and leaves room for the pages.
+const MAX_HEIGHT_FRACTION = 0.4;
+
 interface ConsentFooterProps {
   document: DocumentDetail;
   turn: SigningTurn;
   hasRendered: boolean;
   isRequestingCode: boolean;
   onRequestCode: () => void;
+  onDecline: () => void;
 }
 
-export function ConsentFooter({ document, turn, hasRendered, isRequestingCode, onRequestCode }: ConsentFooterProps) {
+export function ConsentFooter({
+  document,
+  turn,
+  hasRendered,
+  isRequestingCode,
+  onRequestCode,
+  onDecline,
+}: ConsentFooterProps) {
   const styles = useThemedStyles(createConsentFooterStyles);
   const { t } = useTranslation();
+  const { height: windowHeight } = useWindowDimensions();
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
   const signature = useAppSelector(selectSavedSignature);
@@ -52,7 +64,11 @@ export function ConsentFooter({ document, turn, hasRendered, isRequestingCode, o
       {restriction ? (
         <Notice {...restriction} />
       ) : (
-        <View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          style={{ maxHeight: windowHeight * MAX_HEIGHT_FRACTION }}
+        >
           <SignatureInput
             name={user.displayName}
             needsPrintedName={turn.needsPrintedName}
@@ -65,20 +81,21 @@ export function ConsentFooter({ document, turn, hasRendered, isRequestingCode, o
             isDisabled={!hasRendered}
             onChange={setHasAgreed}
           />
-          <Touchable hitSlop={{ bottom: 8 }} onPress={() => setIsExplanationOpen(true)} style={styles.explanation}>
+          <Touchable onPress={() => setIsExplanationOpen(true)} style={styles.explanation}>
             <AppText variant="secondary" color="mutedText">
-              {t(hasRendered ? 'documents.review.consentSummary' : 'documents.review.waitingForPages')}{' '}
+              {t(hasRendered ? 'documents.consent.summary' : 'documents.review.waitingForPages')}{' '}
               <AppText variant="secondary" weight="semibold" color="primary">
                 {t('documents.review.learnMore')}
               </AppText>
             </AppText>
           </Touchable>
-        </View>
+        </ScrollView>
       )}
       <ConsentSheet
         senderEmail={document.senderEmail}
         isOpen={isExplanationOpen}
         onClose={() => setIsExplanationOpen(false)}
+        onDecline={onDecline}
       />
     </ScreenFooter>
   );

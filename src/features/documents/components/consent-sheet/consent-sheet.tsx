@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -24,14 +25,27 @@ interface ConsentSheetProps {
   senderEmail: string;
   isOpen: boolean;
   onClose: () => void;
+  /** Runs once the sheet has closed. */
+  onDecline: () => void;
 }
 
-export function ConsentSheet({ senderEmail, isOpen, onClose }: ConsentSheetProps) {
+export function ConsentSheet({ senderEmail, isOpen, onClose, onDecline }: ConsentSheetProps) {
   const styles = useThemedStyles(createConsentSheetStyles);
   const { t } = useTranslation();
+  const hasChosenDeclineRef = useRef(false);
+
+  function chooseDecline() {
+    hasChosenDeclineRef.current = true;
+    onClose();
+  }
+
+  function handleHidden() {
+    if (hasChosenDeclineRef.current) onDecline();
+    hasChosenDeclineRef.current = false;
+  }
 
   return (
-    <BottomSheet isOpen={isOpen} title={t('documents.consent.title')} onClose={onClose}>
+    <BottomSheet isOpen={isOpen} title={t('documents.consent.title')} onClose={onClose} onHidden={handleHidden}>
       {TOPICS.map(({ key, icon }) => (
         <View key={key} accessible style={styles.topic}>
           <IconTile icon={icon} />
@@ -44,6 +58,7 @@ export function ConsentSheet({ senderEmail, isOpen, onClose }: ConsentSheetProps
         </View>
       ))}
       <Button variant="secondary" label={t('common.done')} onPress={onClose} />
+      <Button variant="text" isCompact label={t('documents.decline.confirm')} onPress={chooseDecline} />
     </BottomSheet>
   );
 }

@@ -5,13 +5,13 @@ import type { IconName } from '@/components/icon/icon';
 import { IconButton } from '@/components/icon-button/icon-button';
 import { IconTile } from '@/components/icon-tile/icon-tile';
 import { ListRow } from '@/components/list-row/list-row';
-import { useSharePdf } from '@/features/documents/hooks/use-share-pdf.hook';
 import type { Attachment } from '@/infrastructure/api/generated/schema';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
 import type { Tone } from '@/styles/theme';
 import { useTheme, useThemedStyles } from '@/styles/theme.context';
 
 import { createFileRowStyles } from './file-row.styles';
+import { useSharePdf } from '../../hooks/use-share-pdf.hook';
 
 interface FileRowProps {
   file: Attachment;

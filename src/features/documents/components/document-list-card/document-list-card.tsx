@@ -32,7 +32,7 @@ export const DocumentListCard = memoizeRow(function DocumentListCard({ document 
             <AppText variant="title" numberOfLines={2}>
               {document.title}
             </AppText>
-            <AppText variant="secondary" color="mutedText" numberOfLines={1}>
+            <AppText variant="secondary" color="mutedText" numberOfLines={2}>
               {formatDocumentSubtitle(document)}
             </AppText>
             <View style={styles.statusRow}>

@@ -18,7 +18,16 @@ export function DocumentNotices({ document }: { document: DocumentDetail }) {
 
   if (decliner) {
     const values = { name: getPartyName(decliner.party), reason: decliner.declineReason };
-    return <Notice tone="danger" icon="close-circle" message={t('documents.notices.declined', values)} />;
+    return (
+      <Notice
+        tone="danger"
+        icon="close-circle"
+        message={t(decliner.isViewer ? 'documents.notices.declinedByYou' : 'documents.notices.declined', values)}
+      />
+    );
+  }
+  if (document.cancellationReason === 'owner' && document.isOwner) {
+    return <Notice tone="neutral" icon="ban" message={t('documents.notices.cancelledByYou')} />;
   }
   if (document.cancellationReason) {
     return (

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -26,7 +26,7 @@ import { DocumentHeading } from '../document-heading/document-heading';
 import { DraftSigners } from '../draft-signers/draft-signers';
 import { FieldPlacementRow } from '../field-placement-row/field-placement-row';
 
-export function DraftEditor({ draft }: { draft: DocumentDetail }) {
+export function DraftEditor({ draft, retryBanner }: { draft: DocumentDetail; retryBanner: ReactNode }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { showSuccess } = useToast();
@@ -93,6 +93,7 @@ export function DraftEditor({ draft }: { draft: DocumentDetail }) {
         </ScreenFooter>
       }
     >
+      {retryBanner}
       <ScreenScrollView>
         <Card>
           <DocumentHeading document={draft} title={draft.attachment.fileName} />
@@ -102,7 +103,13 @@ export function DraftEditor({ draft }: { draft: DocumentDetail }) {
         <FieldPlacementRow document={draft} />
         <Section title={t('documents.draft.optional')}>
           <Card>
-            <FormTextField control={form.control} name="note" label={t('documents.draft.note')} multiline />
+            <FormTextField
+              control={form.control}
+              name="note"
+              label={t('documents.draft.note')}
+              placeholder={t('documents.draft.notePlaceholder')}
+              multiline
+            />
             <Controller
               control={form.control}
               name="deadline"

@@ -5,11 +5,11 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/app-text/app-text';
 import { IconButton } from '@/components/icon-button/icon-button';
-import { canScaleRect, type FieldRect, moveRect, scaleRect } from '@/features/documents/services/field-geometry';
 import type { PageSize, SignatureField } from '@/infrastructure/api/generated/schema';
 import { useTheme, useThemedStyles } from '@/styles/theme.context';
 
 import { createFieldEditorStyles, TOOLBAR_SIZE } from './field-editor.styles';
+import { canScaleRect, type FieldRect, moveRect, scaleRect } from '../../services/field-geometry';
 
 const SCALE_STEP = 1.2;
 const MAX_LABEL_FONT_SIZE = 12;
@@ -59,22 +59,15 @@ export function DraggableField(props: DraggableFieldProps) {
   const paddingX = Math.max(0, (sizes.touchTarget - width) / 2);
   const paddingY = Math.max(0, (sizes.touchTarget - height) / 2);
   const toolbarOffset = TOOLBAR_SIZE.height + spacing.md;
+  // A date usually lies below a signature, so each toolbar takes the side that leaves the other field visible.
+  const isToolbarBelow = field.type === 'date' ? top + height + toolbarOffset <= page.height : top < toolbarOffset;
   const toolbarPosition = {
     left: Math.max(0, Math.min(left + (width - TOOLBAR_SIZE.width) / 2, page.width - TOOLBAR_SIZE.width)),
-    top: top >= toolbarOffset ? top - toolbarOffset : top + height + spacing.md,
+    top: isToolbarBelow ? top + height + spacing.md : Math.max(0, top - toolbarOffset),
   };
 
   return (
     <>
-      <GestureDetector gesture={createDragGesture()}>
-        <View
-          aria-hidden
-          style={[
-            styles.fieldTarget,
-            { left: left - paddingX, top: top - paddingY, width: width + 2 * paddingX, height: height + 2 * paddingY },
-          ]}
-        />
-      </GestureDetector>
       <GestureDetector gesture={createDragGesture()}>
         <View
           accessible
@@ -86,6 +79,15 @@ export function DraggableField(props: DraggableFieldProps) {
           }))}
           onAccessibilityAction={moveByAction}
           onAccessibilityTap={onSelect}
+          style={[
+            styles.fieldTarget,
+            { left: left - paddingX, top: top - paddingY, width: width + 2 * paddingX, height: height + 2 * paddingY },
+          ]}
+        />
+      </GestureDetector>
+      <GestureDetector gesture={createDragGesture()}>
+        <View
+          aria-hidden
           style={[styles.field, isSelected && styles.selectedField, { left, top, width, height, borderColor: color }]}
         >
           <AppText

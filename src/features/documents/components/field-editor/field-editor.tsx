@@ -6,22 +6,25 @@ import { Button } from '@/components/button/button';
 import { FilterChips } from '@/components/chip/chip';
 import { DiscardGuard } from '@/components/discard-guard/discard-guard';
 import { StackHeader } from '@/components/header/header';
+import { InlineError } from '@/components/inline-error/inline-error';
 import { Screen, ScreenFooter } from '@/components/screen/screen';
 import { useToast } from '@/components/toast/toast-provider';
+import { MAX_FIELD_COUNT } from '@/domains/documents/document-limits';
 import { getPartyName } from '@/domains/documents/party-names';
 import { PdfPreviewState } from '@/domains/pdf/components/pdf-preview-state/pdf-preview-state';
 import { usePdfPreview } from '@/domains/pdf/pdf.service';
-import { MAX_FIELD_COUNT, useFieldPlacements } from '@/features/documents/hooks/use-field-placements.hook';
-import { createDefaultRect, type FieldType } from '@/features/documents/services/field-geometry';
-import { useReplaceFieldsMutation } from '@/features/documents/services/sealing.service';
 import type { DocumentDetail } from '@/infrastructure/api/generated/schema';
 import { useAsyncAction } from '@/infrastructure/hooks/use-async-action.hook';
+import { getErrorMessage } from '@/infrastructure/i18n/error-messages';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
 import { useThemedStyles } from '@/styles/theme.context';
 
 import { createFieldEditorStyles } from './field-editor.styles';
 import { FieldPage } from './field-page';
 import { PageNavigator } from './page-navigator';
+import { useFieldPlacements } from '../../hooks/use-field-placements.hook';
+import { createDefaultRect, type FieldType } from '../../services/field-geometry';
+import { useReplaceFieldsMutation } from '../../services/sealing.service';
 
 /** Edits the fields of a draft that has at least one signer. */
 export function FieldEditor({ document }: { document: DocumentDetail }) {
@@ -35,14 +38,18 @@ export function FieldEditor({ document }: { document: DocumentDetail }) {
   const { fields } = placements;
   const [pageNumber, setPageNumber] = useState(fields[0]?.pageNumber ?? 1);
   const [chosenRequestId, setChosenRequestId] = useState<string>();
+  const [errorMessage, setErrorMessage] = useState<string>();
   const requestId = (document.signers.find(({ id }) => id === chosenRequestId) ?? document.signers[0])?.id;
   const visibleCenterYRef = useRef(0.5);
   const pageSize = previewQuery.currentData?.pageSizes[pageNumber - 1];
 
-  const saving = useAsyncAction(async () => {
-    await replaceFields({ documentId: document.id, placements: fields }).unwrap();
-    navigation.goBack();
-  }, toast.showError);
+  const saving = useAsyncAction(
+    async () => {
+      await replaceFields({ documentId: document.id, placements: fields }).unwrap();
+      navigation.goBack();
+    },
+    (error) => setErrorMessage(getErrorMessage(error)),
+  );
 
   function addField(type: FieldType) {
     if (!pageSize || !requestId) return;
@@ -54,6 +61,7 @@ export function FieldEditor({ document }: { document: DocumentDetail }) {
 
   const footer = (
     <ScreenFooter primaryAction={<Button label={t('common.save')} isLoading={saving.isRunning} onPress={saving.run} />}>
+      <InlineError message={errorMessage} />
       <View style={styles.addButtons}>
         {(['signature', 'date'] as const).map((type) => (
           <Button
@@ -91,6 +99,7 @@ export function FieldEditor({ document }: { document: DocumentDetail }) {
               pageNumber={pageNumber}
               signers={document.signers}
               placements={placements}
+              onSignerSelect={setChosenRequestId}
               onVisibleCenterChange={(centerY) => (visibleCenterYRef.current = centerY)}
             />
             <PageNavigator

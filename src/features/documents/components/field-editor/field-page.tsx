@@ -4,7 +4,6 @@ import { ScrollView, View } from 'react-native';
 
 import { AppText } from '@/components/app-text/app-text';
 import { getPartyName } from '@/domains/documents/party-names';
-import type { FieldPlacements } from '@/features/documents/hooks/use-field-placements.hook';
 import type { PageSize, PdfPreview, Signer } from '@/infrastructure/api/generated/schema';
 import { avatarColors } from '@/styles/palette';
 import { useThemedStyles } from '@/styles/theme.context';
@@ -12,18 +11,28 @@ import { useThemedStyles } from '@/styles/theme.context';
 import { DraggableField } from './draggable-field';
 import { createFieldEditorStyles } from './field-editor.styles';
 import { PageImage } from './page-image';
+import type { FieldPlacements } from '../../hooks/use-field-placements.hook';
 
 interface FieldPageProps {
   preview: PdfPreview;
   pageNumber: number;
   signers: Signer[];
   placements: FieldPlacements;
+  /** Receives the signer of the field that the user touches. */
+  onSignerSelect: (requestId: string) => void;
   /** Receives the middle of the page's visible part, as a fraction of its height. */
   onVisibleCenterChange: (centerY: number) => void;
 }
 
 /** One page at the screen's width, with its fields. */
-export function FieldPage({ preview, pageNumber, signers, placements, onVisibleCenterChange }: FieldPageProps) {
+export function FieldPage({
+  preview,
+  pageNumber,
+  signers,
+  placements,
+  onSignerSelect,
+  onVisibleCenterChange,
+}: FieldPageProps) {
   const styles = useThemedStyles(createFieldEditorStyles);
   const { t } = useTranslation();
   const [areaSize, setAreaSize] = useState<PageSize>();
@@ -34,10 +43,9 @@ export function FieldPage({ preview, pageNumber, signers, placements, onVisibleC
   const pageFields = placements.fields.filter((field) => field.pageNumber === pageNumber);
 
   useEffect(() => {
-    if (displayedSize)
-      onVisibleCenterChange(
-        (scrollOffset + Math.min(areaSize.height, displayedSize.height) / 2) / displayedSize.height,
-      );
+    if (!displayedSize) return;
+    const visibleHeight = Math.min(areaSize.height, displayedSize.height);
+    onVisibleCenterChange((scrollOffset + visibleHeight / 2) / displayedSize.height);
   });
 
   return (
@@ -71,7 +79,10 @@ export function FieldPage({ preview, pageNumber, signers, placements, onVisibleC
                     color={avatarColors[signerIndex % avatarColors.length]}
                     displayedPageSize={displayedSize}
                     isSelected={field.id === placements.selectedFieldId}
-                    onSelect={() => placements.selectField(field.id)}
+                    onSelect={() => {
+                      placements.selectField(field.id);
+                      onSignerSelect(signer.id);
+                    }}
                     onChange={(rect) => placements.setFieldRect(field.id, rect)}
                     onRemove={() => placements.removeField(field.id)}
                   />

@@ -12,6 +12,7 @@ import { useAsyncAction } from '@/infrastructure/hooks/use-async-action.hook';
 import { useThemedStyles } from '@/styles/theme.context';
 
 import { createHashRowStyles } from './hash-row.styles';
+import { splitHash } from '../../services/sha256';
 
 /** The frozen SHA-256, abbreviated until it is pressed. */
 export function HashRow({ sha256 }: { sha256: string }) {
@@ -19,7 +20,7 @@ export function HashRow({ sha256 }: { sha256: string }) {
   const { t } = useTranslation();
   const { showSuccess, showError } = useToast();
   const [isExpanded, setIsExpanded] = useState(false);
-  const groups: string[] = sha256.match(/.{8}/g) ?? [];
+  const groups = splitHash(sha256);
   const visibleGroups = isExpanded ? groups : [...groups.slice(0, 2), '…', ...groups.slice(-1)];
 
   const copying = useAsyncAction(async () => {

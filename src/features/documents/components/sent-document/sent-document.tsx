@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/components/action-sheet/action-sheet';
@@ -12,7 +12,8 @@ import { Section } from '@/components/section/section';
 import type { DocumentDetail } from '@/infrastructure/api/generated/schema';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
 
-import { OwnerFooter, SignerFooter } from './sent-document-footer';
+import { OwnerFooter } from './owner-footer';
+import { SignerFooter } from './signer-footer';
 import { useOwnerActions } from '../../hooks/use-owner-actions.hook';
 import { useSharePdf } from '../../hooks/use-share-pdf.hook';
 import { useCancelDocumentMutation } from '../../services/signing.service';
@@ -25,7 +26,7 @@ import { DocumentNotices } from '../document-notices/document-notices';
 import { HashRow } from '../hash-row/hash-row';
 import { SignerList } from '../signer-list/signer-list';
 
-export function SentDocument({ document }: { document: DocumentDetail }) {
+export function SentDocument({ document, retryBanner }: { document: DocumentDetail; retryBanner: ReactNode }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [cancelDocument] = useCancelDocumentMutation();
@@ -58,6 +59,7 @@ export function SentDocument({ document }: { document: DocumentDetail }) {
       header={<StackHeader title={t('documents.detail.title')} actions={headerActions} />}
       footer={renderFooter()}
     >
+      {retryBanner}
       <ScreenScrollView>
         <Card>
           <DocumentHeading document={document} title={document.title} />

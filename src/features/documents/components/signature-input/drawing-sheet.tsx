@@ -1,11 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
 import { BottomSheet } from '@/components/bottom-sheet/bottom-sheet';
 import { Button } from '@/components/button/button';
+import { useTheme, useThemedStyles } from '@/styles/theme.context';
+
+import { createSignatureInputStyles } from './signature-input.styles';
+import { StrokePath } from './stroke-path';
 import {
   CANVAS_SIZE,
   convertToCanvasPoint,
@@ -14,11 +18,7 @@ import {
   isDrawingLargeEnough,
   startStroke,
   type Strokes,
-} from '@/features/documents/services/signature-strokes';
-import { useTheme, useThemedStyles } from '@/styles/theme.context';
-
-import { createSignatureInputStyles } from './signature-input.styles';
-import { StrokePath } from './stroke-path';
+} from '../../services/signature-strokes';
 
 interface DrawingSheetProps {
   isOpen: boolean;
@@ -53,8 +53,7 @@ export function DrawingSheet({ isOpen, onClose, onSubmit }: DrawingSheetProps) {
       description={t('pdf.signature.drawDescription')}
       onClose={onClose}
     >
-      {/* On Android a modal is outside the app's gesture root. */}
-      <GestureHandlerRootView style={styles.padFrame}>
+      <View style={styles.padFrame}>
         <GestureDetector gesture={drawGesture}>
           <View
             accessible
@@ -69,7 +68,7 @@ export function DrawingSheet({ isOpen, onClose, onSubmit }: DrawingSheetProps) {
             </Svg>
           </View>
         </GestureDetector>
-      </GestureHandlerRootView>
+      </View>
       <View style={styles.padActions}>
         <Button
           isCompact

@@ -6,9 +6,10 @@ import { Button } from '@/components/button/button';
 import { InlineError } from '@/components/inline-error/inline-error';
 import { FormTextField } from '@/components/text-field/text-field';
 import { profileSchema } from '@/domains/users/profile-schema';
-import { useCheckNameMutation } from '@/features/documents/services/sealing.service';
 import { createApiError } from '@/infrastructure/api/api-error';
 import { useApiForm } from '@/infrastructure/forms/use-api-form.hook';
+
+import { useCheckNameMutation } from '../../services/sealing.service';
 
 const printedNameSchema = z.object({ name: profileSchema.shape.displayName });
 

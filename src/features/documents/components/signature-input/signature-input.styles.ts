@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { CANVAS_SIZE } from '@/features/documents/services/signature-strokes';
 import type { Theme } from '@/styles/theme';
+
+import { CANVAS_SIZE } from '../../services/signature-strokes';
 
 export const createSignatureInputStyles = ({ colors, radius, sizes, spacing }: Theme) =>
   StyleSheet.create({

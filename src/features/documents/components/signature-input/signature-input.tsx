@@ -6,14 +6,14 @@ import Svg from 'react-native-svg';
 import { AppText } from '@/components/app-text/app-text';
 import { Notice } from '@/components/notice/notice';
 import { Touchable } from '@/components/touchable/touchable';
-import type { Signature } from '@/features/documents/services/saved-signature.slice';
-import { createDrawing } from '@/features/documents/services/signature-strokes';
 import { useTheme, useThemedStyles } from '@/styles/theme.context';
 
 import { DrawingSheet } from './drawing-sheet';
 import { PrintedNameSheet } from './printed-name-sheet';
 import { createSignatureInputStyles } from './signature-input.styles';
 import { StrokePath } from './stroke-path';
+import type { Signature } from '../../services/saved-signature.slice';
+import { createDrawing } from '../../services/signature-strokes';
 
 interface SignatureInputProps {
   name: string;
@@ -53,7 +53,14 @@ export function SignatureInput({ name, needsPrintedName, value, onChange }: Sign
             </Svg>
           </View>
         ) : (
-          <AppText weight="signature" color="primary" numberOfLines={1} allowFontScaling={false} style={styles.name}>
+          <AppText
+            weight="signature"
+            color="primary"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            allowFontScaling={false}
+            style={styles.name}
+          >
             {printedName ?? name}
           </AppText>
         )}

@@ -1,6 +1,6 @@
 import { Path } from 'react-native-svg';
 
-import { PEN_WIDTH } from '@/features/documents/services/signature-strokes';
+import { PEN_WIDTH } from '../../services/signature-strokes';
 
 export function StrokePath({ path, color }: { path: string; color: string }) {
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '@/components/bottom-sheet/bottom-sheet';
 import { CodeForm } from '@/components/code-form/code-form';
 import { Notice } from '@/components/notice/notice';
+import { CodeDescription } from '@/domains/contacts/components/code-description/code-description';
 import { hasErrorCode } from '@/infrastructure/api/api-error';
 import type { SigningTurn } from '@/infrastructure/api/generated/schema';
 import { playSuccessHaptic } from '@/infrastructure/device/haptics';
@@ -47,7 +48,7 @@ export function SigningCodeSheet({ documentId, turn, isOpen, onClose, onSigned }
     <BottomSheet
       isOpen={isOpen}
       title={t('codeForm.title')}
-      description={t('codeForm.description', { destination: turn.email })}
+      description={<CodeDescription destination={turn.email} />}
       // The confirmation opens from `onHidden`, so the sheet stays until the server has answered.
       onClose={() => !isSigning && onClose()}
       onHidden={() => hasSignedRef.current && onSigned()}

@@ -5,6 +5,7 @@ import { RowGroup } from '@/components/card/card';
 import { IconButton } from '@/components/icon-button/icon-button';
 import { IconTile } from '@/components/icon-tile/icon-tile';
 import { ListRow } from '@/components/list-row/list-row';
+import { PageIntro } from '@/components/page-intro/page-intro';
 import { ProgressBar } from '@/components/progress-bar/progress-bar';
 import { ScreenScrollView } from '@/components/screen/screen';
 import type { LocalFile } from '@/infrastructure/device/files/files.types';
@@ -27,6 +28,12 @@ export function UploadCard({ file, progress, onCancel }: UploadCardProps) {
 
   return (
     <ScreenScrollView>
+      <PageIntro
+        icon="cloud-upload"
+        tone="primary"
+        title={t('documents.upload.progressTitle')}
+        description={t('documents.upload.progressDescription')}
+      />
       <RowGroup>
         <View>
           <ListRow

@@ -4,15 +4,14 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text/app-text';
 import { Card } from '@/components/card/card';
-import type { IconName } from '@/components/icon/icon';
-import { IconTile } from '@/components/icon-tile/icon-tile';
+import { PageIntro } from '@/components/page-intro/page-intro';
 import type { FileVerification } from '@/infrastructure/api/generated/schema';
 import type { LocalFile } from '@/infrastructure/device/files/files.types';
 import { formatFileSize, formatTime } from '@/infrastructure/i18n/formatters';
-import type { Tone } from '@/styles/theme';
 import { useThemedStyles } from '@/styles/theme.context';
 
 import { createVerificationResultStyles } from './verification-result.styles';
+import { splitHash } from '../../services/sha256';
 
 const OUTCOMES = {
   signed_copy: { icon: 'shield-checkmark', tone: 'success' },
@@ -25,29 +24,6 @@ const OUTCOMES = {
 export interface CheckedFile extends FileVerification {
   file: LocalFile;
   sha256: string;
-}
-
-interface VerificationHeadingProps {
-  icon: IconName;
-  tone: Tone;
-  title: string;
-  description: string;
-}
-
-export function VerificationHeading({ icon, tone, title, description }: VerificationHeadingProps) {
-  const styles = useThemedStyles(createVerificationResultStyles);
-
-  return (
-    <View style={styles.heading}>
-      <IconTile icon={icon} tone={tone} size={88} />
-      <AppText role="heading" variant="heading" align="center" style={styles.title}>
-        {title}
-      </AppText>
-      <AppText color="mutedText" align="center">
-        {description}
-      </AppText>
-    </View>
-  );
 }
 
 function getOutcome(match: FileVerification['match']): keyof typeof OUTCOMES {
@@ -64,7 +40,7 @@ export function VerificationResult({ file, sha256, match }: CheckedFile) {
   return (
     <>
       <View accessible role="alert">
-        <VerificationHeading
+        <PageIntro
           {...OUTCOMES[outcome]}
           title={t(`pdf.verify.outcomes.${outcome}.title`)}
           description={t(`pdf.verify.outcomes.${outcome}.description`, { time })}
@@ -76,7 +52,7 @@ export function VerificationResult({ file, sha256, match }: CheckedFile) {
           {formatFileSize(file.sizeBytes)} · SHA-256
         </AppText>
         <AppText selectable variant="caption" weight="monospace">
-          {sha256.replace(/.{8}(?!$)/g, '$& ')}
+          {splitHash(sha256).join(' ')}
         </AppText>
       </Card>
     </>

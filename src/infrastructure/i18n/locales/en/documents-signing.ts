@@ -1,9 +1,8 @@
 export const review = {
   title: 'Review and sign',
   agree: 'I agree to sign',
-  consentSummary: 'My name, e-mail, IP address and device stay with this document.',
   waitingForPages: 'You can agree once the document has loaded.',
-  learnMore: 'Learn more',
+  learnMore: 'Learn\u00a0more',
   sendCode: 'Send me the code',
   enterCode: 'Enter my code',
   showDetails: 'Signers and history',
@@ -12,6 +11,8 @@ export const review = {
 // The audit trail records which version of this text a signer saw. Any change needs a new CONSENT_VERSION.
 export const consent = {
   title: 'About signing here',
+  summary:
+    'It counts like signing with a pen. My name, e-mail, IP address and device stay with the document, for all parties. I can decline or ask for paper.',
   meaning: {
     title: 'It counts as your signature',
     description:
@@ -25,7 +26,7 @@ export const consent = {
   paper: {
     title: 'You can decline, or ask for paper',
     description:
-      'Choose Decline and give a reason. Your details then stay with the document too. To sign on paper, say so in the reason or write to {{senderEmail}}.',
+      'Choose “Decline to sign” and give a reason. Your details then stay with the document too. To sign on paper, say so in the reason or write to {{senderEmail}}.',
   },
   copy: {
     title: 'You keep a copy',
@@ -46,9 +47,9 @@ export const decline = {
 
 export const confirmation = {
   signedTitle: 'You’ve signed',
-  signedDescription: 'We’ll e-mail you when everyone has signed {{title}}.',
+  signedDescription: 'We’ll e-mail you when everyone has signed “{{title}}”.',
   completedTitle: 'Signed by everyone',
-  completedDescription: '{{title}} is complete. Any later change to the file will show.',
+  completedDescription: '“{{title}}” is complete. Any later change to the file will show.',
   backToChat: 'Back to chat',
 };
 

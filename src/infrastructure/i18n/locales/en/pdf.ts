@@ -37,7 +37,7 @@ export const pdf = {
       invisible:
         'This file already has a digital signature. To keep it valid, the pages get no boxes or signatures, only an invisible seal. The certificate shows who signed.',
       untouched:
-        'A seal would break this file’s digital signature or change its pages, so the file stays untouched. The certificate stands for it and shows who signed.',
+        'A seal could damage this file, so it stays as it is, without boxes or signatures. The certificate stands for it and shows who signed.',
     },
     hint: 'Choose a signer, add a box and drag it into place.',
     types: { signature: 'Signature', date: 'Date' },
@@ -75,7 +75,7 @@ export const pdf = {
     sealModes: {
       invisible:
         'The file already had a digital signature, so the signed copy adds only an invisible seal. The certificate shows who signed.',
-      untouched: 'The file couldn’t be sealed without harm, so the certificate stands for it. Keep the two together.',
+      untouched: 'The file couldn’t be sealed without damage, so the certificate stands for it. Keep the two together.',
     },
   },
   verify: {

@@ -4,9 +4,8 @@ import type * as en from '../en/documents-signing';
 export const review: Translation<typeof en.review> = {
   title: 'Revisar y firmar',
   agree: 'Acepto firmar',
-  consentSummary: 'Mi nombre, correo, dirección IP y dispositivo quedan en este documento.',
   waitingForPages: 'Podrás aceptar cuando se cargue el documento.',
-  learnMore: 'Más información',
+  learnMore: 'Más\u00a0información',
   sendCode: 'Enviarme el código',
   enterCode: 'Escribir mi código',
   showDetails: 'Firmantes e historial',
@@ -14,6 +13,8 @@ export const review: Translation<typeof en.review> = {
 
 export const consent: Translation<typeof en.consent> = {
   title: 'Qué implica firmar aquí',
+  summary:
+    'Vale como firmar a mano. Mi nombre, correo, IP y dispositivo quedan en el documento para todas las partes. Puedo rechazarlo o pedirlo en papel.',
   meaning: {
     title: 'Cuenta como tu firma',
     description:
@@ -27,7 +28,7 @@ export const consent: Translation<typeof en.consent> = {
   paper: {
     title: 'Puedes rechazarlo o pedirlo en papel',
     description:
-      'Elige Rechazar e indica un motivo. Tus datos también quedarán en el documento. Para firmar en papel, dilo en el motivo o escribe a {{senderEmail}}.',
+      'Elige «Rechazar la firma» e indica un motivo. Tus datos también quedarán en el documento. Para firmar en papel, dilo en el motivo o escribe a {{senderEmail}}.',
   },
   copy: {
     title: 'Te quedas con una copia',
@@ -48,9 +49,9 @@ export const decline: Translation<typeof en.decline> = {
 
 export const confirmation: Translation<typeof en.confirmation> = {
   signedTitle: 'Has firmado',
-  signedDescription: 'Te escribiremos cuando todos hayan firmado {{title}}.',
+  signedDescription: 'Te escribiremos cuando todos hayan firmado «{{title}}».',
   completedTitle: 'Firmado por todos',
-  completedDescription: '{{title}} está completado. Cualquier cambio posterior en el archivo se notará.',
+  completedDescription: '«{{title}}» está completado. Cualquier cambio posterior en el archivo se notará.',
   backToChat: 'Volver al chat',
 };
 

@@ -40,7 +40,7 @@ export const pdf: Translation<typeof en.pdf> = {
       invisible:
         'Este archivo ya tiene una firma digital. Para que siga siendo válida, las páginas no llevarán casillas ni firmas, solo un sello invisible. El certificado indica quién firmó.',
       untouched:
-        'Un sello rompería la firma digital de este archivo o cambiaría sus páginas, así que queda intacto. El certificado da fe de él e indica quién firmó.',
+        'Un sello podría dañar este archivo, así que queda intacto, sin casillas ni firmas. El certificado da fe de él e indica quién firmó.',
     },
     hint: 'Añade una casilla y arrástrala a su sitio.',
     types: { signature: 'Firma', date: 'Fecha' },

@@ -2,39 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/app-text/app-text';
 import { Button } from '@/components/button/button';
-import { Notice } from '@/components/notice/notice';
 import { ScreenFooter } from '@/components/screen/screen';
 import { formatCurrentSigners } from '@/domains/documents/document-status';
 import type { DocumentDetail } from '@/infrastructure/api/generated/schema';
 import { formatDayAndTime } from '@/infrastructure/i18n/formatters';
-import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
 
 import type { OwnerActions } from '../../hooks/use-owner-actions.hook';
-import { useSigningRestriction } from '../../hooks/use-signing-restriction.hook';
-
-export function SignerFooter({ document, onDecline }: { document: DocumentDetail; onDecline: () => void }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const restriction = useSigningRestriction(document);
-
-  return (
-    <ScreenFooter
-      secondaryAction={
-        document.turn && <Button variant="secondary" label={t('documents.decline.action')} onPress={onDecline} />
-      }
-      primaryAction={
-        <Button
-          icon="create-outline"
-          label={t('documents.sign')}
-          isDisabled={restriction !== undefined}
-          onPress={() => navigation.navigate('DocumentReview', { documentId: document.id })}
-        />
-      }
-    >
-      {restriction && <Notice {...restriction} />}
-    </ScreenFooter>
-  );
-}
 
 export function OwnerFooter({ document, actions }: { document: DocumentDetail; actions: OwnerActions }) {
   const { t } = useTranslation();
