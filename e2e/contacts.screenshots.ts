@@ -2,7 +2,9 @@ import { ANA, DANIEL, LUCA, MAYA, NINA, TOM } from './support/account';
 import { test } from './support/fixtures';
 import { addPhoneNumber, setAddressBook } from './support/identifiers';
 import { getButton, getText, pressButton } from './support/page-actions';
-import { captureScreen } from './support/screenshots';
+import { holdRequests } from './support/pending-requests';
+import { captureRequestStates, failRequests } from './support/request-states';
+import { captureScreen, SMALL_SPANISH_PHONE } from './support/screenshots';
 
 const OMAR = { displayName: 'Omar Haddad', company: 'Haddad Supply', email: 'omar@haddad.example' };
 
@@ -40,7 +42,7 @@ test('the picker with contacts', async ({ openApp, createAccount, inbox }) => {
   await getText(page, /You’re offline/).waitFor();
   await captureScreen(page, 'contacts-offline');
 
-  const smallPage = await openApp(ana, { viewport: { width: 320, height: 568 }, locale: 'es-ES' });
+  const smallPage = await openApp(ana, SMALL_SPANISH_PHONE);
   await pressButton(smallPage, 'Nuevo chat');
   await getButton(smallPage, 'Buscar mis contactos').waitFor();
   await captureScreen(smallPage, 'contacts-explanation-small');
@@ -62,16 +64,19 @@ test('the picker without contacts', async ({ openApp, createAccount }) => {
   await getButton(page, 'Open Settings').waitFor();
   await captureScreen(page, 'contacts-blocked');
 
-  const heldRequest = new Promise((resolve) => page.route('**/contacts/match', resolve, { times: 1 }));
+  await holdRequests(page, '**/contacts/match');
   page.once('dialog', (dialog) => dialog.accept());
   await pressButton(page, 'Open Settings');
-  const route = await heldRequest;
+  await getText(page, 'Checking your contacts').waitFor();
   await captureScreen(page, 'contacts-checking');
 
-  await route.abort();
+  await failRequests(page, '**/contacts/match');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'New chat');
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'contacts-error');
 
+  await page.route('**/contacts/match', (route) => route.continue());
   await pressButton(page, 'Retry');
   await getText(page, 'Your address book stays on this phone').waitFor();
   await captureScreen(page, 'contacts-no-matches');
@@ -79,4 +84,21 @@ test('the picker without contacts', async ({ openApp, createAccount }) => {
   await page.getByRole('searchbox').fill('omar@haddad.example');
   await getText(page, /Nobody can be found by/).waitFor();
   await captureScreen(page, 'contacts-nobody-found');
+
+  await createAccount(MAYA);
+  await page.getByRole('searchbox').fill(MAYA.email);
+  await getButton(page, /Maya Okafor/).waitFor();
+  await captureScreen(page, 'contacts-found');
+});
+
+test('request states of the e-mail lookup', async ({ openApp, createAccount }) => {
+  const ana = await createAccount(ANA);
+  await captureRequestStates('contacts-lookup', {
+    urlPattern: /\/contacts\/lookup$/,
+    openPreviousScreen: () => openApp(ana),
+    async openScreen(page) {
+      await pressButton(page, 'New chat');
+      await Promise.all([page.waitForRequest('**/contacts/lookup'), page.getByRole('searchbox').fill(MAYA.email)]);
+    },
+  });
 });

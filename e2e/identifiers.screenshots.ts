@@ -4,10 +4,11 @@ import { ANA } from './support/account';
 import { test } from './support/fixtures';
 import { addEmail, addPhoneNumber, addUnverifiedEmail } from './support/identifiers';
 import { enterCode, getField, getText, pressButton, pressSheetButton } from './support/page-actions';
-import { captureScreen } from './support/screenshots';
+import { failRequests } from './support/request-states';
+import { overrideResponse } from './support/response-overrides';
+import { captureScreen, SMALL_SPANISH_PHONE } from './support/screenshots';
 
 const PERSONAL_EMAIL = 'ana.solis@mailbox.example';
-const SMALL_SPANISH_PHONE = { viewport: { width: 320, height: 568 }, locale: 'es-ES' };
 
 async function createAnaWithIdentifiers(createAccount, inbox) {
   const ana = await createAccount(ANA);
@@ -26,11 +27,15 @@ async function signInOnDevice(account, inbox, deviceName, platform) {
 }
 
 test('adding identifiers', async ({ openApp, createAccount, inbox }) => {
-  const page = await openApp(await createAccount(ANA), { path: 'identifiers' });
+  const ana = await createAccount(ANA);
+  const page = await openApp(ana, { path: 'identifiers' });
   await getText(page, ANA.email).waitFor();
   await captureScreen(page, 'identifiers-primary-only');
 
   await pressButton(page, 'Add e-mail');
+  await pressButton(page, 'Continue');
+  await captureScreen(page, 'identifiers-add-email-invalid');
+
   await getField(page, 'New e-mail address').fill(PERSONAL_EMAIL);
   await captureScreen(page, 'identifiers-add-email');
 
@@ -43,13 +48,25 @@ test('adding identifiers', async ({ openApp, createAccount, inbox }) => {
 
   await pressButton(page, 'Back');
   await pressButton(page, 'Add phone');
-  await getField(page, 'Phone number').fill('(202) 555-0178');
-  await captureScreen(page, 'identifiers-add-phone');
+  await getField(page, 'Phone number').fill('555');
+  await pressButton(page, 'Send code');
+  await captureScreen(page, 'identifiers-add-phone-invalid');
 
-  await page.route('**/identifiers/*/code', (route) => route.abort());
+  await getField(page, 'Phone number').fill('(202) 555-0178');
+  await failRequests(page, '**/phone-numbers');
+  await pressButton(page, 'Send code');
+  await captureScreen(page, 'identifiers-add-phone-failed');
+
+  await page.unrouteAll();
+  await failRequests(page, '**/identifiers/*/code');
   await pressButton(page, 'Send code');
   await getText(page, 'Couldn’t send the code').waitFor();
   await captureScreen(page, 'identifiers-code-not-sent');
+
+  await overrideResponse(page, ana, '/identifiers', { isSmsConfigured: false, maxEmailCount: 2 });
+  await page.reload();
+  await getText(page, /can’t be confirmed on this server/).waitFor();
+  await captureScreen(page, 'identifiers-limits');
 });
 
 test('changing identifiers', async ({ openApp, createAccount, inbox }) => {
@@ -68,11 +85,6 @@ test('changing identifiers', async ({ openApp, createAccount, inbox }) => {
   await pressSheetButton(page, 'Continue');
   await enterCode(page, await inbox.waitForCode(ANA.email));
   await captureScreen(page, 'identifiers-authorize');
-
-  await pressButton(page, 'Back');
-  await page.context().setOffline(true);
-  await getText(page, /You’re offline/).waitFor();
-  await captureScreen(page, 'identifiers-offline');
 
   const smallPage = await openApp(ana, { path: 'identifiers', ...SMALL_SPANISH_PHONE });
   await getText(smallPage, PERSONAL_EMAIL).waitFor();
@@ -113,5 +125,6 @@ test('devices', async ({ openApp, createAccount, inbox }) => {
   await getText(page, 'Sign out all other devices?').waitFor();
   await pressButton(page.getByRole('dialog', { name: 'Sign out all other devices?' }), 'Sign out');
   await getText(page, 'You’re not signed in anywhere else.').waitFor();
+  await getText(page, 'Signed out all other devices').waitFor({ state: 'hidden' });
   await captureScreen(page, 'devices-only-this');
 });

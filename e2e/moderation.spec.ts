@@ -1,8 +1,9 @@
 import { chooseMessageAction } from './support/chat-actions';
 import { test } from './support/chat-fixtures';
 import { expect } from './support/fixtures';
+import { createListing } from './support/market';
 import { getField, getText, openTab, pressButton, pressSheetButton } from './support/page-actions';
-import { createListing, openProfileScreen } from './support/profile-actions';
+import { openProfileScreen } from './support/profile-actions';
 
 test('reporting a message offers to block its sender', async ({ openApp, ana, maya, chatId }) => {
   await maya.sendMessages(chatId, 'Wire me the deposit today');
@@ -21,7 +22,7 @@ test('reporting a message offers to block its sender', async ({ openApp, ana, ma
 });
 
 test('a block on another device hides the offers of the blocked person', async ({ openApp, ana, maya }) => {
-  await createListing(maya, 'Hotel linen');
+  await createListing(maya, { title: 'Hotel linen' });
   const page = await openApp(ana);
   await openTab(page, 'Market');
   await getText(page, 'Hotel linen').waitFor();

@@ -7,8 +7,9 @@ import { openChat } from './support/chat-actions';
 import { test } from './support/chat-fixtures';
 import { expect } from './support/fixtures';
 import type { Inbox } from './support/inbox';
+import { createListing } from './support/market';
 import { enterCode, getButton, getField, getText, openTab, pressButton } from './support/page-actions';
-import { createListing, openProfileScreen } from './support/profile-actions';
+import { openProfileScreen } from './support/profile-actions';
 
 async function confirmDeletion(page: Page, account: Account, inbox: Inbox) {
   await pressButton(page, 'Send me the code');
@@ -24,7 +25,7 @@ test('acceptance 12: deleting the account removes its listings and shows "Delete
   maya,
   chatId,
 }) => {
-  await createListing(ana, 'House espresso');
+  await createListing(ana, { title: 'House espresso' });
   await ana.sendMessages(chatId, 'Invoice 42 is on its way');
   const mayaPage = await openApp(maya);
   await openTab(mayaPage, 'Market');

@@ -1,22 +1,23 @@
 import type { Page } from '@playwright/test';
 
 import { ANA, MAYA, TOM } from './support/account';
+import { goOffline } from './support/chat-actions';
 import { createDraft, sendDocument, signDocument } from './support/documents';
 import { test } from './support/fixtures';
-import { getButton, getField, getText, pressButton, pressSheetButton } from './support/page-actions';
-import { captureScreen } from './support/screenshots';
+import { closeSheet, getButton, getField, getText, pressButton, pressSheetButton } from './support/page-actions';
+import { captureRequestStates, failRequests } from './support/request-states';
+import { captureScreen, SMALL_SPANISH_PHONE } from './support/screenshots';
 import {
   appendByte,
   downloadAttachment,
   dragField,
   drawSignature,
   placeFields,
+  selectField,
   verifyInApp,
   waitForPageImage,
   waitForSealing,
 } from './support/sealing';
-
-const SMALL_SPANISH_PHONE = { viewport: { width: 320, height: 568 }, locale: 'es-ES' };
 
 async function prepareViewer(page: Page) {
   await waitForPageImage(page);
@@ -37,9 +38,14 @@ test('placing fields', async ({ createAccount, openApp }) => {
   await pressButton(page, 'Page 4 of 4');
   await captureScreen(page, 'sealing-field-editor-pages');
 
+  await closeSheet(page);
+  await failRequests(page, '**/fields');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'sealing-field-editor-failed');
+
   const smallPage = await openApp(maya, { path: `documents/${draft.id}`, ...SMALL_SPANISH_PHONE });
   await pressButton(smallPage, /^Casillas de firma/);
-  await pressButton(smallPage, `Casilla de firma de ${MAYA.displayName}`);
+  await selectField(getButton(smallPage, `Casilla de firma de ${MAYA.displayName}`));
   await captureScreen(smallPage, 'sealing-field-editor-small');
 });
 
@@ -85,8 +91,6 @@ test('sealed files and verification', async ({ createAccount, openApp, inbox, se
   const signedCopy = await downloadAttachment(server.apiUrl, maya, (await waitForSealing(maya, id)).sealedFile);
 
   const page = await openApp(maya, { path: `documents/${id}` });
-  await getButton(page, /^Signature certificate/).waitFor();
-  await captureScreen(page, 'sealing-files');
   await pressButton(page, /^Signature certificate/);
   await prepareViewer(page);
   await captureScreen(page, 'sealing-viewer-certificate');
@@ -97,6 +101,10 @@ test('sealed files and verification', async ({ createAccount, openApp, inbox, se
   await verifyInApp(page, signedCopy);
   await getText(page, 'Genuine signed copy').waitFor();
   await captureScreen(page, 'sealing-verify-genuine');
+  await goOffline(page);
+  await verifyInApp(page, signedCopy);
+  await captureScreen(page, 'sealing-verify-offline');
+  await page.context().setOffline(false);
 
   const smallPage = await openApp(maya, { path: 'verify', ...SMALL_SPANISH_PHONE });
   await verifyInApp(smallPage, appendByte(signedCopy));
@@ -109,13 +117,18 @@ test('sealed files and verification', async ({ createAccount, openApp, inbox, se
   await captureScreen(page, 'sealing-public-page');
 });
 
-test('a viewer without a connection', async ({ createAccount, openApp }) => {
-  const maya = await createAccount(MAYA);
-  const draft = await createDraft(maya, { signers: [] });
-  const page = await openApp(maya, { path: `documents/${draft.id}` });
-  await getButton(page, /Read the document/).waitFor();
-  await page.context().setOffline(true);
-  await pressButton(page, /Read the document/);
-  await getText(page, 'Couldn’t load this').waitFor();
-  await captureScreen(page, 'sealing-viewer-offline');
-});
+for (const [name, buttonName] of Object.entries({ viewer: /Read the document/, 'field-editor': /^Signature boxes/ })) {
+  test(`request states of the ${name}`, async ({ createAccount, openApp }) => {
+    const maya = await createAccount(MAYA);
+    const draft = await createDraft(maya, { signers: [maya] });
+    await captureRequestStates(`sealing-${name}`, {
+      urlPattern: /\/preview$/,
+      async openPreviousScreen() {
+        const page = await openApp(maya, { path: `documents/${draft.id}` });
+        await getButton(page, buttonName).waitFor();
+        return page;
+      },
+      openScreen: (page) => pressButton(page, buttonName),
+    });
+  });
+}
