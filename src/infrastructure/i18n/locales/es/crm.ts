@@ -45,8 +45,8 @@ export const crm: Translation<typeof en.crm> = {
     edit: 'Editar cliente',
     emptyTitle: 'Aún no hay clientes',
     emptyDescription:
-      'Añade a las personas con las que haces negocios. Quien te haga un pedido se añade automáticamente.',
-    search: 'Buscar clientes',
+      'Añade a las personas con las que haces negocios o importa una lista. Tus compradores aparecen aquí solos.',
+    search: 'Nombre, empresa, correo o teléfono',
     searchOrAdd: 'Busca o añade un cliente',
     choose: 'Elige un cliente',
     addNamed: 'Añadir «{{name}}» como cliente nuevo',
@@ -97,10 +97,9 @@ export const crm: Translation<typeof en.crm> = {
     count_other: '{{count, number}} negocios',
     emptyTitle: 'Aún no hay negocios',
     emptyDescription: 'Sigue cada venta desde el primer contacto hasta ganarla.',
-    emptyColumn: 'No hay negocios en esta etapa. Mantén pulsado uno y arrástralo aquí.',
+    emptyColumn: 'Mantén pulsado un negocio y arrástralo aquí.',
     noneForClient: 'Aún no hay negocios con este cliente.',
     search: 'Negocio o cliente',
-    titlePlaceholder: '¿Qué vendes?',
     clientRequired: 'Elige con quién es este negocio.',
     added: 'Negocio añadido a {{stage}}',
     daysLate_one: 'Hace 1 día',
@@ -182,8 +181,7 @@ export const crmErrors: Translation<typeof en.crmErrors> = {
   csv_is_workbook: 'Eso es un libro de cálculo. Ábrelo, guárdalo como CSV y elige el archivo nuevo.',
   csv_malformed:
     'La fila {{row}} tiene unas comillas mal puestas o es demasiado larga. Corrígela y vuelve a elegir el archivo.',
-  csv_not_text:
-    'Ese archivo no es texto, o su codificación alteraría algunas letras. Guárdalo como «CSV UTF-8» e inténtalo de nuevo.',
+  csv_not_text: 'No podemos leer ese archivo como texto. Guárdalo como «CSV UTF-8» e inténtalo de nuevo.',
   csv_too_large: 'Ese archivo supera los 10 MB. Divídelo e importa cada parte.',
   csv_too_many_columns: 'Ese archivo tiene más de 200 columnas. Quita las que no necesites.',
   csv_too_many_rows: 'Ese archivo tiene más de 10 000 filas. Divídelo e importa cada parte.',
