@@ -23,7 +23,7 @@ export function CoverRow({ subtitle, children, ...cover }: CoverRowProps) {
         <AppText variant="title" numberOfLines={2}>
           {cover.title}
         </AppText>
-        <AppText variant="secondary" color="mutedText" numberOfLines={2}>
+        <AppText variant="secondary" color="mutedText">
           {subtitle}
         </AppText>
         {children ? <View style={styles.details}>{children}</View> : null}
