@@ -92,7 +92,7 @@ test('request states of the review', async ({ openApp, ana, maya }) => {
       await getButton(page, 'Sign').waitFor();
       return page;
     },
-    openScreen: (page) => pressButton(page, 'Sign'),
+    openScreen: (page) => pressButton(page, /Read the document$/),
   });
 });
 
