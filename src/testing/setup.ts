@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import './fail-on-console';
+
 jest.mock('react-native/Libraries/Modal/Modal', () => require('./fake-modal'));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
@@ -37,5 +39,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 // RTK Query's cache timers would otherwise keep the process alive.
-beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());

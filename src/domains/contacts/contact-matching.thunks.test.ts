@@ -32,9 +32,16 @@ async function createPhone(contacts, handleRequest = respondWithMaya) {
   const requests = installFakeApi({ 'POST /contacts/match': handleRequest });
   const device = createFakeDevice({ addressBook: { readContacts: async () => contacts } });
   const { store } = await createSignedInApp({ device });
+
+  async function runMatching({ signal = new AbortController().signal, onProgress = jest.fn() } = {}) {
+    const matching = store.dispatch(matchAddressBook({ signal, onProgress }));
+    // Hashing waits for a timer after each batch.
+    await Promise.allSettled([matching, jest.advanceTimersByTimeAsync(1000)]);
+    return matching;
+  }
+
   return {
-    runMatching: (options = {}) =>
-      store.dispatch(matchAddressBook({ signal: new AbortController().signal, onProgress: jest.fn(), ...options })),
+    runMatching,
     getSentBatches: () =>
       requests.filter(({ route }) => route === 'POST /contacts/match').map(({ body }) => body.hashes),
     getContacts: () => selectMatchedContacts(store.getState()),

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Switch } from 'react-native';
 
 import { installFakeApi } from '@/testing/fake-api';
@@ -52,5 +52,5 @@ test('a switch that fails to save returns to its value', async () => {
   fireEvent(getSwitch(), 'valueChange', false);
   await screen.findAllByText(/No connection/);
 
-  expect(getSwitch().props.value).toBe(true);
+  await waitFor(() => expect(getSwitch().props.value).toBe(true));
 });
