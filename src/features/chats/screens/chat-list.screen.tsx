@@ -12,7 +12,6 @@ import { flattenPages } from '@/infrastructure/api/pagination';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
 
 import { ChatRow } from '../components/chat-row/chat-row';
-import { useCurrentDay } from '../hooks/use-current-day.hook';
 
 const CATEGORIES = ['all', 'unread', 'groups'] as const;
 const EMPTY_STATE_ICONS = { all: 'chatbubbles', unread: 'checkmark-done', groups: 'people' } as const;
@@ -25,7 +24,6 @@ export function ChatListScreen() {
   const hasChats = flattenPages(useListChatsInfiniteQuery({}).data).length > 0;
   const query = useListChatsInfiniteQuery(category === 'all' ? {} : { category });
   const unreadCount = useGetUnreadCountQuery().data?.unreadCount ?? 0;
-  const currentDay = useCurrentDay();
 
   const emptyStateActions = {
     all: { label: t('chats.list.startChat'), onPress: () => navigation.navigate('NewChat') },
@@ -61,8 +59,6 @@ export function ChatListScreen() {
         />
       )}
       <PagedList
-        // The memoized rows show times relative to the day on which they rendered.
-        key={currentDay}
         query={query}
         skeleton="rows"
         emptyState={{

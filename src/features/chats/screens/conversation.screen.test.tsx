@@ -6,6 +6,7 @@ import { CHAT_ID, createChat, createMessage } from '@/testing/chat-factories';
 import { installFakeApi } from '@/testing/fake-api';
 import { createFakeDevice } from '@/testing/fake-device';
 import { createFakeNotifications } from '@/testing/fake-notifications';
+import { waitUntilIdle } from '@/testing/fake-timers';
 import { createSignedInApp, createUser, renderScreen } from '@/testing/render-app';
 
 import { ConversationScreen } from './conversation.screen';
@@ -31,11 +32,6 @@ async function openConversation(overriddenRoutes = {}) {
   renderScreen(ConversationScreen, app, { chatId: CHAT_ID });
   await waitUntilIdle();
   return { ...app, routes, requests, socket };
-}
-
-/** React renders after each `act`, and a render can start the next timer. */
-async function waitUntilIdle() {
-  for (let count = 0; count < 4; count += 1) await act(() => jest.advanceTimersByTimeAsync(500));
 }
 
 async function changeConnection(store, changes) {
@@ -88,6 +84,17 @@ test('asks for a connection when a quote’s original is not cached', async () =
   fireEvent.press(screen.getByText('Line 1'));
 
   expect(screen.getByText('Connect to load that message.')).toBeOnTheScreen();
+});
+
+test('reports the missing history of a chat that is first opened offline', async () => {
+  const { store } = await openConversation({
+    [`GET /chats/${CHAT_ID}`]: createChat({ lastMessage: createMessage(9) }),
+    [`GET /chats/${CHAT_ID}/messages`]: undefined,
+  });
+
+  await changeConnection(store, { hasNetwork: false });
+
+  expect(screen.getByText(/Earlier messages load when you’re back/)).toBeOnTheScreen();
 });
 
 test('offers no signature request once the other person has deleted their account', async () => {

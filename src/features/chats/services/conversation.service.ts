@@ -52,7 +52,12 @@ export const conversationApi = api.injectEndpoints({
   }),
 });
 
-persistEndpoint(conversationApi.endpoints.getConversation, { maxEntryCount: 20, trimData: trimWindow });
+persistEndpoint(conversationApi.endpoints.getConversation, {
+  maxEntryCount: 20,
+  trimData: trimWindow,
+  // A window around an old message would evict another chat's latest one, and trimming could remove that message.
+  shouldPersist: (key: ConversationKey) => key.around === undefined,
+});
 
 export const {
   useGetConversationQuery,

@@ -1,6 +1,6 @@
 import { findPhoneNumbersInText, isSupportedCountry } from 'libphonenumber-js';
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   url?: string;
 }

@@ -8,7 +8,6 @@ import { IconButton } from '@/components/icon-button/icon-button';
 import { type OutboxMessage, selectOutbox } from '@/domains/chats/outbox.slice';
 import { useCurrentUser } from '@/domains/users/use-current-user.hook';
 import type { Chat, Message, MessagePage } from '@/infrastructure/api/generated/schema';
-import { formatDay } from '@/infrastructure/i18n/formatters';
 import { useAppSelector } from '@/infrastructure/store/store.hooks';
 import { useThemedStyles } from '@/styles/theme.context';
 
@@ -19,7 +18,7 @@ import type { PageDirection } from '../../services/conversation-window';
 import { buildTimeline, type TimelineRow } from '../../services/timeline';
 import { QueuedMessageRow } from '../message-row/queued-message-row';
 import { SentMessageRow } from '../message-row/sent-message-row';
-import { TimelineLabel, UnreadDivider } from '../message-row/timeline-label';
+import { DayLabel, UnreadDivider } from '../message-row/timeline-label';
 
 const ROWS_ABOVE_TARGET = 2;
 /** Within this fraction of the list's height from the end, the list follows new messages. */
@@ -99,7 +98,7 @@ export function MessageList({
   function renderRow({ item: row }: { item: TimelineRow }) {
     return (
       <>
-        {row.dayStart !== undefined && <TimelineLabel text={formatDay(row.dayStart)} />}
+        {row.dayStart !== undefined && <DayLabel time={row.dayStart} />}
         {row.type === 'sent' && row.isFirstUnread && <UnreadDivider />}
         {row.type === 'queued' ? (
           <QueuedMessageRow message={row.message} onOpenMenu={onOpenMenu} onPressReply={onJumpToMessage} />

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/app-text/app-text';
+import { memoizeRow } from '@/components/memoize-row/memoize-row';
+import { formatDay } from '@/infrastructure/i18n/formatters';
 import { useThemedStyles } from '@/styles/theme.context';
 
 import { createTimelineLabelStyles } from './timeline-label.styles';
@@ -15,6 +17,10 @@ export function TimelineLabel({ text }: { text: string }) {
     </AppText>
   );
 }
+
+export const DayLabel = memoizeRow(function DayLabel({ time }: { time: string }) {
+  return <TimelineLabel text={formatDay(time)} />;
+});
 
 export function UnreadDivider() {
   const styles = useThemedStyles(createTimelineLabelStyles);
