@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
 import { type Account, DANIEL, LUCA, NINA, TOM } from './support/account';

@@ -6,6 +6,7 @@ import { StackHeader } from '@/components/header/header';
 import { IconTile } from '@/components/icon-tile/icon-tile';
 import { Screen, ScreenScrollView } from '@/components/screen/screen';
 import { StepHeading } from '@/components/step-heading/step-heading';
+import { CodeDescription } from '@/domains/contacts/components/code-description/code-description';
 import { hasErrorCode } from '@/infrastructure/api/api-error';
 import { useAppDispatch } from '@/infrastructure/store/store.hooks';
 import type { ScreenProps } from '@/navigation/route-params';
@@ -49,7 +50,7 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
             <StepHeading
               illustration={<IconTile icon="mail-unread" size={64} />}
               title={t('auth.codeTitle')}
-              description={t('codeForm.description', { destination: email })}
+              description={<CodeDescription destination={email} />}
             />
             <CodeForm
               submitLabel={t('common.continue')}
