@@ -34,6 +34,12 @@ test('the first message of each day starts a day', () => {
   expect(rows.map((row) => row.dayStart)).toEqual([days[0], undefined, days[2]]);
 });
 
+test('the first unread message starts a run, so that it shows its sender', () => {
+  const rows = buildTimeline([createMessage(1), createMessage(2), createMessage(3)], [], 2);
+
+  expect(rows.map((row) => row.startsRun)).toEqual([true, true, false]);
+});
+
 test('a queued message that the server already has appears once', () => {
   const message = createMessage(1);
 

@@ -39,14 +39,15 @@ export function buildTimeline(
   const sentRows = listedMessages.map((message, index): TimelineRow => {
     const previous = listedMessages[index - 1];
     const startsDay = !isSameDay(previous?.sentAt, message.sentAt);
+    const isFirstUnread = message.sequence === firstUnreadSequence;
     return {
       type: 'sent',
       key: message.id,
       message,
       dayStart: startsDay ? message.sentAt : undefined,
-      startsRun: startsDay || previous?.sender.id !== message.sender.id || previous.eventType !== '',
+      startsRun: startsDay || isFirstUnread || previous?.sender.id !== message.sender.id || previous.eventType !== '',
       isSuperseded: message.reference?.type === 'order' && latestByReferenceId.get(message.reference.id) !== message,
-      isFirstUnread: message.sequence === firstUnreadSequence,
+      isFirstUnread,
     };
   });
 
