@@ -66,7 +66,14 @@ def queue_emails(
             recipient=recipient.email,
             language=recipient.language,
             template_name=template_name,
-            context={"document": document, "link": link, "email": recipient.email, "files": stored_files, **context},
+            context={
+                "document": document,
+                "link": link,
+                "email": recipient.email,
+                "is_owner": recipient.user_id == document.owner_id,
+                "files": stored_files,
+                **context,
+            },
             stored_files=stored_files,
             source_user_ids=source_user_ids,
         )

@@ -3,6 +3,7 @@ from datetime import UTC, date, datetime, timedelta
 import pytest
 
 from apps.accounts.models import User
+from apps.accounts.selectors import get_primary_email
 from apps.accounts.tests.factories import BlockFactory
 from apps.common.models import OutgoingEmail
 from apps.common.tests.utilities import get_recipients
@@ -62,6 +63,12 @@ def test_invitations_have_daily_limit(owner_client, owner, draft):
 
     assert post_action(owner_client, draft, "send").json()["code"] == "rate_limited"
     assert get_status(draft) == "draft"
+
+
+def test_owner_who_signs_first_is_told_that_it_is_their_turn(owner_client, owner):
+    post_action(owner_client, create_draft(owner, [owner]), "send")
+
+    assert get_recipients("It’s your turn to sign") == [get_primary_email(owner)]
 
 
 def test_only_first_signer_is_emailed_at_sending(document):
