@@ -2,7 +2,7 @@ import { TOM } from './support/account';
 import { chooseMessageAction, getDeliveryIcon, openChat, scrollUntilVisible, sendText } from './support/chat-actions';
 import { test } from './support/chat-fixtures';
 import { expect } from './support/fixtures';
-import { getButton, getField, getText, pressButton, pressSheetButton } from './support/page-actions';
+import { closeSheet, getButton, getField, getText, pressButton, pressSheetButton } from './support/page-actions';
 
 function createTexts(count) {
   return Array.from({ length: count }, (_value, index) => `Line ${index + 1}`);
@@ -189,6 +189,20 @@ test('a saved quick reply can be inserted on another device', async ({ openApp, 
   await pressSheetButton(tablet, 'Thanks, received.');
 
   await expect(getField(tablet, 'Message')).toHaveValue('Thanks, received.');
+});
+
+test('an unsaved quick reply keeps its text when the sheet closes', async ({ openApp, ana, chatId }) => {
+  const page = await openApp(ana, { path: `chats/${chatId}` });
+  await pressButton(page, 'Attach');
+  await pressSheetButton(page, 'Quick replies');
+  await pressSheetButton(page, 'New quick reply');
+  await getField(page, 'Text').fill('Thanks, received.');
+
+  await closeSheet(page);
+  await pressButton(page, 'Attach');
+  await pressSheetButton(page, 'Quick replies');
+
+  await expect(getField(page, 'Text')).toHaveValue('Thanks, received.');
 });
 
 test('the latest message stays in view when the keyboard takes space', async ({ openApp, ana, chatId }) => {

@@ -76,6 +76,7 @@ test('a direct chat', async ({ openApp, ana }) => {
     info: ['Chat info'],
     'message-menu': ['Back', openMessageMenu],
     forward: ['Forward', checkRow(/Tom Becker/)],
+    'forward-failed': [(page) => failRequests(page, /\/forward$/), /^Forward/],
     'forward-nothing-found': [searchChats('Omar')],
     'delete-message': ['Back', openMessageMenu, 'Delete'],
     'composer-edit': [closeSheet, openMessageMenu, 'Edit'],
@@ -105,6 +106,7 @@ test('a group', async ({ openApp, ana }) => {
     'group-info': ['Back', 'Chat info'],
     files: ['See all'],
     'add-members': ['Back', 'Add people', checkRow(MAYA_ROW)],
+    'add-members-failed': [(page) => failRequests(page, /\/members$/), /^Add 1/],
     'member-menu': ['Back', /^Tom Becker/],
     'leave-group': [closeSheet, 'Leave group'],
     'group-name-invalid': [closeSheet, 'Rename group', fillField('Group name', ''), 'Save'],
@@ -112,9 +114,23 @@ test('a group', async ({ openApp, ana }) => {
   });
 });
 
+test('a large group', async ({ openApp, createAccount, ana, maya }) => {
+  const people = await Promise.all([DANIEL, LUCA, NINA, TOM].map(createAccount));
+  const page = await openApp(ana, { path: `chats/${await createGroup(ana, maya, ...people)}` });
+  await captureScreens(page, { 'group-members': ['Chat info', 'See all members'] });
+});
+
 test('a blocked person', async ({ openApp, ana, maya }) => {
   await ana.request('PUT', `/blocks/${maya.id}`);
   await captureScreens(await openApp(ana), { 'conversation-blocked': [MAYA_ROW] });
+});
+
+test('a deleted person', async ({ openApp, inbox, ana, maya, chatId }) => {
+  await maya.request('POST', '/me/deletion/code');
+  await maya.request('POST', '/me/deletion', { code: await inbox.waitForCode(maya.person.email) });
+  const page = await openApp(ana, { path: `chats/${chatId}` });
+  await getText(page, /^This person deleted their account/).waitFor();
+  await captureScreen(page, 'chats-conversation-deleted-person');
 });
 
 test('a link to someone else’s chat', async ({ openApp, createAccount, ana, maya }) => {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { ContactPicker } from '@/domains/contacts/components/contact-picker/contact-picker';
 import { ChatListScreen } from '@/features/chats/screens/chat-list.screen';
+import { GroupMembersScreen } from '@/features/chats/screens/group-members.screen';
 import { CrmScreen } from '@/features/crm/screens/crm.screen';
 import { DocumentListScreen } from '@/features/documents/screens/document-list.screen';
 import { MarketScreen } from '@/features/market/screens/market.screen';
@@ -22,7 +23,7 @@ jest.mock('@/components/app-text/app-text', () => require('@/testing/row-profile
 
 const ROW_COUNT = 500;
 const MAX_MOUNTED_ROW_COUNT = 60;
-const LIST_TAGS = ['ChatList', 'Client', 'Deal', 'Document', 'Listing', 'Order', 'Search', 'Task'];
+const LIST_TAGS = ['Chat', 'ChatList', 'Client', 'Deal', 'Document', 'Listing', 'Order', 'Search', 'Task'];
 
 function MultipleContactPicker() {
   const [users, setUsers] = useState([]);
@@ -44,6 +45,11 @@ function selectTab(name) {
 
 const LISTS = {
   chats: { Screen: ChatListScreen, route: 'GET /chats', createItem: createDirectChat },
+  'group members': {
+    Screen: () => <GroupMembersScreen route={{ params: { chatId: 'group' } }} />,
+    route: 'GET /chats/group/members',
+    createItem: ({ id, title }) => ({ id, user: createUser({ id, displayName: title }) }),
+  },
   'search results': {
     Screen: MessageSearchScreen,
     route: 'GET /search/messages',
@@ -67,6 +73,7 @@ async function renderList({ Screen, route, createItem, openList }) {
   const createRow = (index) => createItem({ id: `item-${index}`, title: createRowTitle(index) });
   const serverRows = Array.from({ length: ROW_COUNT }, (_value, index) => createRow(index));
   installFakeApi({
+    'GET /chats/group': createChat({ id: 'group', type: 'group' }),
     'GET /currencies': [{ code: 'USD', minorDigitCount: 2 }],
     'GET /deals/stages': () => [{ stage: 'new', dealCount: serverRows.length, totals: [] }],
     [route]: () => createPage(serverRows),

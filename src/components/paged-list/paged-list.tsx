@@ -21,7 +21,8 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   /** The query's items in another order. */
   data?: Item[];
   skeleton: SkeletonLayout;
-  emptyState: EmptyStateProps;
+  /** Omitted for a list that always has a row. */
+  emptyState?: EmptyStateProps;
 }
 
 /** A virtualized list over an infinite query, with pull to refresh and every state of `QueryState`. */
@@ -43,7 +44,8 @@ export function PagedList<Item extends { id: string }>({
 
   function renderPages(data: PagedData<Item>) {
     const items = flattenPages(data);
-    if (items.length === 0 && !listProps.ListHeaderComponent) return <EmptyState {...emptyState} />;
+    const emptyContent = emptyState && <EmptyState {...emptyState} />;
+    if (items.length === 0 && !listProps.ListHeaderComponent) return emptyContent;
 
     return (
       <FlashList
@@ -56,7 +58,7 @@ export function PagedList<Item extends { id: string }>({
         refreshing={isRefreshing}
         onRefresh={refreshList}
         onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
-        ListEmptyComponent={<EmptyState {...emptyState} />}
+        ListEmptyComponent={emptyContent}
         ListFooterComponent={
           query.isFetchingNextPage ? (
             <ActivityIndicator aria-hidden color={colors.primary} style={styles.spinner} />

@@ -4,6 +4,7 @@ import { ChatFilesScreen } from '@/features/chats/screens/chat-files.screen';
 import { ChatInfoScreen } from '@/features/chats/screens/chat-info.screen';
 import { ConversationScreen } from '@/features/chats/screens/conversation.screen';
 import { ForwardMessageScreen } from '@/features/chats/screens/forward-message.screen';
+import { GroupMembersScreen } from '@/features/chats/screens/group-members.screen';
 import { NewChatScreen } from '@/features/chats/screens/new-chat.screen';
 import { NewGroupScreen } from '@/features/chats/screens/new-group.screen';
 import { PhotoViewerScreen } from '@/features/chats/screens/photo-viewer.screen';
@@ -17,6 +18,7 @@ export type ChatRouteParams = {
   NewGroup: undefined;
   ChatInfo: { chatId: string };
   ChatFiles: { chatId: string };
+  GroupMembers: { chatId: string };
   AddMembers: { chatId: string };
   ForwardMessage: { messageId: string };
   PhotoViewer: { attachment: ShareableAttachment };
@@ -28,6 +30,7 @@ export const chatRoutes: RouteTable<ChatRouteParams> = {
   NewGroup: { screen: NewGroupScreen },
   ChatInfo: { screen: ChatInfoScreen },
   ChatFiles: { screen: ChatFilesScreen },
+  GroupMembers: { screen: GroupMembersScreen },
   AddMembers: { screen: AddMembersScreen },
   ForwardMessage: { screen: ForwardMessageScreen },
   PhotoViewer: { screen: PhotoViewerScreen },

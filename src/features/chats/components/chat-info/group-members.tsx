@@ -1,21 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSheet } from '@/components/bottom-sheet/use-sheet.hook';
-import { Button } from '@/components/button/button';
 import { RowGroup } from '@/components/card/card';
 import { IconTile } from '@/components/icon-tile/icon-tile';
 import { ListRow } from '@/components/list-row/list-row';
 import { QueryState } from '@/components/query-state/query-state';
 import { Section } from '@/components/section/section';
-import { StatusLabel } from '@/components/status-label/status-label';
-import { UserAvatar } from '@/domains/users/components/user-avatar/user-avatar';
 import { useCurrentUser } from '@/domains/users/use-current-user.hook';
 import type { Chat, User } from '@/infrastructure/api/generated/schema';
 import { flattenPages } from '@/infrastructure/api/pagination';
 import { useAppNavigation } from '@/infrastructure/navigation/use-app-navigation.hook';
 
 import { MemberMenu } from './member-menu';
+import { MemberRow } from './member-row';
 import { useListChatMembersInfiniteQuery } from '../../services/groups.service';
+
+const VISIBLE_MEMBER_COUNT = 5;
 
 export function GroupMembers({ chat }: { chat: Chat }) {
   const { t } = useTranslation();
@@ -24,28 +24,17 @@ export function GroupMembers({ chat }: { chat: Chat }) {
   const query = useListChatMembersInfiniteQuery(chat.id);
   const menu = useSheet<User>();
   const isAdministrator = chat.administratorId === userId;
-
-  function renderMember(member: User) {
-    return (
-      <ListRow
-        key={member.id}
-        title={member.id === userId ? t('common.you') : member.displayName}
-        subtitle={member.company}
-        leading={<UserAvatar user={member} size={40} />}
-        trailing={
-          member.id === chat.administratorId ? (
-            <StatusLabel label={t('chats.group.administrator')} icon="shield-checkmark" tone="primary" />
-          ) : null
-        }
-        onPress={member.id === userId ? undefined : () => menu.open(member)}
-      />
-    );
-  }
+  const members = flattenPages(query.currentData);
+  const seeAllAction = {
+    label: t('chats.info.seeAll'),
+    accessibilityLabel: t('chats.group.seeAllMembers'),
+    onPress: () => navigation.navigate('GroupMembers', { chatId: chat.id }),
+  };
 
   return (
-    <Section title={t('chats.group.members')}>
+    <Section title={t('chats.group.members')} action={members.length > VISIBLE_MEMBER_COUNT ? seeAllAction : undefined}>
       <QueryState query={query} skeleton="rows">
-        {(data) => (
+        {() => (
           <RowGroup>
             {isAdministrator && (
               <ListRow
@@ -56,15 +45,14 @@ export function GroupMembers({ chat }: { chat: Chat }) {
                 onPress={() => navigation.navigate('AddMembers', { chatId: chat.id })}
               />
             )}
-            {flattenPages(data).map(({ user }) => renderMember(user))}
-            {query.hasNextPage && (
-              <Button
-                variant="text"
-                label={t('chats.group.showMore')}
-                isLoading={query.isFetchingNextPage}
-                onPress={query.fetchNextPage}
+            {members.slice(0, VISIBLE_MEMBER_COUNT).map(({ user }) => (
+              <MemberRow
+                key={user.id}
+                member={user}
+                isAdministrator={user.id === chat.administratorId}
+                onPress={menu.open}
               />
-            )}
+            ))}
           </RowGroup>
         )}
       </QueryState>

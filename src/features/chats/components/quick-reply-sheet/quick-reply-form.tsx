@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -18,14 +20,21 @@ const quickReplySchema = z.object({ text: createTextSchema({ minLength: 1, maxLe
 /** A new quick reply has empty text. */
 export type QuickReplyDraft = Omit<QuickReply, 'id'>;
 
-export function QuickReplyForm({ draft: { clientKey, text }, onDone }: { draft: QuickReplyDraft; onDone: () => void }) {
+interface QuickReplyFormProps {
+  draft: QuickReplyDraft;
+  typedText: string;
+  onTextChange: (text: string) => void;
+  onDone: () => void;
+}
+
+export function QuickReplyForm({ draft: { clientKey, text }, typedText, onTextChange, onDone }: QuickReplyFormProps) {
   const { t } = useTranslation();
   const [saveQuickReply] = useSaveQuickReplyMutation();
   const [deleteQuickReply] = useDeleteQuickReplyMutation();
 
   const form = useApiForm({
     schema: quickReplySchema,
-    defaultValues: { text },
+    defaultValues: { text: typedText },
     onSubmit: (values) =>
       saveQuickReply({ clientKey, ...values })
         .unwrap()
@@ -35,6 +44,9 @@ export function QuickReplyForm({ draft: { clientKey, text }, onDone }: { draft: 
     () => deleteQuickReply(clientKey).unwrap().then(onDone),
     (error) => form.setError('root', { message: getErrorMessage(error) }),
   );
+
+  const fieldText = useWatch({ control: form.control, name: 'text' });
+  useEffect(() => onTextChange(fieldText), [fieldText, onTextChange]);
 
   return (
     <>

@@ -67,6 +67,8 @@ interface QuickReplySheetProps {
 export function QuickReplySheet({ isOpen, onClose, onPick }: QuickReplySheetProps) {
   const { t } = useTranslation();
   const [draft, setDraft] = useState<QuickReplyDraft>();
+  // The form unmounts when the sheet closes, so its unsaved text is kept here.
+  const [typedText, setTypedText] = useState('');
   const pickedTextRef = useRef<string>(undefined);
 
   function pickText(text: string) {
@@ -77,7 +79,12 @@ export function QuickReplySheet({ isOpen, onClose, onPick }: QuickReplySheetProp
   function handleHidden() {
     if (pickedTextRef.current) onPick(pickedTextRef.current);
     pickedTextRef.current = undefined;
-    setDraft(undefined);
+    if (typedText === draft?.text) setDraft(undefined);
+  }
+
+  function openForm(newDraft: QuickReplyDraft) {
+    setDraft(newDraft);
+    setTypedText(newDraft.text);
   }
 
   return (
@@ -89,9 +96,14 @@ export function QuickReplySheet({ isOpen, onClose, onPick }: QuickReplySheetProp
       onHidden={handleHidden}
     >
       {draft ? (
-        <QuickReplyForm draft={draft} onDone={() => setDraft(undefined)} />
+        <QuickReplyForm
+          draft={draft}
+          typedText={typedText}
+          onTextChange={setTypedText}
+          onDone={() => setDraft(undefined)}
+        />
       ) : (
-        <QuickReplyList onPick={pickText} onEdit={setDraft} />
+        <QuickReplyList onPick={pickText} onEdit={openForm} />
       )}
     </BottomSheet>
   );

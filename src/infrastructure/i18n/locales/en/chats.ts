@@ -125,7 +125,7 @@ export const chats = {
     memberCount_one: '1 member',
     memberCount_other: '{{count}} members',
     administrator: 'Admin',
-    showMore: 'Show more',
+    seeAllMembers: 'See all members',
     addMembers: 'Add people',
     addCount_zero: 'Choose people',
     addCount_one: 'Add 1 person',

@@ -128,7 +128,7 @@ export const chats: Translation<typeof en.chats> = {
     memberCount_one: '1 miembro',
     memberCount_other: '{{count}} miembros',
     administrator: 'Admin.',
-    showMore: 'Ver más',
+    seeAllMembers: 'Ver todos los miembros',
     addMembers: 'Añadir personas',
     addCount_zero: 'Elige personas',
     addCount_one: 'Añadir a 1 persona',
