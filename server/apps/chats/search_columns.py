@@ -32,7 +32,8 @@ SEARCH_INDEXES = [
     # Holds every column that a search filters on or selects, so that the scan never reads the table.
     models.Index(
         name="message_search_covering",
-        fields=["chat", "sent_at"],
+        # With the newest rows first, the sort discards most later matches after one comparison.
+        fields=["chat", "-sent_at"],
         include=["id", "sender", "has_file", "has_link", "search_text"],
         condition=Q(has_long_search_text=False),
     ),

@@ -29,7 +29,7 @@ class Migration(migrations.Migration):
         ),
         migrations.AddIndex(
             model_name='message',
-            index=models.Index(condition=models.Q(('has_long_search_text', False)), fields=['chat', 'sent_at'], include=('id', 'sender', 'has_file', 'has_link', 'search_text'), name='message_search_covering'),
+            index=models.Index(condition=models.Q(('has_long_search_text', False)), fields=['chat', '-sent_at'], include=('id', 'sender', 'has_file', 'has_link', 'search_text'), name='message_search_covering'),
         ),
         migrations.AddIndex(
             model_name='message',

@@ -12,9 +12,8 @@ from apps.accounts.models import User
 from apps.chats.models import ChatMember, Message
 from apps.common.dates import get_end_of_day
 from apps.common.pagination import PAGE_SIZE, decode_cursor, encode_cursor
-from apps.common.search_text import filter_by_search_terms
 from apps.search.criteria import SearchCriteria
-from apps.search.lookups import EqualsAny
+from apps.search.lookups import EqualsAny, build_term_condition
 
 ORDERING = ("-sent_at", "-id")
 
@@ -77,8 +76,12 @@ def build_match_query(*, user: User, criteria: SearchCriteria, cursor: str | Non
 
     A deleted message needs no condition: a constraint keeps its search_text empty, which contains no term.
     """
-    conditions = build_filter_conditions(user=user, criteria=criteria, cursor=cursor)
-    sort_keys = filter_by_search_terms(SORT_KEYS.filter(build_membership_condition(user), *conditions), criteria.terms)
+    sort_keys = SORT_KEYS.filter(
+        build_membership_condition(user),
+        *build_filter_conditions(user=user, criteria=criteria, cursor=cursor),
+        # The longest term rejects the most rows, so it is tested first.
+        *map(build_term_condition, sorted(criteria.terms, key=len, reverse=True)),
+    )
     # One branch for each partial index of SEARCH_INDEXES.
     return sort_keys.filter(has_long_search_text=False).union(sort_keys.filter(has_long_search_text=True), all=True)
 
