@@ -17,8 +17,8 @@ class Line:
     text: str
 
 
-def classify_line(text: str) -> Line:
-    if re.fullmatch(r"[0-9]{6}", text):
+def classify_line(text: str, *, code: object) -> Line:
+    if text == code:
         return Line("code", text)
     # Any other URL stays text, because it comes from a user's note.
     if re.fullmatch(re.escape(build_app_link("")) + r"[a-z0-9/-]+", text):
@@ -26,8 +26,12 @@ def classify_line(text: str) -> Line:
     return Line("text", text)
 
 
-def build_email_message(*, recipient: str, language: str, subject: str, body: str) -> EmailMultiAlternatives:
-    paragraphs = [[classify_line(line) for line in paragraph.splitlines()] for paragraph in body.split("\n\n")]
+def build_email_message(
+    *, recipient: str, language: str, subject: str, body: str, code: object = None
+) -> EmailMultiAlternatives:
+    paragraphs = [
+        [classify_line(line, code=code) for line in paragraph.splitlines()] for paragraph in body.split("\n\n")
+    ]
     context = {"language": language, "subject": subject, "paragraphs": paragraphs, "public_url": settings.PUBLIC_URL}
     message = EmailMultiAlternatives(subject=subject, body=body, to=[recipient])
     message.attach_alternative(render_to_string("email.html", context), "text/html")

@@ -40,7 +40,9 @@ def queue_email(
 def send_email_now(*, recipient: str, language: str, template_name: str, context: Mapping[str, object]) -> None:
     """Send an e-mail without storing it. Verification codes use this, so that no table holds one in clear text."""
     text = render_text_template(template_name=template_name, language=language, context=context)
-    message = build_email_message(recipient=recipient, language=language, subject=text.subject, body=text.body)
+    message = build_email_message(
+        recipient=recipient, language=language, subject=text.subject, body=text.body, code=context.get("code")
+    )
     try:
         message.send()
     except OSError as error:

@@ -86,7 +86,7 @@ def test_code_verifies_identifier(ana, fields):
     assert ana.verify(identifier).json()["verifiedAt"] is not None
 
 
-def test_verification_tells_the_other_addresses(ana):
+def test_verification_notifies_the_other_addresses(ana):
     IdentifierFactory(user=ana.user, value="work@example.com")
 
     ana.verify(IdentifierFactory(user=ana.user, value=EMAIL, verified_at=None))

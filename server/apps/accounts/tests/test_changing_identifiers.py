@@ -80,7 +80,7 @@ def test_primary_can_change_without_access_to_the_former_mailbox(ana, secondary)
     assert ana.make_primary(secondary, recipient=secondary).json()["isPrimary"] is True
 
 
-def test_primary_change_tells_every_address(ana, secondary):
+def test_primary_change_notifies_every_address(ana, secondary):
     ana.make_primary(secondary)
 
     assert get_recipients("sign-in address changed") == ["ana@example.com", EMAIL]
@@ -101,7 +101,7 @@ def test_authorized_removal_deletes_the_address(ana, secondary):
     assert ana.get_values() == {"ana@example.com"}
 
 
-def test_removal_tells_the_other_addresses(ana, secondary):
+def test_removal_notifies_the_other_addresses(ana, secondary):
     ana.remove_email(secondary)
 
     assert get_recipients("was removed") == ["ana@example.com"]

@@ -38,7 +38,7 @@ def test_identifier_moves_to_whoever_verifies_it(ana, tom, fields):
 
 
 @pytest.mark.parametrize("fields", MOVABLE_IDENTIFIERS)
-def test_former_holder_is_told_of_a_move(ana, tom, fields):
+def test_former_holder_is_notified_of_a_move(ana, tom, fields):
     IdentifierFactory(user=tom.user, **fields)
 
     ana.verify(IdentifierFactory(user=ana.user, verified_at=None, **fields))

@@ -14,7 +14,7 @@ def post_forward(api_client, message, *chats, client_key=None):
     return api_client.post(f"/messages/{message.id}/forward", body, format="json")
 
 
-def test_forwarded_file_outlives_original_message(create_api_client, api_client, chat, user, peer):
+def test_forwarded_file_is_retained_after_original_is_deleted(create_api_client, api_client, chat, user, peer):
     recipient, attachment = UserFactory(), create_attachment(peer, b"content")
     original = create_message(chat, peer, attachment_id=attachment.id)
     post_forward(api_client, original, create_direct_chat(user, recipient))

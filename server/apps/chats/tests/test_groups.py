@@ -146,7 +146,7 @@ def test_suspended_member_does_not_become_administrator(user, peer):
     assert group.administrator == active_member
 
 
-def test_group_without_members_loses_its_texts(group, user, peer):
+def test_texts_of_a_group_without_members_are_erased(group, user, peer):
     create_message(group, user, "confidential")
 
     leave_group(group, user, peer)
@@ -154,7 +154,7 @@ def test_group_without_members_loses_its_texts(group, user, peer):
     assert set(group.messages.values_list("text", "search_text", "event_title", "chat__title")) == {("", "", "", "")}
 
 
-def test_group_without_members_loses_its_files(group, user, peer):
+def test_files_of_a_group_without_members_are_erased(group, user, peer):
     create_message(group, user, attachment_id=create_attachment(user, b"content").id)
 
     leave_group(group, user, peer)
@@ -162,7 +162,7 @@ def test_group_without_members_loses_its_files(group, user, peer):
     assert not Attachment.objects.exists()
 
 
-def test_file_that_another_chat_shows_outlives_the_group(group, user, peer):
+def test_file_that_another_chat_shows_is_retained_after_the_group_is_erased(group, user, peer):
     attachment = create_attachment(user, b"content")
     for chat in (group, create_direct_chat(user)):
         create_message(chat, user, attachment_id=attachment.id)

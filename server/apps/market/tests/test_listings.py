@@ -107,7 +107,7 @@ def test_partial_update_keeps_the_other_fields(seller, seller_client):
     assert response.json() == expected_body
 
 
-def test_removed_photo_loses_its_file(seller, seller_client, django_capture_on_commit_callbacks):
+def test_file_of_removed_photo_is_deleted(seller, seller_client, django_capture_on_commit_callbacks):
     listing = ListingFactory(seller=seller, photo_count=2)
     removed_photo, kept_photo = (photo.attachment for photo in listing.photos.all())
 

@@ -119,7 +119,7 @@ def test_hidden_listing_leaves_the_market(admin_client, api_client, listing):
     assert api_client.get("/listings").json()["results"] == []
 
 
-def test_seller_is_told_of_a_hidden_listing(admin_client, listing, peer):
+def test_seller_is_notified_of_a_hidden_listing(admin_client, listing, peer):
     post_resolution(admin_client, file_report("listing", listing), "listing_hidden")
 
     assert listing.title in OutgoingEmail.objects.get(recipient=get_primary_email(peer)).subject

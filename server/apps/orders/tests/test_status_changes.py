@@ -138,7 +138,7 @@ def test_account_deletion_cancels_only_open_orders(role, status, expected_status
     assert order.status == expected_status
 
 
-def test_repeated_account_deletion_tells_the_other_party_once():
+def test_repeated_account_deletion_notifies_the_other_party_once():
     order = OrderFactory()
 
     close_orders_of_deleted_user(user=order.buyer)

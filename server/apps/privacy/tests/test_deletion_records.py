@@ -176,7 +176,7 @@ def test_only_open_orders_are_cancelled(peer_client, user, peer, is_seller, stat
     assert peer_client.get(f"/orders/{order.id}").json()["status"] == expected_status
 
 
-def test_other_party_is_told_of_a_cancelled_order(user, peer):
+def test_other_party_is_notified_of_a_cancelled_order(user, peer):
     order = OrderFactory(buyer=peer, listing__seller=user)
 
     run_deletion(user)

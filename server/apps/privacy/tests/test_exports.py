@@ -129,7 +129,7 @@ def test_expired_export_cannot_be_downloaded(api_client, create_api_client, user
     assert create_api_client(user).get(download_path).status_code == 404
 
 
-def test_expired_export_loses_its_file(api_client, time_machine):
+def test_file_of_expired_export_is_deleted(api_client, time_machine):
     create_export(api_client)
     time_machine.shift(EXPORT_LIFETIME)
 

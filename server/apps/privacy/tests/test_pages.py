@@ -96,7 +96,7 @@ def test_unknown_address_gets_the_same_answer_to_a_wrong_code(client):
     assert "That code is wrong. 4 tries left." in response.text
 
 
-def test_unknown_address_is_told_by_email(client):
+def test_unknown_address_is_notified_by_email(client):
     submit_email(client, "nobody@example.com")
 
     assert mail.outbox[-1].subject == "No Handsel account signs in with this address"

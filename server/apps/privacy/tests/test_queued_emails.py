@@ -41,6 +41,7 @@ def test_queued_email_to_an_address_that_the_account_never_verified_stays(user, 
 
 def test_new_order_email_that_names_the_account_is_dropped(user, peer):
     order_listing(user, ListingFactory(seller=peer))
+    assert has_email_with_name(user)
 
     run_deletion(user)
 
@@ -51,6 +52,7 @@ def test_unread_email_that_names_the_account_is_dropped(user, peer, time_machine
     create_message(create_direct_chat(user, peer), user)
     time_machine.shift(UNREAD_DELAY)
     queue_unread_emails()
+    assert has_email_with_name(user)
 
     run_deletion(user)
 
@@ -59,13 +61,14 @@ def test_unread_email_that_names_the_account_is_dropped(user, peer, time_machine
 
 def test_no_email_about_a_pending_document_names_its_deleted_sender(user, peer):
     create_pending_document(user, [peer])
+    assert has_email_with_name(user)
 
     run_deletion(user)
 
     assert not has_email_with_name(user)
 
 
-def test_signer_is_told_that_the_document_of_a_deleted_sender_is_cancelled(user, peer):
+def test_signer_is_notified_that_the_document_of_a_deleted_sender_is_cancelled(user, peer):
     create_pending_document(user, [peer])
 
     run_deletion(user)

@@ -1,12 +1,18 @@
 """Links a typed address to the account that has confirmed it. Nothing here is visible to the document's owner."""
 
+from datetime import timedelta
+
 from django.db import transaction
 from django.db.models import Q, QuerySet
+from django.utils import timezone
 
 from apps.accounts.models import Block, Identifier, User
 from apps.common.events import publish_event
 from apps.signing.events import DOCUMENT_UPDATED
 from apps.signing.models import DocumentStatus, SignatureDocument, SignatureRequest
+
+# An address can pass to someone else, and the owner cannot cancel a declined document.
+DECLINED_CLAIM_PERIOD = timedelta(days=30)
 
 
 def get_verified_identifiers() -> QuerySet[Identifier]:
@@ -14,8 +20,11 @@ def get_verified_identifiers() -> QuerySet[Identifier]:
 
 
 def get_unclaimed_invitations() -> QuerySet[SignatureRequest]:
-    statuses = [DocumentStatus.PENDING, DocumentStatus.DECLINED]
-    return SignatureRequest.objects.filter(document__status__in=statuses, signer=None, is_suppressed=False)
+    is_pending = Q(document__status=DocumentStatus.PENDING)
+    is_recently_declined = Q(
+        document__status=DocumentStatus.DECLINED, document__ended_at__gt=timezone.now() - DECLINED_CLAIM_PERIOD
+    )
+    return SignatureRequest.objects.filter(is_pending | is_recently_declined, signer=None, is_suppressed=False)
 
 
 def has_block(first_user: User, second_user: User) -> bool:

@@ -8,6 +8,7 @@ from apps.accounts.tests.factories import BlockFactory, IdentifierFactory, UserF
 from apps.common.tests.utilities import get_recipients
 from apps.signing.models import SignatureDocument
 from apps.signing.services.accounts import close_account_documents
+from apps.signing.services.invitations import DECLINED_CLAIM_PERIOD
 from apps.signing.tasks import reconcile_invitations
 from apps.signing.tests.factories import create_draft, create_pending_document, decline_request, sign_request
 from apps.signing.tests.utilities import get_detail, get_status, list_titles
@@ -50,6 +51,16 @@ def test_new_account_opens_document_that_another_signer_declined(create_api_clie
     user = create_account(email=INVITED_ADDRESS, language="en", time_zone="UTC")
 
     assert list_titles(create_api_client(user), filter="declined") == ["Supply agreement"]
+
+
+def test_declined_document_is_not_claimed_after_the_claim_period(create_api_client, owner, first_signer, time_machine):
+    document = create_pending_document(owner, [first_signer, INVITED_ADDRESS])
+    decline_request(document.requests.first())
+    time_machine.shift(DECLINED_CLAIM_PERIOD)
+
+    user = create_account(email=INVITED_ADDRESS, language="en", time_zone="UTC")
+
+    assert list_titles(create_api_client(user), filter="declined") == []
 
 
 def test_confirmed_secondary_address_brings_its_invitation(first_client, first_signer, invitation):
@@ -110,7 +121,7 @@ def test_removed_address_cancels_document_with_reason(first_signer, invitation):
     assert (get_status(invitation), invitation.events.last().reason) == ("cancelled", "address_removed")
 
 
-def test_owner_is_told_of_removed_address(first_signer, invitation):
+def test_owner_is_notified_of_removed_address(first_signer, invitation):
     remove_address(verify_address(first_signer))
 
     assert "maya@example.com" in get_recipients("was cancelled")

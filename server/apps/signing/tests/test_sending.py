@@ -65,7 +65,7 @@ def test_invitations_have_daily_limit(owner_client, owner, draft):
     assert get_status(draft) == "draft"
 
 
-def test_owner_who_signs_first_is_told_that_it_is_their_turn(owner_client, owner):
+def test_owner_who_signs_first_is_notified_that_it_is_their_turn(owner_client, owner):
     post_action(owner_client, create_draft(owner, [owner]), "send")
 
     assert get_recipients("It’s your turn to sign") == [get_primary_email(owner)]
