@@ -29,7 +29,7 @@ interface TestFixtures {
 const LATE_LAYOUT_ERROR = 'index out of bounds, not enough layouts';
 
 /** The browser's own reports, such as a failed request, have no arguments. */
-function isScriptProblem(message: ConsoleMessage) {
+function isConsoleErrorOrWarning(message: ConsoleMessage) {
   return ['error', 'warning'].includes(message.type()) && message.args().length > 0;
 }
 
@@ -61,7 +61,7 @@ export const test = baseTest.extend<TestFixtures, { server: ServerStack }>({
 
   openApp: async ({ browser, server }, use) => {
     const contexts: BrowserContext[] = [];
-    const pageProblems: string[] = [];
+    const pageErrors: string[] = [];
 
     await use(async (account, { path = '', ...contextOptions } = {}) => {
       const context = await browser.newContext(contextOptions);
@@ -75,14 +75,14 @@ export const test = baseTest.extend<TestFixtures, { server: ServerStack }>({
       });
       const page = await context.newPage();
       trackRequests(page);
-      page.on('pageerror', (error) => pageProblems.push(error.message));
-      page.on('console', (message) => isScriptProblem(message) && pageProblems.push(message.text()));
+      page.on('pageerror', (error) => pageErrors.push(error.message));
+      page.on('console', (message) => isConsoleErrorOrWarning(message) && pageErrors.push(message.text()));
       await page.goto(`${server.appUrl}/${path}`);
       return page;
     });
 
     await Promise.all(contexts.map((context) => context.close()));
-    expect(pageProblems.filter((message) => message !== LATE_LAYOUT_ERROR)).toEqual([]);
+    expect(pageErrors.filter((message) => message !== LATE_LAYOUT_ERROR)).toEqual([]);
   },
 });
 

@@ -21,7 +21,16 @@ interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hint, errorMessage, isInvalid, icon, onBlur, ...inputProps }: TextFieldProps) {
+export function TextField({
+  label,
+  hint,
+  errorMessage,
+  isInvalid,
+  icon,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
   const styles = useThemedStyles(createTextFieldStyles);
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -34,7 +43,10 @@ export function TextField({ label, hint, errorMessage, isInvalid, icon, onBlur, 
         placeholderTextColor={colors.mutedText}
         keyboardAppearance={colorScheme}
         maxFontSizeMultiplier={MAX_FONT_SCALES.content}
-        onFocus={() => setIsFocused(true)}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
         onBlur={(event) => {
           setIsFocused(false);
           onBlur?.(event);

@@ -1,6 +1,6 @@
 import { createApiError, isApiError } from './api-error';
 import type { DownloadRequest, UploadRequest } from '../device/files/files.types';
-import { selectIsOffline } from '../realtime/connection.slice';
+import { selectHasNetwork } from '../realtime/connection.slice';
 import type { AppThunk } from '../store/store.types';
 
 export const MAX_FILE_SIZE_BYTES = 26_214_400;
@@ -25,7 +25,7 @@ export function putFile<Result>({ path, ...request }: PutFileOptions): AppThunk<
       throw createApiError('file_too_large', `sizeBytes=${request.file.sizeBytes} exceeds ${MAX_FILE_SIZE_BYTES}.`);
     }
     // iOS uploads in a background session, which waits for a connection instead of failing.
-    if (selectIsOffline(getState())) throw createApiError('network_error', `The upload to ${path} started offline.`);
+    if (!selectHasNetwork(getState())) throw createApiError('network_error', `The upload to ${path} started offline.`);
 
     const url = `${apiUrl}${path}`;
     const response = await tokens

@@ -17,6 +17,7 @@ export const connectionSlice = createSlice({
     connectionChanged: (state, { payload }: PayloadAction<Partial<ConnectionState>>) => ({ ...state, ...payload }),
   },
   selectors: {
+    selectHasNetwork: (state) => state.hasNetwork,
     selectIsOffline: (state) => !state.hasNetwork || state.socketStatus === 'unreachable',
     selectIsConnected: (state) => state.socketStatus === 'connected',
     selectIsForeground: (state) => state.isForeground,
@@ -24,4 +25,4 @@ export const connectionSlice = createSlice({
 });
 
 export const { connectionChanged } = connectionSlice.actions;
-export const { selectIsOffline, selectIsConnected, selectIsForeground } = connectionSlice.selectors;
+export const { selectHasNetwork, selectIsOffline, selectIsConnected, selectIsForeground } = connectionSlice.selectors;

@@ -19,18 +19,20 @@ function fetchFirstMissedSequence(cachedChat: Chat): AppThunk<Promise<number | n
 
 /**
  * Holds the sequence of the message below the unread divider, which stays while the messages are marked read.
- * The divider moves to messages that arrived while the app was closed or in the background, and `onMove` reports that.
+ * The divider moves to messages that arrived while the app was closed or in the background.
+ * `onJump` then runs, unless the user had scrolled back to read older messages.
  */
-export function useUnreadDivider(chat: Chat, onMove: (sequence: number) => void) {
+export function useUnreadDivider(chat: Chat, onJump: (sequence: number) => void) {
   const dispatch = useAppDispatch();
   const isForeground = useAppSelector(selectIsForeground);
   const [sequence, setSequence] = useState(chat.firstUnreadSequence);
+  const [isReadingHistory, setIsReadingHistory] = useState(false);
 
   const moveToMissedMessages = useEffectEvent(() => {
     void dispatch(fetchFirstMissedSequence(chat)).then((missedSequence) => {
       if (missedSequence === null) return;
       setSequence(missedSequence);
-      onMove(missedSequence);
+      if (!isReadingHistory) onJump(missedSequence);
     });
   });
 
@@ -38,5 +40,5 @@ export function useUnreadDivider(chat: Chat, onMove: (sequence: number) => void)
     if (isForeground) moveToMissedMessages();
   }, [isForeground]);
 
-  return { firstUnreadSequence: sequence, hideUnreadDivider: () => setSequence(null) };
+  return { firstUnreadSequence: sequence, hideUnreadDivider: () => setSequence(null), setIsReadingHistory };
 }

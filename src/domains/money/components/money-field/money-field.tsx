@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useScrollIntoView } from '@/components/form-scroll-view/use-scroll-into-view.hook';
 import { InlineError } from '@/components/inline-error/inline-error';
 import { SelectField } from '@/components/select-field/select-field';
 import { TextField } from '@/components/text-field/text-field';
@@ -47,9 +49,11 @@ export function FormMoneyField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   const moneyInput: MoneyInput = value;
   const currency = findCurrency(currencies, moneyInput.currency);
+  const [isFocused, setIsFocused] = useState(false);
+  const scrollProps = useScrollIntoView(isFocused);
 
   return (
-    <View style={styles.field}>
+    <View {...scrollProps} style={styles.field}>
       <View style={styles.row}>
         <View style={styles.amount}>
           <TextField
@@ -59,7 +63,11 @@ export function FormMoneyField<Values extends FieldValues, Output>({
             placeholder={currency && formatAmountInput(0, currency, getDecimalSeparator())}
             value={moneyInput.amountText}
             onChangeText={(amountText) => onChange({ ...moneyInput, amountText })}
-            onBlur={onBlur}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => {
+              setIsFocused(false);
+              onBlur();
+            }}
             isInvalid={fieldState.invalid}
           />
         </View>

@@ -94,6 +94,7 @@ export function Conversation({ chat, markedSequence }: ConversationProps) {
               onLoadPage={conversation.loadPage}
               onJumpToMessage={jumpToMessage}
               onJumpToLatest={conversation.jumpToLatest}
+              onFarFromEndChange={conversation.setIsReadingHistory}
               onOpenMenu={openMenu}
             />
           )}

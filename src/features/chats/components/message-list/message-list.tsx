@@ -34,6 +34,7 @@ interface MessageListProps {
   onLoadPage: (direction: PageDirection) => void;
   onJumpToMessage: (sequence: number) => void;
   onJumpToLatest: () => void;
+  onFarFromEndChange: (isFarFromEnd: boolean) => void;
   onOpenMenu: (message: Message | OutboxMessage) => void;
 }
 
@@ -46,6 +47,7 @@ export function MessageList({
   onLoadPage,
   onJumpToMessage,
   onJumpToLatest,
+  onFarFromEndChange,
   onOpenMenu,
 }: MessageListProps) {
   const styles = useThemedStyles(createMessageListStyles);
@@ -55,6 +57,7 @@ export function MessageList({
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
   const reportVisibleSequence = useReadMarker(chat);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+  useEffect(() => onFarFromEndChange(isFarFromEnd), [isFarFromEnd, onFarFromEndChange]);
 
   const rows = useMemo(() => {
     const queuedMessages = window.hasNewer ? [] : outbox.filter((message) => message.chatId === chat.id);
