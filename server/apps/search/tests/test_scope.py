@@ -186,7 +186,7 @@ def test_the_covering_index_holds_every_column_that_a_filtered_search_reads(chat
         ["inv"], sender_id=user.id, chat_id=chat.id, from_date=day, to_date=day, has_file=True, has_link=True
     )
     index = SEARCH_INDEXES[0]
-    field_names = [*index.fields, *index.include, *index.condition.referenced_base_fields]
+    field_names = [*dict(index.fields_orders), *index.include, *index.condition.referenced_base_fields]
 
     sql = str(message_selectors.build_match_query(user=user, criteria=criteria).query)
 
