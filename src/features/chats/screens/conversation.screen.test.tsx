@@ -56,6 +56,20 @@ test('shows the unread divider above a message that arrived in the background', 
   expect(screen.getByText('Unread messages')).toBeOnTheScreen();
 });
 
+test('keeps the position in the history when a message arrived in the background', async () => {
+  const { store, routes } = await openConversation();
+  fireEvent.scroll(screen.getByText('Line 1'), {
+    nativeEvent: { contentOffset: { y: 0 }, contentSize: { height: 5000 }, layoutMeasurement: { height: 800 } },
+  });
+  await changeConnection(store, { isForeground: false });
+  routes[`GET /chats/${CHAT_ID}`] = createChat({ firstUnreadSequence: 2, unreadCount: 1 });
+  routes[`GET /chats/${CHAT_ID}/changes`] = { results: [createMessage(2)], requiresReload: false, changeSequence: 2 };
+
+  await changeConnection(store, { isForeground: true });
+
+  expect(screen.getByLabelText(/latest/)).toBeOnTheScreen();
+});
+
 test('hides the unread divider once the user sends a message', async () => {
   await openConversation({ [`GET /chats/${CHAT_ID}`]: createChat({ firstUnreadSequence: 1, unreadCount: 1 }) });
 
