@@ -3,7 +3,7 @@ from datetime import date
 
 import pytest
 from django.db import connection
-from django.db.models import Func, TextField, Value
+from django.db.models import Func, Q, TextField, Value
 from django.test.utils import CaptureQueriesContext
 
 from apps.accounts.tests.factories import UserFactory
@@ -154,7 +154,7 @@ def test_a_cursor_that_was_not_issued_is_refused(search):
 def test_a_statement_timeout_is_an_error_and_not_an_empty_result(api_client, chat, user, monkeypatch):
     create_message(chat, user, "invoice 42")
     delay = Func(Value(5), template="pg_sleep(%(expressions)s)::text", output_field=TextField())
-    monkeypatch.setattr(message_selectors, "filter_by_search_terms", lambda messages, _: messages.filter(text=delay))
+    monkeypatch.setattr(message_selectors, "build_term_condition", lambda _term: Q(text=delay))
     monkeypatch.setattr("apps.search.timeout.SEARCH_TIMEOUT_MILLISECONDS", 500)
 
     response = api_client.get("/search/messages", {"query": "inv"})
