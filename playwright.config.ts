@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
@@ -5,7 +7,8 @@ export default defineConfig({
   testDir: 'e2e',
   timeout: 120_000,
   expect: { timeout: 15_000 },
-  workers: 2,
+  // Each worker runs a server stack of its own.
+  workers: availableParallelism() > 2 ? 3 : 2,
   fullyParallel: true,
   forbidOnly: true,
   reporter: 'list',
