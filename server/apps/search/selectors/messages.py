@@ -7,6 +7,7 @@ from zoneinfo import ZoneInfo
 
 from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import F, Q, QuerySet
+from django.db.models.expressions import RawSQL
 
 from apps.accounts.models import User
 from apps.chats.models import ChatMember, Message
@@ -34,9 +35,7 @@ class MatchedMessage(NamedTuple):
 MEMBER_CHAT_IDS = ChatMember.objects.values("chat_id")
 SORT_KEYS: QuerySet[Message, Any] = Message.objects.values_list("sent_at", "id", named=True)
 MATCHED_ROWS = (
-    # A message can be deleted after the scan.
-    Message.objects.filter(deleted=False)
-    .annotate(file_name=F("attachment__file_name"))
+    Message.objects.annotate(file_name=F("attachment__file_name"))
     .values_list(*MatchedMessage._fields)
     .order_by(*ORDERING)
 )
@@ -87,16 +86,14 @@ def build_match_query(*, user: User, criteria: SearchCriteria, cursor: str | Non
 
 
 def load_match_page(match_query: QuerySet[Message, Any]) -> MatchPage:
-    """Select the newest sort keys of `match_query`, then load only their rows."""
-    sort_keys = list(match_query.order_by(*ORDERING)[: PAGE_SIZE + 1])
-
-    if not sort_keys:
-        return MatchPage(messages=[], next_cursor=None)
-
-    rows = MATCHED_ROWS.filter(id__in=[sort_key.id for sort_key in sort_keys[:PAGE_SIZE]])
+    """Load the rows of the newest sort keys of `match_query`, in one statement."""
+    # Django cannot select one column of a sorted union, so its SQL is wrapped here.
+    sql, parameters = match_query.order_by(*ORDERING)[: PAGE_SIZE + 1].query.sql_with_params()
+    rows = MATCHED_ROWS.filter(id__in=RawSQL(f"SELECT id FROM ({sql}) AS sort_keys", parameters))
+    messages = [MatchedMessage(*row) for row in rows]
     return MatchPage(
-        messages=[MatchedMessage(*row) for row in rows],
-        next_cursor=encode_cursor(sort_keys[PAGE_SIZE - 1], ORDERING) if len(sort_keys) > PAGE_SIZE else None,
+        messages=messages[:PAGE_SIZE],
+        next_cursor=encode_cursor(messages[PAGE_SIZE - 1], ORDERING) if len(messages) > PAGE_SIZE else None,
     )
 
 
